@@ -1,0 +1,3 @@
+export const absencesErrors = {} as const;
+
+export const absencesRoutes = {};

@@ -1,0 +1,3 @@
+export const accountErrors = {} as const;
+
+export const accountRoutes = {};

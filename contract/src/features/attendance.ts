@@ -1,0 +1,3 @@
+export const attendanceErrors = {} as const;
+
+export const attendanceRoutes = {};

@@ -1,0 +1,3 @@
+export const bankStatementsErrors = {} as const;
+
+export const bankStatementsRoutes = {};

@@ -1,0 +1,3 @@
+export const enrolmentErrors = {} as const;
+
+export const enrolmentRoutes = {};

@@ -1,0 +1,3 @@
+export const familiesErrors = {} as const;
+
+export const familiesRoutes = {};

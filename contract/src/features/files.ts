@@ -1,0 +1,3 @@
+export const filesErrors = {} as const;
+
+export const filesRoutes = {};

@@ -1,0 +1,3 @@
+export const groupsErrors = {} as const;
+
+export const groupsRoutes = {};

@@ -1,0 +1,3 @@
+export const idCardErrors = {} as const;
+
+export const idCardRoutes = {};

@@ -1,0 +1,3 @@
+export const importsErrors = {} as const;
+
+export const importsRoutes = {};

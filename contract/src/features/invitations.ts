@@ -1,0 +1,3 @@
+export const invitationsErrors = {} as const;
+
+export const invitationsRoutes = {};

@@ -1,0 +1,3 @@
+export const joinCodesErrors = {} as const;
+
+export const joinCodesRoutes = {};

@@ -1,0 +1,3 @@
+export const makeupsErrors = {} as const;
+
+export const makeupsRoutes = {};

@@ -1,0 +1,3 @@
+export const membersErrors = {} as const;
+
+export const membersRoutes = {};

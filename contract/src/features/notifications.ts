@@ -1,0 +1,15 @@
+export const NOTIFICATION_EVENTS = [
+  'class_changed',
+  'class_cancelled',
+  'post_published',
+  'enrolment_decided',
+] as const;
+export type NotificationEvent = (typeof NOTIFICATION_EVENTS)[number];
+
+export interface NotificationPayload {
+  orgId: string;
+  title: string;
+  targetId: string;
+}
+
+export const notificationsRoutes = {};

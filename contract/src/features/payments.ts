@@ -1,0 +1,3 @@
+export const paymentsErrors = {} as const;
+
+export const paymentsRoutes = {};

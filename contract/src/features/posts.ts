@@ -1,0 +1,3 @@
+export const postsErrors = {} as const;
+
+export const postsRoutes = {};

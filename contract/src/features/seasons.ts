@@ -1,0 +1,3 @@
+export const seasonsErrors = {} as const;
+
+export const seasonsRoutes = {};

@@ -1,0 +1,3 @@
+export const timetableErrors = {} as const;
+
+export const timetableRoutes = {};

@@ -1,0 +1,3 @@
+export const trialErrors = {} as const;
+
+export const trialRoutes = {};

@@ -1,0 +1,3 @@
+export const tuitionErrors = {} as const;
+
+export const tuitionRoutes = {};

@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
+import { findChromium } from './test/e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(4, availableParallelism()),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});
