@@ -1,0 +1,41 @@
+create type school_plan as enum ('trial', 'active', 'expired');
+create type member_role as enum ('guardian', 'teacher', 'admin');
+
+create table schools (
+  id uuid primary key default gen_random_uuid(),
+  name text collate polish not null,
+  currency text not null default 'PLN' check (currency = 'PLN'),
+  time_zone text not null default 'Europe/Warsaw',
+  language language not null default 'pl',
+  public_code text not null unique,
+  plan school_plan not null default 'trial',
+  trial_ends_at timestamptz not null,
+  -- The number of completed wizard steps.
+  setup_step integer not null default 1 check (setup_step between 1 and 5),
+  created_at timestamptz not null
+);
+alter table schools enable row level security;
+create policy school_isolation on schools using (id = (select current_school_id()));
+grant select, update on schools to pg_database_owner;
+
+create function is_trial_expired(school schools, request_time timestamptz) returns boolean
+language sql immutable
+return school.plan <> 'active' and school.trial_ends_at <= request_time;
+
+-- An ended membership keeps its row, because attendance and audit records refer to it.
+create table memberships (
+  id uuid primary key default gen_random_uuid(),
+  school_id uuid not null references schools,
+  user_id uuid not null references users,
+  role member_role not null,
+  created_at timestamptz not null,
+  ended_at timestamptz,
+  unique (school_id, id),
+  unique (user_id, school_id, role)
+);
+call enable_school_isolation('memberships');
+
+alter table users enable row level security;
+create policy school_members on users
+  using (exists (select from memberships where memberships.user_id = users.id));
+grant select on users to pg_database_owner;

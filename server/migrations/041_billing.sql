@@ -1,0 +1,82 @@
+-- All amounts are integer grosze.
+create type charge_kind as enum ('single', 'monthly', 'opening_balance');
+create type charge_status as enum ('open', 'paid', 'cancelled');
+create type payment_method as enum ('online', 'cash', 'transfer', 'opening_balance');
+create type payment_status as enum ('pending', 'succeeded', 'failed', 'voided');
+create type payment_provider as enum ('payu', 'autopay');
+create type payment_flag as enum ('duplicate', 'long_pending', 'unknown_status');
+
+create table charges (
+  id uuid primary key default gen_random_uuid(),
+  school_id uuid not null,
+  child_id uuid not null,
+  group_id uuid,
+  kind charge_kind not null,
+  -- The first day of the billed month.
+  month date,
+  description text not null,
+  amount integer not null check (amount > 0),
+  -- The sum of this charge's allocations.
+  paid_amount integer not null default 0 check (paid_amount between 0 and amount),
+  due_date date not null,
+  created_at timestamptz not null,
+  cancelled_at timestamptz,
+  is_cancelled_by_withdrawal boolean not null default false,
+  status charge_status not null generated always as (
+    case
+      when cancelled_at is not null then 'cancelled'::charge_status
+      when paid_amount = amount then 'paid'::charge_status
+      else 'open'::charge_status
+    end
+  ) stored,
+  check ((kind = 'monthly') = (month is not null and group_id is not null)),
+  unique (school_id, id),
+  foreign key (school_id, child_id) references children (school_id, id),
+  foreign key (school_id, group_id) references groups (school_id, id)
+);
+create unique index charges_monthly_key on charges (child_id, group_id, month)
+  where kind = 'monthly' and not is_cancelled_by_withdrawal;
+create index on charges (child_id);
+create index on charges (school_id, due_date) where status = 'open';
+call enable_school_isolation('charges');
+
+-- A refund is a succeeded payment with a negative amount.
+create table payments (
+  id uuid primary key default gen_random_uuid(),
+  school_id uuid not null,
+  guardian_id uuid not null,
+  amount integer not null check (amount <> 0),
+  method payment_method not null,
+  status payment_status not null,
+  -- The charges that the payer selected. They are covered first.
+  charge_ids uuid[] not null default '{}',
+  provider payment_provider,
+  provider_reference text,
+  is_sandbox boolean not null default false,
+  flag payment_flag,
+  note text,
+  created_at timestamptz not null,
+  paid_at timestamptz,
+  voided_at timestamptz,
+  void_reason text,
+  check ((method = 'online') = (provider is not null)),
+  check (status <> 'succeeded' or paid_at is not null),
+  unique (school_id, id),
+  foreign key (school_id, guardian_id) references guardians (school_id, id)
+);
+create index on payments (guardian_id);
+create index on payments (school_id, paid_at) where status = 'succeeded';
+create index on payments (school_id) where flag is not null;
+call enable_school_isolation('payments');
+
+create table allocations (
+  school_id uuid not null,
+  payment_id uuid not null,
+  charge_id uuid not null,
+  amount integer not null check (amount > 0),
+  primary key (payment_id, charge_id),
+  foreign key (school_id, payment_id) references payments (school_id, id),
+  foreign key (school_id, charge_id) references charges (school_id, id)
+);
+create index on allocations (charge_id);
+call enable_school_isolation('allocations');

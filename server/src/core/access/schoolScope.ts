@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { requireFound } from '../errors';
+import type { Services } from '../services';
+import type { Settings } from '../settings/settings';
+import { toLocalDate } from '../timeZone';
+
+export interface School {
+  id: string;
+  name: string;
+  timeZone: string;
+  isTrialExpired: boolean;
+}
+
+/** A transaction in which row-level security exposes one school. Inserts default `schoolId` to it. */
+export interface SchoolScope {
+  db: Database;
+  school: School;
+  now: Date;
+  /** The date of `now` in the school's time zone. */
+  today: string;
+  settings: Settings;
+}
+
+interface UnscopedTransaction {
+  unscopedDb: Database;
+  now: Date;
+  settings: Settings;
+  user?: { id: string };
+}
+
+/** Restricts an open transaction to one school until it ends. */
+export async function enterSchoolScope(
+  transaction: UnscopedTransaction,
+  schoolId: string,
+): Promise<SchoolScope> {
+  const { unscopedDb: db, now, settings, user } = transaction;
+  await sql`select set_config('app.user_id', ${user?.id ?? ''}, true), enter_school_scope(${schoolId})`.execute(
+    db,
+  );
+  const row = await db
+    .selectFrom('schools')
+    .select(['id', 'name', 'timeZone', sql<boolean>`is_trial_expired(schools, ${now})`.as('isTrialExpired')])
+    .executeTakeFirst();
+  const school = requireFound(row, 'School');
+  return { db, school, now, today: toLocalDate(now, school.timeZone), settings };
+}
+
+/** Runs `action` in a new scoped transaction. For public routes, jobs and sweeps. */
+export function runInSchool<Result>(
+  { unscopedDb, clock, settings }: Services,
+  schoolId: string,
+  action: (scope: SchoolScope) => Promise<Result>,
+): Promise<Result> {
+  return unscopedDb.transaction().execute(async (transaction) => {
+    return action(await enterSchoolScope({ unscopedDb: transaction, now: clock.now(), settings }, schoolId));
+  });
+}

@@ -1,0 +1,6 @@
+/** The source of business time. Tests hand in a controllable one. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,39 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { Database } from '../../core/db/database';
+
+/** Uses the library's defaults: Argon2id with 19 MiB of memory and 2 iterations. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize('NFKC'));
+}
+
+export async function storePasswordHash(
+  unscopedDb: Database,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await unscopedDb
+    .insertInto('userPasswords')
+    .values({ userId, passwordHash })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ passwordHash }))
+    .execute();
+}
+
+/** Returns the id of the user if `password` is theirs. */
+export async function verifyPassword(
+  unscopedDb: Database,
+  user: { email: string } | { id: string },
+  password: string,
+): Promise<string | undefined> {
+  const row = await unscopedDb
+    .selectFrom('users')
+    .innerJoin('userPasswords', 'userPasswords.userId', 'users.id')
+    .select(['id', 'passwordHash'])
+    .where((eb) => ('id' in user ? eb('id', '=', user.id) : eb('email', '=', user.email)))
+    .executeTakeFirst();
+  if (!row) {
+    // Equalizes the response time for unknown addresses.
+    await hashPassword(password);
+    return undefined;
+  }
+  return (await verify(row.passwordHash, password.normalize('NFKC'))) ? row.id : undefined;
+}

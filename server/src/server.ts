@@ -1,0 +1,43 @@
+import type { FastifyInstance } from 'fastify';
+import type { Runner } from 'graphile-worker';
+import type { Clock } from './core/clock';
+import { createHttpApp } from './core/http/createHttpApp';
+import { startWorker } from './core/jobs/worker';
+import { closeServices, createServices, type Services } from './core/services';
+import type { Settings } from './core/settings/settings';
+import { features, jobs, sweeps } from './featureList';
+
+interface ServerOptions {
+  settings: Settings;
+  clock: Clock;
+  /** The web build to serve. Without it the server is an API only. */
+  webDirectory?: string;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  services: Services;
+  /** Starts the job worker and listens for requests. */
+  start(): Promise<void>;
+  /** Finishes the requests and jobs in flight, then releases all connections. */
+  close(): Promise<void>;
+}
+
+export async function createServer({ settings, clock, webDirectory }: ServerOptions): Promise<Server> {
+  const services = createServices(settings, clock);
+  const app = await createHttpApp(services, features, webDirectory);
+  let worker: Runner | undefined;
+
+  return {
+    app,
+    services,
+    async start(): Promise<void> {
+      worker = await startWorker(services, jobs, sweeps);
+      await app.listen({ host: settings.host, port: settings.port });
+    },
+    async close(): Promise<void> {
+      await Promise.all([app.close(), worker?.stop()]);
+      await closeServices(services);
+    },
+  };
+}
