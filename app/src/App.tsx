@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { monitorConnectivity } from './api/connectivity';
+import { useLanguage } from './i18n/defineMessages';
+import { RootNavigator } from './navigation/RootNavigator';
+import { UserQueryProvider } from './offline/UserQueryProvider';
+import { ServicesContext, type Services } from './services';
+import { OverlayHost } from './ui/overlay/OverlayHost';
+import { useTheme } from './ui/theme/useTheme';
+
+interface AppProps {
+  services: Services;
+  restoration: Promise<void>;
+}
+
+export function App({ services, restoration }: AppProps): ReactElement | null {
+  const { platform } = services;
+  const { colors, isDark } = useTheme();
+  const language = useLanguage();
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void restoration.then(() => setIsRestored(true));
+  }, [restoration]);
+  useEffect(() => monitorConnectivity(platform), [platform]);
+  useEffect(() => {
+    platform.applyAppearance({
+      language,
+      isDark,
+      backgroundColor: colors.background,
+      focusColor: colors.text,
+    });
+  }, [platform, language, isDark, colors]);
+
+  if (!isRestored) {
+    return null;
+  }
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colors.background }}>
+        <UserQueryProvider>
+          <RootNavigator />
+        </UserQueryProvider>
+        <OverlayHost />
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

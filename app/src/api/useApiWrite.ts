@@ -1,0 +1,42 @@
+import type { ApiArgs, ApiResult, RouteName } from '@attendance/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
+import { useServices } from '../services';
+import { useCaller } from '../session/useSession';
+import { isConnectionError } from './apiError';
+
+type ApiWrite = <Name extends RouteName>(
+  name: Name,
+  args: ApiArgs<Name>,
+  upload?: Uint8Array,
+) => Promise<ApiResult<Name>>;
+
+/** Returns a function that sends a write at once, never later, and then refetches what is on screen. */
+export function useApiWrite(): ApiWrite {
+  const { callApi, platform } = useServices();
+  const caller = useCaller();
+  const queryClient = useQueryClient();
+  // Repeating an unanswered write reuses its key, because the server may have applied it.
+  const unansweredKeys = useRef(new Map<string, string>());
+
+  return useCallback<ApiWrite>(
+    async (name, args, upload) => {
+      const signature = JSON.stringify([name, args, upload?.length]);
+      const idempotencyKey = unansweredKeys.current.get(signature) ?? platform.generateId();
+      unansweredKeys.current.set(signature, idempotencyKey);
+      let isAnswered = true;
+      try {
+        return await callApi(name, args, { caller, idempotencyKey, upload });
+      } catch (error) {
+        isAnswered = !isConnectionError(error);
+        throw error;
+      } finally {
+        if (isAnswered) {
+          unansweredKeys.current.delete(signature);
+          void queryClient.invalidateQueries();
+        }
+      }
+    },
+    [callApi, caller, platform, queryClient],
+  );
+}

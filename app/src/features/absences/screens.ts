@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../navigation/screenDefinition';
+
+declare module '../../navigation/screenDefinition' {
+  interface ScreenParams {
+    ClassDetail: { classId: string; childId?: string };
+  }
+}
+
+export const absencesFeature: AppFeature = { screens: [] };

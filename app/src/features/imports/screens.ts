@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../navigation/screenDefinition';
+
+declare module '../../navigation/screenDefinition' {
+  interface ScreenParams {
+    FamilyImport: undefined;
+  }
+}
+
+export const importsFeature: AppFeature = { screens: [] };

@@ -1,0 +1,4 @@
+import type { joinCodesErrors } from '@attendance/contract';
+import type { Message } from '../../i18n/defineMessages';
+
+export const joinCodesErrorMessages: Record<keyof typeof joinCodesErrors, Message> = {};

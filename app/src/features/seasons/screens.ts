@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../navigation/screenDefinition';
+
+declare module '../../navigation/screenDefinition' {
+  interface ScreenParams {
+    NewSeason: undefined;
+  }
+}
+
+export const seasonsFeature: AppFeature = { screens: [] };

@@ -1,0 +1,56 @@
+import { LANGUAGES, type Language } from '@attendance/contract';
+import { createInstance } from 'i18next';
+import { usePreferences } from '../preferences';
+
+/** A text in both languages. `{{name}}` is a placeholder; the `count` value selects a plural form. */
+export type Message =
+  | { en: string; pl: string }
+  | { en: { one: string; other: string }; pl: { one: string; few: string; many: string } };
+
+export type Translate<Key> = (key: Key, values?: Record<string, string | number | undefined>) => string;
+
+const i18n = createInstance();
+// React escapes text, and `skipOnVariables`, on by default, keeps users' text from being interpreted.
+void i18n.init({
+  resources: {},
+  initAsync: false,
+  keySeparator: false,
+  nsSeparator: false,
+  interpolation: { escapeValue: false },
+});
+
+function toResources(messages: Record<string, Message>, language: Language): Record<string, string> {
+  const entries = Object.entries(messages).flatMap(([key, message]) => {
+    const text = message[language];
+    return typeof text === 'string'
+      ? [[key, text]]
+      : Object.entries(text).map(([form, formText]) => [`${key}_${form}`, formText]);
+  });
+  return Object.fromEntries(entries);
+}
+
+export function useLanguage(): Language {
+  return usePreferences((preferences) => preferences.language);
+}
+
+/** Registers `messages` under a unique `namespace` and returns the hook that translates them. */
+export function defineMessages<Key extends string>(
+  namespace: string,
+  messages: Record<Key, Message>,
+): () => Translate<Key> {
+  const translators = {} as Record<Language, Translate<Key>>;
+  for (const language of LANGUAGES) {
+    i18n.addResourceBundle(language, namespace, toResources(messages, language), true, true);
+    translators[language] = (key, values) => {
+      return i18n.t(key as string, {
+        lng: language,
+        ns: namespace,
+        count: values?.count as number | undefined,
+        replace: values,
+      });
+    };
+  }
+  return function useMessages(): Translate<Key> {
+    return translators[useLanguage()];
+  };
+}

@@ -1,0 +1,52 @@
+import {
+  addDays,
+  formatAmount,
+  formatDate,
+  type DateStyle,
+  type Language,
+  type LocalInstant,
+} from '@attendance/contract';
+import { useLanguage } from './defineMessages';
+
+const REFERENCE_SUNDAY = '2023-01-01';
+
+export interface Formatters {
+  formatAmount(grosze: number): string;
+  formatDate(date: string, style?: DateStyle): string;
+  formatDateTime(value: Pick<LocalInstant, 'date' | 'time'>): string;
+  /** `weekday` is 1 for Monday through 7 for Sunday. */
+  formatWeekday(weekday: number, style?: 'weekdayName' | 'weekdayAbbreviation'): string;
+}
+
+function createFormatters(language: Language): Formatters {
+  return {
+    formatAmount: (grosze) => formatAmount(grosze, language),
+    formatDate: (date, style = 'medium') => formatDate(date, style, language),
+    formatDateTime: ({ date, time }) => `${formatDate(date, 'short', language)}, ${time}`,
+    formatWeekday: (weekday, style = 'weekdayName') =>
+      formatDate(addDays(REFERENCE_SUNDAY, weekday), style, language),
+  };
+}
+
+const FORMATTERS: Record<Language, Formatters> = { pl: createFormatters('pl'), en: createFormatters('en') };
+
+export function useFormatters(): Formatters {
+  return FORMATTERS[useLanguage()];
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatPercent(percent: number | null): string {
+  return percent === null ? '—' : `${percent}%`;
+}
+
+export function formatPhone(phone: string): string {
+  return phone.replace(/(\d{3})(\d{3})(\d{3})$/, '\u00a0$1\u00a0$2\u00a0$3').trim();
+}
+
+/** Joins the non-empty parts of a detail line. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

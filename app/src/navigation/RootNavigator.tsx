@@ -1,0 +1,34 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useAudience, useCaller } from '../session/useSession';
+import { useSessionSync } from '../session/useSessionSync';
+import { ScreenChromeContext, type ScreenChrome } from '../ui/screen/screenChrome';
+import { LoadingState } from '../ui/state/QueryView';
+import { publicScreens } from './publicScreens';
+import { ScreenStack } from './ScreenStack';
+
+// A separate chunk on the web, so that a visitor downloads only the public screens.
+const SignedInNavigator = lazy(() => import('./SignedInNavigator'));
+
+const VISITOR_CHROME: ScreenChrome = { rootScreenNames: ['Welcome'], tabScreenNames: [] };
+
+export function RootNavigator(): ReactElement {
+  const audience = useAudience();
+  const { membershipId, previewGuardianId } = useCaller();
+  useSessionSync();
+
+  if (audience === 'visitor') {
+    return (
+      <ScreenChromeContext value={VISITOR_CHROME}>
+        <ScreenStack
+          rootRouteName="Welcome"
+          screens={publicScreens.filter(({ audiences }) => audiences.includes('visitor'))}
+        />
+      </ScreenChromeContext>
+    );
+  }
+  return (
+    <Suspense fallback={<LoadingState />}>
+      <SignedInNavigator key={`${membershipId}:${previewGuardianId}`} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,87 @@
+import { DarkTheme, DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
+import type { LinkingOptions, ParamListBase, PathConfigMap, Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useServices } from '../services';
+import { useTheme } from '../ui/theme/useTheme';
+import { getPendingPath, setPendingPath } from './pendingPath';
+import type { ScreenDefinition } from './screenDefinition';
+import { TABS_ROUTE_NAME } from './useScreenNavigation';
+
+const Stack = createNativeStackNavigator();
+
+interface ScreenStackProps {
+  screens: ScreenDefinition[];
+  rootRouteName: string;
+  /** Opened when no link is pending. */
+  defaultPath?: string;
+  tabs?: { screens: ScreenDefinition[]; Navigator: ComponentType };
+  Shell?: ComponentType<{ children: ReactNode }>;
+}
+
+function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
+  return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}
+
+function buildLinkConfig({
+  screens,
+  tabs,
+  rootRouteName,
+}: ScreenStackProps): LinkingOptions<ParamListBase>['config'] {
+  const tabPaths = tabs && { [TABS_ROUTE_NAME]: { screens: mapPaths(tabs.screens) } };
+  return {
+    initialRouteName: rootRouteName,
+    screens: { ...mapPaths(screens), ...tabPaths } as PathConfigMap<ParamListBase>,
+  };
+}
+
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const { accent, background, surface, text, divider, negative } = colors;
+    return {
+      ...(isDark ? DarkTheme : DefaultTheme),
+      colors: { primary: accent, background, card: surface, text, border: divider, notification: negative },
+    };
+  }, [colors, isDark]);
+}
+
+/** The native stack of one audience, with a URL for every screen. Its props are read once. */
+export function ScreenStack(props: ScreenStackProps): ReactElement {
+  const { screens, rootRouteName, defaultPath, tabs, Shell } = props;
+  const { platform } = useServices();
+  const theme = useNavigationTheme();
+  const [{ linking, initialState, isPendingPathUsed }] = useState(() => {
+    const config = buildLinkConfig(props);
+    const [pendingState, defaultState] = [getPendingPath(), defaultPath].map((path) =>
+      path ? getStateFromPath(path, config) : undefined,
+    );
+    return {
+      linking: { prefixes: platform.linkPrefixes, config },
+      initialState: pendingState ?? defaultState ?? { routes: [{ name: rootRouteName }] },
+      // A link to a member's screen waits through sign-in and the choice of a school.
+      isPendingPathUsed: pendingState !== undefined || tabs !== undefined,
+    };
+  });
+
+  useEffect(() => {
+    if (isPendingPathUsed) {
+      setPendingPath(null);
+    }
+  }, [isPendingPathUsed]);
+
+  return (
+    <NavigationContainer linking={linking} initialState={initialState} theme={theme}>
+      <Stack.Navigator
+        initialRouteName={rootRouteName}
+        screenOptions={{ headerShown: false }}
+        layout={Shell && (({ children }) => <Shell>{children}</Shell>)}
+      >
+        {tabs && <Stack.Screen name={TABS_ROUTE_NAME} component={tabs.Navigator} />}
+        {screens.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,64 @@
+import { del, get, keys, set } from 'idb-keyval';
+import type { KeyValueStorage, Platform, SystemAppearance } from '../platform';
+import { EmbeddedDocument } from './EmbeddedDocument';
+import { browserFiles } from './files';
+import { createBrowserNotifier } from './notifier';
+
+const indexedDbStorage: KeyValueStorage = {
+  getItem: async (key) => (await get<string>(key)) ?? null,
+  setItem: (key, value) => set(key, value),
+  removeItem: (key) => del(key),
+  getAllKeys: () => keys<string>(),
+};
+
+function getDeviceName(): string {
+  const findInUserAgent = (names: string[]): string | undefined =>
+    names.find((name) => navigator.userAgent.includes(name));
+  const browser = findInUserAgent(['Firefox', 'Edg', 'Chrome', 'Safari'])?.replace('Edg', 'Edge');
+  const system = findInUserAgent(['Android', 'iPhone', 'iPad', 'Windows', 'Mac', 'Linux']);
+  return [browser, system].filter(Boolean).join(', ');
+}
+
+function applyAppearance({ language, isDark, backgroundColor, focusColor }: SystemAppearance): void {
+  const root = document.documentElement;
+  root.lang = language;
+  root.style.colorScheme = isDark ? 'dark' : 'light';
+  root.style.backgroundColor = backgroundColor;
+  root.style.setProperty('--focus-color', focusColor);
+  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', backgroundColor);
+}
+
+function subscribeToNetwork(listener: (isConnected: boolean) => void): () => void {
+  const controller = new AbortController();
+  window.addEventListener('online', () => listener(true), { signal: controller.signal });
+  window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+  listener(navigator.onLine);
+  return () => controller.abort();
+}
+
+export function createBrowserPlatform(serverUrl: string): Platform {
+  return {
+    serverUrl,
+    webUrl: window.location.origin,
+    linkPrefixes: [window.location.origin],
+    deviceName: getDeviceName(),
+    locale: { languageTags: navigator.languages, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+    storage: indexedDbStorage,
+    refreshTokens: { transport: 'cookie', read: () => Promise.resolve(null), write: () => Promise.resolve() },
+    notifier: createBrowserNotifier(),
+    externalPages: {
+      paymentReturnTarget: 'web',
+      openPaymentPage: async (url) => window.location.assign(url),
+      openDocument: async (url) => void window.open(url, '_blank', 'noopener'),
+    },
+    files: browserFiles,
+    EmbeddedDocument,
+    fetch: (url, init) => fetch(url, { ...init, credentials: 'include' }),
+    generateId: () => crypto.randomUUID(),
+    prepareQrDecoder: async () => (await import('./qrDecoder')).configureBundledQrDecoder(),
+    playSelectionFeedback: () => undefined,
+    applyAppearance,
+    runExclusively: async (lockName, action) => navigator.locks.request(lockName, action),
+    subscribeToNetwork,
+  };
+}

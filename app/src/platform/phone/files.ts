@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { DeviceFiles, PickedFile } from '../platform';
+
+function toPickedFile(uri: string, name: string | null | undefined): PickedFile {
+  const file = new File(uri);
+  return { uri, name: name ?? file.name, size: file.size, readBytes: () => file.bytes() };
+}
+
+export const phoneFiles: DeviceFiles = {
+  async pickDocument(mimeTypes): Promise<PickedFile | null> {
+    const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
+    return asset ? toPickedFile(asset.uri, asset.name) : null;
+  },
+  async pickImage(): Promise<PickedFile | null> {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      quality: 0.7,
+      // Converts HEIC photos to JPEG, which browsers can show.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    const asset = result.assets?.[0];
+    return asset ? toPickedFile(asset.uri, asset.fileName) : null;
+  },
+  async saveFile({ fileName = 'download', bytes, contentType }): Promise<void> {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(bytes);
+    await shareAsync(file.uri, { mimeType: contentType });
+  },
+  printHtml: (html) => printAsync({ html }),
+};

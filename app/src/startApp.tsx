@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { restorePendingPath } from './navigation/pendingPath';
+import type { Platform } from './platform/platform';
+import { restorePreferences } from './preferences';
+import { createServices, type Services } from './services';
+import { loadFonts } from './ui/theme/fonts';
+
+/** Never rejects: the app starts with defaults if storage or a font is unavailable. */
+export async function restoreAppState({ platform, clock, session }: Services): Promise<void> {
+  await Promise.allSettled([
+    loadFonts(),
+    restorePreferences(platform),
+    restorePendingPath(platform),
+    clock.restore(),
+    session.restore(),
+  ]);
+}
+
+export function startApp(platform: Platform): void {
+  const services = createServices(platform);
+  const restoration = restoreAppState(services);
+  registerRootComponent(() => <App services={services} restoration={restoration} />);
+}

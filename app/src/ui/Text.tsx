@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from './theme/colors';
+import { fontFamily, typography } from './theme/tokens';
+import { useTheme } from './theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  isStrong?: boolean;
+  /** Uses figures of equal width, for times and amounts. */
+  isTabular?: boolean;
+  isStruckThrough?: boolean;
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isStrong,
+  isTabular,
+  isStruckThrough,
+  headingLevel,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        align && styles[align],
+        isStrong && styles.strong,
+        isTabular && styles.tabular,
+        isStruckThrough && styles.struckThrough,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  base: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  strong: { fontFamily: fontFamily.strong },
+  tabular: { fontVariant: ['tabular-nums'] },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

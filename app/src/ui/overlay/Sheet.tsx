@@ -1,0 +1,116 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommonMessages } from '../../i18n/commonMessages';
+import { IconButton } from '../Button';
+import { Row, Stack } from '../layout/Stack';
+import { ContentFrameContext } from '../screen/useScrollProps';
+import { Text } from '../Text';
+import { radius, size, spacing } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
+import { createThemedStyles } from '../theme/useTheme';
+import { useIsMotionReduced } from './useIsMotionReduced';
+
+const CONTENT_FRAME = { paddingHorizontal: spacing.lg };
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** False when the content is its own scroll view. The dialog then takes its full height. */
+  scrolls?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The modal frame: a bottom sheet on a phone and a centred panel on a wide screen. */
+export function Sheet({
+  title,
+  onClose,
+  scrolls = true,
+  footer,
+  children,
+  overlay,
+}: SheetProps & { overlay?: ReactNode }): ReactElement {
+  const common = useCommonMessages();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const isMotionReduced = useIsMotionReduced();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={[isWide ? styles.centered : styles.bottomAligned, { paddingTop: insets.top + spacing.xl }]}
+        >
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View
+            style={[
+              styles.panel,
+              isWide && styles.widePanel,
+              !scrolls && styles.fullHeight,
+              { paddingBottom: insets.bottom },
+            ]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="heading" headingLevel={2} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              <IconButton icon={X} color="muted" label={common('close')} onPress={onClose} />
+            </Row>
+            <ContentFrameContext value={CONTENT_FRAME}>
+              {scrolls ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[CONTENT_FRAME, styles.content]}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+            </ContentFrameContext>
+            {footer ? (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  centered: { flex: 1, justifyContent: 'center', paddingBottom: spacing.xl },
+  bottomAligned: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    alignSelf: 'center',
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  widePanel: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
+  fullHeight: { flex: 1, maxHeight: 760 },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  content: { gap: spacing.lg, paddingBottom: spacing.lg },
+  footer: { padding: spacing.lg, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,74 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCommonMessages } from '../../i18n/commonMessages';
+import { Button, IconButton, type ButtonProps } from '../Button';
+import type { IconSource } from '../Icon';
+import { Row, Stack } from '../layout/Stack';
+import { Text } from '../Text';
+import { size, spacing } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
+import { ScreenChromeContext } from './screenChrome';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string | null;
+  /** The screen's filled button. On a phone it shows only its icon. */
+  primaryAction?: ButtonProps & { icon: IconSource };
+  /** Icon buttons or an ActionMenu. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  primaryAction,
+  actions,
+  onBack,
+}: ScreenHeaderProps & { onBack?: () => void }): ReactElement {
+  const common = useCommonMessages();
+  const { isWide } = useLayout();
+  const { roleSwitcher, headerActions } = use(ScreenChromeContext);
+  const PrimaryButton = isWide ? Button : IconButton;
+  const isCompact = onBack !== undefined && !isWide;
+  return (
+    <View>
+      {roleSwitcher && !isCompact ? (
+        <Row justify="space-between" style={styles.shellRow}>
+          {roleSwitcher}
+          <Row gap="none">{headerActions}</Row>
+        </Row>
+      ) : null}
+      <Row gap="xs" style={styles.titleRow}>
+        {onBack && (
+          <View style={styles.backButton}>
+            <IconButton icon={ArrowLeft} color="text" label={common('back')} onPress={onBack} />
+          </View>
+        )}
+        <Stack gap="none" fills>
+          <Text
+            variant={isCompact ? 'heading' : 'title'}
+            headingLevel={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions}
+        {primaryAction && <PrimaryButton variant="filled" {...primaryAction} />}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shellRow: { paddingTop: spacing.xs },
+  titleRow: { minHeight: size.row, paddingVertical: spacing.sm },
+  backButton: { marginLeft: -spacing.md },
+});

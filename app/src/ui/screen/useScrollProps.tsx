@@ -1,0 +1,24 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { RefreshControl, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { useAsyncAction } from '../useAsyncAction';
+
+/** The width and gutters of the enclosing Screen or Dialog. */
+export const ContentFrameContext = createContext<ViewStyle>({});
+
+/** The props of a screen's main scroll view: content width, keyboard handling and pull to refresh. */
+export function useScrollProps(): ScrollViewProps {
+  const frameStyle = use(ContentFrameContext);
+  const { colors } = useTheme();
+  const queryClient = useQueryClient();
+  const refresh = useAsyncAction(() => queryClient.invalidateQueries());
+  return {
+    contentContainerStyle: [frameStyle, { paddingTop: spacing.sm, paddingBottom: spacing.xl }],
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: (
+      <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} tintColor={colors.muted} />
+    ),
+  };
+}

@@ -1,0 +1,49 @@
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
+import { usePreferences } from '../../preferences';
+import { darkColors, IDENTITY_COLORS, lightColors, type Colors } from './colors';
+
+interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const LIGHT_THEME: Theme = { isDark: false, colors: lightColors };
+const DARK_THEME: Theme = { isDark: true, colors: darkColors };
+
+function subscribeToTheme(listener: () => void): () => void {
+  const systemSubscription = Appearance.addChangeListener(listener);
+  const unsubscribeFromPreferences = usePreferences.subscribe(listener);
+  return () => {
+    systemSubscription.remove();
+    unsubscribeFromPreferences();
+  };
+}
+
+function getTheme(): Theme {
+  const { theme } = usePreferences.getState();
+  return (theme === 'system' ? Appearance.getColorScheme() : theme) === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+export function useTheme(): Theme {
+  return useSyncExternalStore(subscribeToTheme, getTheme);
+}
+
+/** Builds a style sheet for each theme and returns the hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
+
+/** Returns a colour pair that is stable for `key`, such as the id of a group or a child. */
+export function useIdentityColors(key: string): { foreground: string; background: string } {
+  const { isDark } = useTheme();
+  const checksum = [...key].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const { dark, light } = IDENTITY_COLORS[checksum % IDENTITY_COLORS.length] ?? IDENTITY_COLORS[0];
+  return isDark ? { foreground: light, background: dark } : { foreground: dark, background: light };
+}
