@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@attendance/app/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

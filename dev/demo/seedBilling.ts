@@ -1,0 +1,3 @@
+export function seedBilling(): Promise<void> {
+  return Promise.resolve();
+}

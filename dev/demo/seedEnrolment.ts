@@ -1,0 +1,3 @@
+export function seedEnrolment(): Promise<void> {
+  return Promise.resolve();
+}

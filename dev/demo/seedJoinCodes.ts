@@ -1,0 +1,3 @@
+export function seedJoinCodes(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+export function seedMakeups(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+export function seedPosts(): Promise<void> {
+  return Promise.resolve();
+}

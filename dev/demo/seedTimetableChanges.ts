@@ -1,0 +1,3 @@
+export function seedTimetableChanges(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,4 @@
+import type { membersRoutes } from '@attendance/contract';
+import type { RouteCases } from '../routeCase';
+
+export const membersCases: RouteCases<typeof membersRoutes> = {};

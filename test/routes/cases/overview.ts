@@ -1,0 +1,4 @@
+import type { overviewRoutes } from '@attendance/contract';
+import type { RouteCases } from '../routeCase';
+
+export const overviewCases: RouteCases<typeof overviewRoutes> = {};
