@@ -12,4 +12,6 @@ export interface NotificationPayload {
   targetId: string;
 }
 
+export type ChangeTopic = 'classes' | 'attendance' | 'billing' | 'enrolment' | 'posts';
+
 export const notificationsRoutes = {};
