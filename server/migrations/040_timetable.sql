@@ -18,6 +18,27 @@ create table class_series (
 create index on class_series (group_id);
 call enable_school_isolation('class_series');
 
+create table days_off (
+  id uuid primary key default gen_random_uuid(),
+  school_id uuid not null references schools,
+  -- Null closes the whole school.
+  location_id uuid,
+  name text not null,
+  first_date date not null,
+  last_date date not null check (last_date >= first_date),
+  unique (school_id, id),
+  foreign key (school_id, location_id) references locations (school_id, id)
+);
+create index on days_off (school_id, last_date);
+call enable_school_isolation('days_off');
+
+create function find_days_off(class_room_id uuid, class_date date) returns setof days_off
+language sql stable as $$
+  select * from days_off
+  where class_date between first_date and last_date
+    and (location_id is null or location_id = (select location_id from rooms where id = class_room_id))
+$$;
+
 create table classes (
   id uuid primary key default gen_random_uuid(),
   school_id uuid not null,
@@ -33,14 +54,20 @@ create table classes (
   end_time time not null,
   status class_status not null default 'scheduled',
   cancellation_reason text,
+  -- Set while a day off is the cause of the cancellation.
+  day_off_id uuid,
+  is_cancelled_by_series_end boolean not null default false,
+  -- The start before the class was moved.
   original_date date,
   original_start_time time,
   is_individually_edited boolean not null default false,
+  -- The iCalendar SEQUENCE. Every update increments it.
   revision integer not null default 0,
   unique (school_id, id),
   foreign key (school_id, group_id) references groups (school_id, id),
   foreign key (school_id, room_id) references rooms (school_id, id),
   foreign key (school_id, series_id) references class_series (school_id, id),
+  foreign key (school_id, day_off_id) references days_off (school_id, id),
   foreign key (school_id, substitute_teacher_id) references memberships (school_id, id)
 );
 create index on classes (school_id, date);
@@ -48,4 +75,5 @@ create index on classes (group_id, date);
 create index on classes (series_id);
 create index on classes (room_id, date);
 create index on classes (substitute_teacher_id, date) where substitute_teacher_id is not null;
+create index on classes (day_off_id) where day_off_id is not null;
 call enable_school_isolation('classes');

@@ -1,3 +1,0 @@
-export const timetableErrors = {} as const;
-
-export const timetableRoutes = {};
