@@ -13,12 +13,30 @@ create table guardians (
   created_at timestamptz not null,
   archived_at timestamptz,
   anonymised_at timestamptz,
+  -- A merged record keeps its row, so that its transfer reference still identifies the payer.
+  merged_into_id uuid,
   unique (school_id, id),
   unique (user_id, school_id),
-  unique (school_id, transfer_reference)
+  unique (school_id, transfer_reference),
+  foreign key (school_id, merged_into_id) references guardians (school_id, id)
 );
 create index on guardians (school_id, name);
 call enable_school_isolation('guardians');
+
+-- Copies only the changed columns, so that a phone number entered by the office survives a rename.
+create function copy_profile_to_guardians() returns trigger
+language plpgsql as $$
+begin
+  update guardians set
+    name = case when new.display_name = old.display_name then name else new.display_name end,
+    phone = case when new.phone is not distinct from old.phone then phone else new.phone end,
+    email = new.email
+  where user_id = new.id;
+  return null;
+end $$;
+
+create trigger copy_profile_to_guardians after update of display_name, phone, email on users
+  for each row when (new.deleted_at is null) execute function copy_profile_to_guardians();
 
 create table children (
   id uuid primary key default gen_random_uuid(),

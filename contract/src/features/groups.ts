@@ -1,3 +1,80 @@
-export const groupsErrors = {} as const;
+import { object } from 'yup';
+import { createDateRangeRule, field } from '../core/field';
+import { defineRoute } from '../core/route';
+import { createdShape, shape, type Infer } from '../core/shape';
 
-export const groupsRoutes = {};
+export const MAX_ACTIVE_GROUP_COUNT = 1000;
+export const DEFAULT_MAKEUP_WINDOW_DAYS = 30;
+const MAX_GROUP_DURATION_DAYS = 3660;
+
+export const groupsErrors = {
+  group_limit_reached: 409,
+  capacity_below_enrolments: 409,
+} as const;
+
+export const groupInput = object({
+  name: field.name,
+  category: field.optional(field.name),
+  capacity: field.capacity,
+  monthlyPrice: field.price,
+  teacherId: field.optional(field.id),
+  makeupWindowDays: field.integer(0, 365),
+  firstDate: field.date,
+  lastDate: field.optional(field.date),
+}).test(createDateRangeRule('firstDate', 'lastDate', MAX_GROUP_DURATION_DAYS));
+export type GroupInput = Infer<typeof groupInput>;
+
+export const weeklyTimeShape = shape.object({
+  weekday: shape.integer,
+  startTime: shape.time,
+  endTime: shape.time,
+  roomName: shape.string,
+  locationName: shape.string,
+  address: shape.string,
+});
+export type WeeklyTime = Infer<typeof weeklyTimeShape>;
+
+export const groupSummaryFields = {
+  id: shape.id,
+  name: shape.string,
+  category: shape.nullable(shape.string),
+  capacity: shape.integer,
+  monthlyPrice: shape.amount,
+  makeupWindowDays: shape.integer,
+  firstDate: shape.date,
+  lastDate: shape.nullable(shape.date),
+  isActive: shape.boolean,
+  teacherId: shape.nullable(shape.id),
+  teacherName: shape.nullable(shape.string),
+  weeklyTimes: shape.array(weeklyTimeShape),
+  enrolledCount: shape.integer,
+  waitingCount: shape.integer,
+};
+export const groupSummaryShape = shape.object(groupSummaryFields);
+export type GroupSummary = Infer<typeof groupSummaryShape>;
+
+export const groupsRoutes = {
+  listGroups: defineRoute({
+    method: 'GET',
+    path: '/api/groups',
+    summary: `List the active groups, or the latest ${MAX_ACTIVE_GROUP_COUNT} archived ones`,
+    access: ['admin'],
+    input: object({ isArchived: field.optional(field.boolean) }),
+    output: shape.array(groupSummaryShape),
+  }),
+  createGroup: defineRoute({
+    method: 'POST',
+    path: '/api/groups',
+    summary: 'Create a group',
+    access: ['admin'],
+    input: groupInput,
+    output: createdShape,
+  }),
+  updateGroup: defineRoute({
+    method: 'PUT',
+    path: '/api/groups/:groupId',
+    summary: 'Update a group; a changed capacity rebalances its waiting list',
+    access: ['admin'],
+    input: groupInput,
+  }),
+};

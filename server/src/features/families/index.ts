@@ -1,3 +1,7 @@
 import type { Feature } from '../../core/feature';
+import { familiesRoutes } from './routes';
 
-export const familiesFeature: Feature = { routes: [] };
+export { createChildren, createGuardians, insertGuardianLinks } from './createRecords';
+export { claimGuardian, ensureGuardianForUser, findGuardianIdOfUser, mergeGuardianRecords } from './guardianLogins';
+
+export const familiesFeature: Feature = { routes: familiesRoutes };

@@ -1,3 +1,10 @@
 import type { Feature } from '../../core/feature';
+import { groupsRoutes } from './routes';
 
-export const groupsFeature: Feature = { routes: [] };
+export { createGroups } from './createGroups';
+export { assignTeacherIfNone, unassignTeachers } from './groupTeachers';
+export { lockGroup, lockGroups } from './lockGroups';
+export { selectGroupSummaries } from './selectGroupSummaries';
+export { updateGroup } from './updateGroup';
+
+export const groupsFeature: Feature = { routes: groupsRoutes };
