@@ -1,7 +1,13 @@
 import type { groupsRoutes } from '@attendance/contract';
 import type { RouteCases } from '../routeCase';
 
-const groupValues = { name: 'Jazz', capacity: 10, monthlyPrice: 18_000, makeupWindowDays: 30, firstDate: '2026-09-01' };
+const groupValues = {
+  name: 'Jazz',
+  capacity: 10,
+  monthlyPrice: 18_000,
+  makeupWindowDays: 30,
+  firstDate: '2026-09-01',
+};
 
 export const groupsCases: RouteCases<typeof groupsRoutes> = {
   listGroups: { target: 'caller', buildArgs: () => ({}) },

@@ -7,13 +7,24 @@ import { useFamiliesMessages } from './messages';
 
 type ChildValues = FieldValues & Record<'name' | 'birthDate' | 'safetyNote', unknown>;
 
-export function ChildFields<Values extends ChildValues>({ form }: { form: SchemaForm<Values> }): ReactElement {
+export function ChildFields<Values extends ChildValues>({
+  form,
+}: {
+  form: SchemaForm<Values>;
+}): ReactElement {
   const t = useFamiliesMessages();
   return (
     <>
       <TextField form={form} name={'name' as Path<Values>} kind="name" label={t('childName')} />
       <DateField form={form} name={'birthDate' as Path<Values>} label={t('birthDate')} />
-      <TextField form={form} name={'safetyNote' as Path<Values>} kind="multiline" label={t('safetyNote')} hint={t('safetyNoteHint')} isOptional />
+      <TextField
+        form={form}
+        name={'safetyNote' as Path<Values>}
+        kind="multiline"
+        label={t('safetyNote')}
+        hint={t('safetyNoteHint')}
+        isOptional
+      />
     </>
   );
 }

@@ -8,6 +8,11 @@ export function ChildPickerDialog(props: PickerDialogProps<ChildSearchResult>): 
   const [search, setSearch] = useState('');
   const query = useApiPagedQuery('searchChildren', { search });
   return (
-    <PersonPickerDialog {...props} query={query} onSearch={setSearch} getDescription={(child) => joinDetails(child.guardianName, ...child.groupNames)} />
+    <PersonPickerDialog
+      {...props}
+      query={query}
+      onSearch={setSearch}
+      getDescription={(child) => joinDetails(child.guardianName, ...child.groupNames)}
+    />
   );
 }

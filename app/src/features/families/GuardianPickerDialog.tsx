@@ -9,6 +9,11 @@ export function GuardianPickerDialog(props: PickerDialogProps<GuardianSummary>):
   const [search, setSearch] = useState('');
   const query = useApiPagedQuery('searchGuardians', { search });
   return (
-    <PersonPickerDialog {...props} query={query} onSearch={setSearch} getDescription={(guardian) => guardian.childNames.join(', ') || t('noChildren')} />
+    <PersonPickerDialog
+      {...props}
+      query={query}
+      onSearch={setSearch}
+      getDescription={(guardian) => guardian.childNames.join(', ') || t('noChildren')}
+    />
   );
 }

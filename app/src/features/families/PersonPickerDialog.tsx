@@ -28,7 +28,14 @@ interface PersonPickerDialogProps<Item> extends PickerDialogProps<Item> {
   getDescription: (item: Item) => string;
 }
 
-export function PersonPickerDialog<Item extends Person>({ title, query, onSearch, getDescription, onSelect, onClose }: PersonPickerDialogProps<Item>): ReactElement {
+export function PersonPickerDialog<Item extends Person>({
+  title,
+  query,
+  onSearch,
+  getDescription,
+  onSelect,
+  onClose,
+}: PersonPickerDialogProps<Item>): ReactElement {
   const t = useFamiliesMessages();
   const common = useCommonMessages();
 
@@ -44,7 +51,12 @@ export function PersonPickerDialog<Item extends Person>({ title, query, onSearch
         header={<SearchInput label={t('searchPeople')} onSearch={onSearch} />}
         getKey={(person) => person.id}
         renderRow={(person) => (
-          <ListRow leading={<Avatar name={person.name} />} title={person.name} subtitle={getDescription(person)} onPress={() => selectPerson(person)} />
+          <ListRow
+            leading={<Avatar name={person.name} />}
+            title={person.name}
+            subtitle={getDescription(person)}
+            onPress={() => selectPerson(person)}
+          />
         )}
         empty={{ icon: SearchX, title: common('noResults') }}
       />

@@ -14,14 +14,23 @@ interface PersonPickerFieldProps<Values extends FieldValues> extends PickerField
 }
 
 /** A field whose value is the id of the person chosen in `PickerDialog`. */
-export function PersonPickerField<Values extends FieldValues>({ PickerDialog, defaultName, ...props }: PersonPickerFieldProps<Values>): ReactElement {
+export function PersonPickerField<Values extends FieldValues>({
+  PickerDialog,
+  defaultName,
+  ...props
+}: PersonPickerFieldProps<Values>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [selectedName, setSelectedName] = useState(defaultName);
   return (
     <FieldFrame {...props}>
       {({ value, onChange }, isInvalid) => (
         <>
-          <SelectButton label={props.label} valueText={value ? selectedName : undefined} isInvalid={isInvalid} onPress={() => setIsOpen(true)} />
+          <SelectButton
+            label={props.label}
+            valueText={value ? selectedName : undefined}
+            isInvalid={isInvalid}
+            onPress={() => setIsOpen(true)}
+          />
           {isOpen && (
             <PickerDialog
               title={props.label}

@@ -13,11 +13,15 @@ export function useWeeklyTimesText(): (weeklyTimes: readonly WeeklyInterval[]) =
       const weekdayText = capitalizeText(formatWeekday(weekday, 'weekdayAbbreviation'));
       weekdaysByInterval.set(interval, [...(weekdaysByInterval.get(interval) ?? []), weekdayText]);
     }
-    return joinDetails(...[...weekdaysByInterval].map(([interval, weekdays]) => `${weekdays.join(', ')} ${interval}`));
+    return joinDetails(
+      ...[...weekdaysByInterval].map(([interval, weekdays]) => `${weekdays.join(', ')} ${interval}`),
+    );
   };
 }
 
 /** Formats the distinct locations and rooms of `weeklyTimes` as "Mokotów, Sala Lustrzana". */
 export function formatWeeklyRooms(weeklyTimes: readonly WeeklyTime[]): string {
-  return joinDetails(...new Set(weeklyTimes.map(({ locationName, roomName }) => `${locationName}, ${roomName}`)));
+  return joinDetails(
+    ...new Set(weeklyTimes.map(({ locationName, roomName }) => `${locationName}, ${roomName}`)),
+  );
 }

@@ -1,4 +1,9 @@
-import { createIssue, MAX_CHILDREN_PER_GUARDIAN, normalizeSearchText, type ChildInput } from '@attendance/contract';
+import {
+  createIssue,
+  MAX_CHILDREN_PER_GUARDIAN,
+  normalizeSearchText,
+  type ChildInput,
+} from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { ApiError, createValidationError, requireFound } from '../../core/errors';
 import { createChildren } from './createRecords';
@@ -25,15 +30,20 @@ async function assertChildIsNew({ db }: SchoolScope, child: ChildWithGuardians):
     .execute();
   const isDuplicate = siblings.some(
     ({ name, birthDate }) =>
-      normalizeSearchText(name) === normalizeSearchText(child.name) && (birthDate === null || birthDate === child.birthDate),
+      normalizeSearchText(name) === normalizeSearchText(child.name) &&
+      (birthDate === null || birthDate === child.birthDate),
   );
   if (isDuplicate) {
     throw new ApiError('child_already_added', 'The guardian has a child with this name and birthDate');
   }
   if (siblings.length >= MAX_CHILDREN_PER_GUARDIAN) {
-    throw new ApiError('child_limit_reached', `A guardian has at most ${MAX_CHILDREN_PER_GUARDIAN} children`, {
-      details: { max: MAX_CHILDREN_PER_GUARDIAN },
-    });
+    throw new ApiError(
+      'child_limit_reached',
+      `A guardian has at most ${MAX_CHILDREN_PER_GUARDIAN} children`,
+      {
+        details: { max: MAX_CHILDREN_PER_GUARDIAN },
+      },
+    );
   }
 }
 

@@ -23,7 +23,10 @@ interface GuardianLink {
 }
 
 /** Creates guardians without a login. Returns the new ids in the order of `guardians`. */
-export async function createGuardians({ db, now }: SchoolScope, guardians: readonly NewGuardian[]): Promise<string[]> {
+export async function createGuardians(
+  { db, now }: SchoolScope,
+  guardians: readonly NewGuardian[],
+): Promise<string[]> {
   const ids = guardians.map(() => randomUUID());
   await sql`
     insert into guardians (id, name, email, phone, transfer_reference, created_at)
@@ -38,7 +41,10 @@ export async function createGuardians({ db, now }: SchoolScope, guardians: reado
 }
 
 /** Skips the links that already exist, and returns the number added. */
-export async function insertGuardianLinks({ db }: SchoolScope, links: readonly GuardianLink[]): Promise<number> {
+export async function insertGuardianLinks(
+  { db }: SchoolScope,
+  links: readonly GuardianLink[],
+): Promise<number> {
   const { numAffectedRows } = await sql`
     insert into child_guardians (child_id, guardian_id)
     select * from unnest(
@@ -49,7 +55,10 @@ export async function insertGuardianLinks({ db }: SchoolScope, links: readonly G
 }
 
 /** Creates children and links their guardians. Returns the new ids in the order of `newChildren`. */
-export async function createChildren(scope: SchoolScope, newChildren: readonly NewChild[]): Promise<string[]> {
+export async function createChildren(
+  scope: SchoolScope,
+  newChildren: readonly NewChild[],
+): Promise<string[]> {
   const children = newChildren.map((child) => ({ ...child, id: randomUUID() }));
   const ids = children.map((child) => child.id);
   await sql`

@@ -6,7 +6,11 @@ import { generateCode } from '../../core/secrets';
 // Row-level security exposes a user only through a membership, so callers create that first.
 
 export async function findGuardianIdOfUser({ db }: SchoolScope, userId: string): Promise<string | null> {
-  const guardian = await db.selectFrom('guardians').select('id').where('userId', '=', userId).executeTakeFirst();
+  const guardian = await db
+    .selectFrom('guardians')
+    .select('id')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   return guardian?.id ?? null;
 }
 
@@ -43,7 +47,11 @@ export async function claimGuardian({ db }: SchoolScope, guardianId: string, use
  * Moves the children of `sourceId`, a record without a login, to `targetId` and archives the source.
  * The caller then transfers the source's payments.
  */
-export async function mergeGuardianRecords({ db, now }: SchoolScope, sourceId: string, targetId: string): Promise<void> {
+export async function mergeGuardianRecords(
+  { db, now }: SchoolScope,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   const source = await db
     .updateTable('guardians')
     .set({ mergedIntoId: targetId, archivedAt: now })
@@ -64,6 +72,10 @@ export async function mergeGuardianRecords({ db, now }: SchoolScope, sourceId: s
     insert into child_guardians (child_id, guardian_id)
     select child_id, ${targetId} from child_guardians where guardian_id = ${sourceId}
     on conflict do nothing`.execute(db);
-  await db.updateTable('children').set({ primaryGuardianId: targetId }).where('primaryGuardianId', '=', sourceId).execute();
+  await db
+    .updateTable('children')
+    .set({ primaryGuardianId: targetId })
+    .where('primaryGuardianId', '=', sourceId)
+    .execute();
   await db.deleteFrom('childGuardians').where('guardianId', '=', sourceId).execute();
 }

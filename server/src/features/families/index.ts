@@ -2,6 +2,11 @@ import type { Feature } from '../../core/feature';
 import { familiesRoutes } from './routes';
 
 export { createChildren, createGuardians, insertGuardianLinks } from './createRecords';
-export { claimGuardian, ensureGuardianForUser, findGuardianIdOfUser, mergeGuardianRecords } from './guardianLogins';
+export {
+  claimGuardian,
+  ensureGuardianForUser,
+  findGuardianIdOfUser,
+  mergeGuardianRecords,
+} from './guardianLogins';
 
 export const familiesFeature: Feature = { routes: familiesRoutes };

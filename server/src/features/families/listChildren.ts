@@ -26,12 +26,18 @@ export function selectChildSummaries(scope: MemberScope): SelectQueryBuilder<DB,
     .orderBy('children.id');
 }
 
-export function searchChildren(scope: MemberScope, search: string | null, offset: number): Promise<Page<ChildSearchResult>> {
+export function searchChildren(
+  scope: MemberScope,
+  search: string | null,
+  offset: number,
+): Promise<Page<ChildSearchResult>> {
   let query = selectChildSummaries(scope)
     .innerJoin('guardians', 'guardians.id', 'children.primaryGuardianId')
     .select(['children.primaryGuardianId', 'guardians.name as guardianName']);
   if (search) {
-    query = query.where((eb) => eb.or([matchesSearch('children.searchText', search), matchesGuardianSearch(search)]));
+    query = query.where((eb) =>
+      eb.or([matchesSearch('children.searchText', search), matchesGuardianSearch(search)]),
+    );
   }
   return fetchPage(query, offset);
 }

@@ -33,7 +33,11 @@ function matchesGuardianOrChild(search: string): RawBuilder<boolean> {
   ))`;
 }
 
-export function searchGuardians(scope: SchoolScope, search: string | null, offset: number): Promise<Page<GuardianSummary>> {
+export function searchGuardians(
+  scope: SchoolScope,
+  search: string | null,
+  offset: number,
+): Promise<Page<GuardianSummary>> {
   const query = selectGuardianSummaries(scope).where('guardians.archivedAt', 'is', null);
   return fetchPage(search ? query.where(matchesGuardianOrChild(search)) : query, offset);
 }

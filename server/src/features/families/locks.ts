@@ -3,7 +3,10 @@ import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 
 /** Locks the guardians in id order. Throws 404 if any of them is unknown or archived. */
-export async function lockCurrentGuardians({ db }: SchoolScope, guardianIds: readonly string[]): Promise<void> {
+export async function lockCurrentGuardians(
+  { db }: SchoolScope,
+  guardianIds: readonly string[],
+): Promise<void> {
   const guardians = await db
     .selectFrom('guardians')
     .select('id')

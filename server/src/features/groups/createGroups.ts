@@ -11,9 +11,13 @@ export async function assertGroupLimit({ db }: SchoolScope, addedCount: number):
     .where('isActive', '=', true)
     .executeTakeFirstOrThrow();
   if (activeCount + addedCount > MAX_ACTIVE_GROUP_COUNT) {
-    throw new ApiError('group_limit_reached', `A school has at most ${MAX_ACTIVE_GROUP_COUNT} active groups`, {
-      details: { max: MAX_ACTIVE_GROUP_COUNT },
-    });
+    throw new ApiError(
+      'group_limit_reached',
+      `A school has at most ${MAX_ACTIVE_GROUP_COUNT} active groups`,
+      {
+        details: { max: MAX_ACTIVE_GROUP_COUNT },
+      },
+    );
   }
 }
 
@@ -23,7 +27,10 @@ export async function createGroups(scope: SchoolScope, inputs: readonly GroupInp
     return [];
   }
   await assertGroupLimit(scope, inputs.length);
-  await assertCurrentTeachers(scope, inputs.map((input) => input.teacherId));
+  await assertCurrentTeachers(
+    scope,
+    inputs.map((input) => input.teacherId),
+  );
   const groups = inputs.map((input) => ({ ...input, id: randomUUID() }));
   await scope.db.insertInto('groups').values(groups).execute();
   return groups.map((group) => group.id);

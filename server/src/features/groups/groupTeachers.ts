@@ -3,7 +3,10 @@ import { isAnyId } from '../../core/db/queryHelpers';
 import { createValidationError } from '../../core/errors';
 
 /** The share lock keeps the memberships from ending before the transaction commits. */
-export async function assertCurrentTeachers({ db }: SchoolScope, teacherIds: (string | null)[]): Promise<void> {
+export async function assertCurrentTeachers(
+  { db }: SchoolScope,
+  teacherIds: (string | null)[],
+): Promise<void> {
   const uniqueIds = [...new Set(teacherIds)].filter((id) => id !== null);
   const teachers = await db
     .selectFrom('memberships')
@@ -19,7 +22,11 @@ export async function assertCurrentTeachers({ db }: SchoolScope, teacherIds: (st
   }
 }
 
-export async function assignTeacherIfNone({ db }: SchoolScope, groupId: string, teacherId: string): Promise<void> {
+export async function assignTeacherIfNone(
+  { db }: SchoolScope,
+  groupId: string,
+  teacherId: string,
+): Promise<void> {
   await db
     .updateTable('groups')
     .set({ teacherId })

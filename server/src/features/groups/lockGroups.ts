@@ -6,7 +6,13 @@ import { requireFound } from '../../core/errors';
 
 /** Locks the groups in id order and returns their current rows. Unknown ids are left out. */
 export function lockGroups({ db }: SchoolScope, groupIds: readonly string[]): Promise<Selectable<Groups>[]> {
-  return db.selectFrom('groups').selectAll().where(isAnyId('id', groupIds)).orderBy('id').forNoKeyUpdate().execute();
+  return db
+    .selectFrom('groups')
+    .selectAll()
+    .where(isAnyId('id', groupIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function lockGroup(scope: SchoolScope, groupId: string): Promise<Selectable<Groups>> {

@@ -23,7 +23,10 @@ function selectWeeklyTimes(today: string): RawBuilder<WeeklyTime[]> {
 }
 
 /** Selects from `groups`, archived ones included. Callers add their own filter and order. */
-export function selectGroupSummaries({ db, today }: SchoolScope): SelectQueryBuilder<DB, 'groups', GroupSummary> {
+export function selectGroupSummaries({
+  db,
+  today,
+}: SchoolScope): SelectQueryBuilder<DB, 'groups', GroupSummary> {
   return db.selectFrom('groups').select([
     'groups.id',
     'groups.name',
@@ -40,7 +43,9 @@ export function selectGroupSummaries({ db, today }: SchoolScope): SelectQueryBui
       where memberships.id = groups.teacher_id
     )`.as('teacherName'),
     selectWeeklyTimes(today).as('weeklyTimes'),
-    sql<number>`(select count(*)::integer from active_enrolments(${today}) where group_id = groups.id)`.as('enrolledCount'),
+    sql<number>`(select count(*)::integer from active_enrolments(${today}) where group_id = groups.id)`.as(
+      'enrolledCount',
+    ),
     sql<number>`(
       select count(*)::integer from enrolment_requests where group_id = groups.id and status = 'waitlist'
     )`.as('waitingCount'),

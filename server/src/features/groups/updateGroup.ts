@@ -6,16 +6,24 @@ import { ApiError } from '../../core/errors';
 import { assertCurrentTeachers } from './groupTeachers';
 import { lockGroup } from './lockGroups';
 
-async function assertCapacityCoversEnrolments({ db, today }: SchoolScope, groupId: string, capacity: number): Promise<void> {
+async function assertCapacityCoversEnrolments(
+  { db, today }: SchoolScope,
+  groupId: string,
+  capacity: number,
+): Promise<void> {
   const { enrolledCount } = await db
     .selectFrom(selectActiveEnrolments(today).as('enrolments'))
     .select((eb) => eb.fn.countAll<number>().as('enrolledCount'))
     .where('groupId', '=', groupId)
     .executeTakeFirstOrThrow();
   if (capacity < enrolledCount) {
-    throw new ApiError('capacity_below_enrolments', `Capacity ${capacity} is below the ${enrolledCount} active enrolments`, {
-      details: { enrolledCount },
-    });
+    throw new ApiError(
+      'capacity_below_enrolments',
+      `Capacity ${capacity} is below the ${enrolledCount} active enrolments`,
+      {
+        details: { enrolledCount },
+      },
+    );
   }
 }
 
