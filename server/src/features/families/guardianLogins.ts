@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
 import { requireFound } from '../../core/errors';
 import { generateCode } from '../../core/secrets';
 
@@ -41,6 +42,11 @@ export async function claimGuardian({ db }: SchoolScope, guardianId: string, use
     .returning('guardians.id')
     .executeTakeFirst();
   requireFound(guardian, 'Guardian');
+}
+
+/** Leaves the users' guardian records without a login, so that rejoining does not restore access. */
+export async function detachGuardianLogins({ db }: SchoolScope, userIds: readonly string[]): Promise<void> {
+  await db.updateTable('guardians').set({ userId: null }).where(isAnyId('userId', userIds)).execute();
 }
 
 /**

@@ -3,7 +3,7 @@ import { familiesRoutes } from './routes';
 
 export { createChildren, createGuardians, insertGuardianLinks } from './createRecords';
 export {
-  claimGuardian,
+  claimGuardian, detachGuardianLogins,
   ensureGuardianForUser,
   findGuardianIdOfUser,
   mergeGuardianRecords,

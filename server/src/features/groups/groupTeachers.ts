@@ -24,13 +24,13 @@ export async function assertCurrentTeachers(
 
 export async function assignTeacherIfNone(
   { db }: SchoolScope,
-  groupId: string,
+  groupIds: readonly string[],
   teacherId: string,
 ): Promise<void> {
   await db
     .updateTable('groups')
     .set({ teacherId })
-    .where('id', '=', groupId)
+    .where(isAnyId('id', groupIds))
     .where('teacherId', 'is', null)
     .where('isActive', '=', true)
     .execute();
