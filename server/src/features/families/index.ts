@@ -3,7 +3,8 @@ import { familiesRoutes } from './routes';
 
 export { createChildren, createGuardians, insertGuardianLinks } from './createRecords';
 export {
-  claimGuardian, detachGuardianLogins,
+  claimGuardian,
+  detachGuardianLogins,
   ensureGuardianForUser,
   findGuardianIdOfUser,
   mergeGuardianRecords,
