@@ -5,6 +5,9 @@ create table users (
   phone text,
   language language not null default 'pl',
   is_post_mail_enabled boolean not null default true,
+  search_text text not null generated always as (
+    normalize_search_text(display_name || ' ' || email || ' ' || coalesce(phone, ''))
+  ) stored,
   created_at timestamptz not null,
   deleted_at timestamptz
 );

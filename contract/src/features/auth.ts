@@ -28,6 +28,8 @@ const membershipShape = shape.object({
   schoolName: shape.string,
   setupStep: shape.integer,
   isTrialExpired: shape.boolean,
+  /** The group of the code that a guardian joined with. The enrolment form preselects it. */
+  suggestedGroupId: shape.nullable(shape.id),
   /** The school's current UTC offset and its next change, so that the app needs no zone database. */
   utcOffset: shape.object({
     minutes: shape.integer,

@@ -1,4 +1,10 @@
 import type { invitationsErrors } from '@attendance/contract';
 import type { Message } from '../../i18n/defineMessages';
 
-export const invitationsErrorMessages: Record<keyof typeof invitationsErrors, Message> = {};
+export const invitationsErrorMessages: Record<keyof typeof invitationsErrors, Message> = {
+  invitation_invalid: { en: 'This invitation no longer works', pl: 'To zaproszenie jest już nieważne' },
+  too_many_invitations: {
+    en: 'At most {{max}} invitations can wait at once. Revoke some first.',
+    pl: 'Naraz może czekać najwyżej {{max}} zaproszeń. Najpierw wycofaj niepotrzebne.',
+  },
+};

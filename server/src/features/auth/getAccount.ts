@@ -19,6 +19,7 @@ export async function getAccount(unscopedDb: Database, userId: string, now: Date
             'schoolId',
             'schools.name as schoolName',
             'setupStep',
+            'suggestedGroupId',
             'timeZone',
           ])
           .select(sql<boolean>`is_trial_expired(schools, ${now})`.as('isTrialExpired'))

@@ -1,3 +1,8 @@
 import type { Feature } from '../../core/feature';
+import { sendInvitationJob } from './invitationMail';
+import { invitationsRoutes } from './routes';
 
-export const invitationsFeature: Feature = { routes: [] };
+export { inviteGuardians } from './guardianInvitations';
+export { findInvitation, redeemInvitation } from './redeemInvitation';
+
+export const invitationsFeature: Feature = { routes: invitationsRoutes, jobs: [sendInvitationJob] };

@@ -1,3 +1,5 @@
 import type { Feature } from '../../core/feature';
 
+export { findJoinCode } from './findJoinCode';
+
 export const joinCodesFeature: Feature = { routes: [] };

@@ -1,0 +1,81 @@
+import type { Role } from '@attendance/contract';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
+import { isAnyId } from '../../core/db/queryHelpers';
+import { ApiError } from '../../core/errors';
+
+interface MembershipGrant {
+  userId: string;
+  role: Role;
+  suggestedGroupId?: string | null;
+}
+
+interface EndedMembership {
+  id: string;
+  userId: string;
+  role: Role;
+}
+
+/** Creates or reopens a membership. `isNew` is false when the user already holds the role. */
+export async function grantMembership(
+  scope: SchoolScope,
+  { userId, role, suggestedGroupId }: MembershipGrant,
+): Promise<{ membershipId: string; isNew: boolean }> {
+  const { db, now } = scope;
+  const granted = await db
+    .insertInto('memberships')
+    .values({ userId, role, createdAt: now })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'schoolId', 'role'])
+        .doUpdateSet({ endedAt: null })
+        .where('memberships.endedAt', 'is not', null),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  const existingQuery = db
+    .selectFrom('memberships')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('role', '=', role);
+  const membershipId = (granted ?? (await existingQuery.executeTakeFirstOrThrow())).id;
+
+  if (granted) {
+    await recordAuditEvent(scope, { action: 'role_granted', membershipId });
+  }
+  if (suggestedGroupId) {
+    await db.updateTable('memberships').set({ suggestedGroupId }).where('id', '=', membershipId).execute();
+  }
+  return { membershipId, isNew: granted !== undefined };
+}
+
+/** Returns the memberships that were still current. Throws 'last_admin' if no admin would remain. */
+export async function endMemberships(
+  scope: SchoolScope,
+  membershipIds: readonly string[],
+): Promise<EndedMembership[]> {
+  const { db, now } = scope;
+  // The school row serializes concurrent removals, so that each one counts the admins after the other.
+  await db.selectFrom('schools').select('id').forNoKeyUpdate().execute();
+  const endedMemberships = await db
+    .updateTable('memberships')
+    .set({ endedAt: now })
+    .where(isAnyId('id', membershipIds))
+    .where('endedAt', 'is', null)
+    .returning(['id', 'userId', 'role'])
+    .execute();
+  const remainingAdmin = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('endedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (!remainingAdmin) {
+    throw new ApiError('last_admin', `School ${scope.school.id} must keep at least one admin`);
+  }
+  for (const { id } of endedMemberships) {
+    await recordAuditEvent(scope, { action: 'role_revoked', membershipId: id });
+  }
+  return endedMemberships;
+}
