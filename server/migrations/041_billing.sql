@@ -6,16 +6,27 @@ create type payment_status as enum ('pending', 'succeeded', 'failed', 'voided');
 create type payment_provider as enum ('payu', 'autopay');
 create type payment_flag as enum ('duplicate', 'long_pending', 'unknown_status');
 
+alter table schools
+  add column account_number text check (account_number ~ '^\d{26}$'),
+  add column transfer_recipient text,
+  add column tax_id text check (tax_id ~ '^\d{10}$');
+
+-- Orders the charges and payments that share a date.
+create sequence ledger_entry_numbers;
+grant usage on sequence ledger_entry_numbers to pg_database_owner;
+
 create table charges (
   id uuid primary key default gen_random_uuid(),
   school_id uuid not null,
+  entry_number bigint not null default nextval('ledger_entry_numbers'),
   child_id uuid not null,
   group_id uuid,
   kind charge_kind not null,
   -- The first day of the billed month.
   month date,
   description text not null,
-  amount integer not null check (amount > 0),
+  -- A monthly charge of 0 records a waived month, so that a billing run skips it.
+  amount integer not null check (amount > 0 or (amount = 0 and kind = 'monthly')),
   -- The sum of this charge's allocations.
   paid_amount integer not null default 0 check (paid_amount between 0 and amount),
   due_date date not null,
@@ -37,6 +48,7 @@ create table charges (
 create unique index charges_monthly_key on charges (child_id, group_id, month)
   where kind = 'monthly' and not is_cancelled_by_withdrawal;
 create index on charges (child_id);
+create index on charges (school_id, due_date);
 create index on charges (school_id, due_date) where status = 'open';
 call enable_school_isolation('charges');
 
@@ -44,8 +56,11 @@ call enable_school_isolation('charges');
 create table payments (
   id uuid primary key default gen_random_uuid(),
   school_id uuid not null,
+  entry_number bigint not null default nextval('ledger_entry_numbers'),
   guardian_id uuid not null,
   amount integer not null check (amount <> 0),
+  -- The sum of this payment's allocations.
+  allocated_amount integer not null default 0 check (allocated_amount between 0 and greatest(amount, 0)),
   method payment_method not null,
   status payment_status not null,
   -- The charges that the payer selected. They are covered first.
@@ -54,6 +69,8 @@ create table payments (
   provider_reference text,
   is_sandbox boolean not null default false,
   flag payment_flag,
+  -- The last flag that an admin resolved. It is not raised again.
+  resolved_flag payment_flag,
   note text,
   created_at timestamptz not null,
   paid_at timestamptz,
@@ -66,6 +83,8 @@ create table payments (
 );
 create index on payments (guardian_id);
 create index on payments (school_id, paid_at) where status = 'succeeded';
+create index on payments (school_id, created_at) where status <> 'succeeded';
+create index on payments (school_id, guardian_id) where status = 'succeeded' and allocated_amount <> amount;
 create index on payments (school_id) where flag is not null;
 call enable_school_isolation('payments');
 
@@ -80,3 +99,20 @@ create table allocations (
 );
 create index on allocations (charge_id);
 call enable_school_isolation('allocations');
+
+-- A refund has no allocations, so it reduces the sum by its whole amount.
+create view guardian_credits with (security_invoker) as
+  select guardian_id, sum(amount - allocated_amount) as amount
+  from payments
+  where status = 'succeeded' and allocated_amount <> amount
+  group by guardian_id;
+grant select on guardian_credits to pg_database_owner;
+
+-- The latest reminder sent to each family.
+create table payment_reminders (
+  school_id uuid not null,
+  guardian_id uuid primary key,
+  sent_date date not null,
+  foreign key (school_id, guardian_id) references guardians (school_id, id) on delete cascade
+);
+call enable_school_isolation('payment_reminders');

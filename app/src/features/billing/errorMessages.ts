@@ -1,4 +1,17 @@
 import type { billingErrors } from '@attendance/contract';
 import type { Message } from '../../i18n/defineMessages';
 
-export const billingErrorMessages: Record<keyof typeof billingErrors, Message> = {};
+export const billingErrorMessages: Record<keyof typeof billingErrors, Message> = {
+  nothing_to_pay: {
+    en: 'These charges have already been paid or cancelled.',
+    pl: 'Te należności są już opłacone lub anulowane.',
+  },
+  refund_exceeds_credit: {
+    en: 'A refund cannot exceed the credit. Cancel the paid charge first.',
+    pl: 'Zwrot nie może przekroczyć nadpłaty. Najpierw anuluj opłaconą należność.',
+  },
+  payment_already_refunded: {
+    en: 'This money has been refunded. Void the refund first.',
+    pl: 'Te pieniądze zostały już zwrócone. Najpierw unieważnij zwrot.',
+  },
+};

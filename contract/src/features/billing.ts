@@ -1,3 +1,0 @@
-export const billingErrors = {} as const;
-
-export const billingRoutes = {};

@@ -1,0 +1,3 @@
+export * from './discount';
+export * from './ledger';
+export * from './routes';
