@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import type { SchoolScope } from '../../../core/access/schoolScope';
+import { requireFound } from '../../../core/errors';
+
+interface EnrolmentTarget {
+  /** Null for a child who has no record yet. */
+  childId: string | null;
+  groupId: string;
+  /** Defaults to today, or to tomorrow once the group's classes of today have ended. */
+  firstDate?: string | null;
+}
+
+export interface EnrolmentPlan {
+  /** Not before the group starts, and after the child's previous enrolment in it. */
+  firstDate: string;
+  firstClassDate: string | null;
+  /** YYYY-MM of the first class, or of `firstDate` if none is planned. */
+  firstMonth: string;
+  monthlyPrice: number;
+  groupLastDate: string | null;
+  isAlreadyEnrolled: boolean;
+  isChildArchived: boolean;
+}
+
+/** Extends each target with its plan, keeping their order. */
+export async function planEnrolments<Target extends EnrolmentTarget>(
+  { db, now, today }: SchoolScope,
+  targets: readonly Target[],
+): Promise<(Target & EnrolmentPlan)[]> {
+  const { rows } = await sql<EnrolmentPlan>`
+    select start.first_date, first_class.date as first_class_date,
+      to_char(coalesce(first_class.date, start.first_date), 'YYYY-MM') as first_month,
+      g.monthly_price, g.last_date as group_last_date,
+      exists (
+        select from active_enrolments(${today}) e where e.child_id = t.child_id and e.group_id = g.id
+      ) as is_already_enrolled,
+      exists (select from children where id = t.child_id and archived_at is not null) as is_child_archived
+    from unnest(
+      ${targets.map(({ childId }) => childId)}::uuid[],
+      ${targets.map(({ groupId }) => groupId)}::uuid[],
+      ${targets.map(({ firstDate }) => firstDate ?? null)}::date[]
+    ) with ordinality as t (child_id, group_id, first_date, index)
+    join groups g on g.id = t.group_id
+    cross join lateral (
+      select case when max(ends_at) <= ${now} then ${today}::date + 1 else ${today}::date end as date
+      from classes where group_id = g.id and date = ${today} and status <> 'cancelled'
+    ) default_start
+    cross join lateral (
+      select greatest(coalesce(t.first_date, default_start.date), g.first_date, max(e.last_date) + 1) as first_date
+      from enrolments e where e.child_id = t.child_id and e.group_id = g.id and e.last_date >= e.first_date
+    ) start
+    left join lateral (
+      select date from classes where group_id = g.id and date >= start.first_date and status <> 'cancelled'
+      order by date limit 1
+    ) first_class on true
+    order by t.index`.execute(db);
+  // An unknown group drops its row, which leaves the last target without one.
+  return targets.map((target, index) => ({ ...target, ...requireFound(rows[index], 'Group') }));
+}
