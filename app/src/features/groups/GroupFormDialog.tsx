@@ -1,0 +1,67 @@
+import { DEFAULT_MAKEUP_WINDOW_DAYS, groupInput, type GroupSummary } from '@attendance/contract';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useApiWrite } from '../../api/useApiWrite';
+import { useSchoolTime } from '../../session/useSchoolTime';
+import { DateField } from '../../ui/form/DateField';
+import { FormDialog } from '../../ui/form/FormDialog';
+import { AmountField, IntegerField } from '../../ui/form/ParsedField';
+import { SelectField } from '../../ui/form/SelectField';
+import { TextField } from '../../ui/form/TextField';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
+import { Columns } from '../../ui/layout/Columns';
+import { useGroupsMessages } from './messages';
+
+interface GroupFormDialogProps {
+  group?: GroupSummary;
+  onCreated?: (groupId: string) => void;
+  onClose: () => void;
+}
+
+export function GroupFormDialog({ group, onCreated, onClose }: GroupFormDialogProps): ReactElement {
+  const t = useGroupsMessages();
+  const write = useApiWrite();
+  const today = useSchoolTime().date;
+  const { data: teachers = [] } = useApiQuery('listTeachers', {});
+  const form = useSchemaForm({
+    schema: groupInput,
+    defaultValues: group ?? { firstDate: today, makeupWindowDays: DEFAULT_MAKEUP_WINDOW_DAYS },
+    onSubmit: async (values) => {
+      if (group) {
+        await write('updateGroup', { groupId: group.id, ...values });
+      } else {
+        const { id } = await write('createGroup', values);
+        onCreated?.(id);
+      }
+      onClose();
+    },
+  });
+  const teacherOptions = [
+    { value: null, label: t('noTeacher') },
+    ...teachers.map((teacher) => ({ value: teacher.id, label: teacher.name })),
+  ];
+  return (
+    <FormDialog title={t(group ? 'editGroup' : 'addGroup')} form={form} onClose={onClose}>
+      <TextField form={form} name="name" label={t('name')} />
+      <Columns minColumnWidth={130}>
+        <IntegerField form={form} name="capacity" label={t('capacity')} />
+        <AmountField form={form} name="monthlyPrice" label={t('monthlyPrice')} />
+      </Columns>
+      <SelectField form={form} name="teacherId" label={t('teacher')} options={teacherOptions} />
+      <Columns minColumnWidth={200}>
+        <DateField form={form} name="firstDate" label={t('firstDate')} />
+        <DateField form={form} name="lastDate" label={t('lastDate')} isOptional />
+      </Columns>
+      <Columns minColumnWidth={200}>
+        <IntegerField
+          form={form}
+          name="makeupWindowDays"
+          label={t('makeupWindow')}
+          hint={t('makeupWindowHint')}
+          unit={t('daysUnit')}
+        />
+        <TextField form={form} name="category" label={t('category')} hint={t('categoryHint')} isOptional />
+      </Columns>
+    </FormDialog>
+  );
+}
