@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { monitorConnectivity } from './api/connectivity';
+import { useCommonMessages } from './i18n/commonMessages';
 import { useLanguage } from './i18n/defineMessages';
+import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { UserQueryProvider } from './offline/UserQueryProvider';
 import { ServicesContext, type Services } from './services';
@@ -16,6 +18,7 @@ interface AppProps {
 export function App({ services, restoration }: AppProps): ReactElement | null {
   const { platform } = services;
   const { colors, isDark } = useTheme();
+  const common = useCommonMessages();
   const language = useLanguage();
   const [isRestored, setIsRestored] = useState(false);
 
@@ -39,7 +42,9 @@ export function App({ services, restoration }: AppProps): ReactElement | null {
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colors.background }}>
         <UserQueryProvider>
-          <RootNavigator />
+          <CrashBoundary recoveryLabel={common('retry')} onRecover={platform.restartApp}>
+            <RootNavigator />
+          </CrashBoundary>
         </UserQueryProvider>
         <OverlayHost />
       </SafeAreaProvider>

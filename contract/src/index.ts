@@ -9,6 +9,7 @@ export * from './core/formatDate';
 export * from './core/language';
 export * from './core/links';
 export * from './core/money';
+export * from './core/monitoringEvent';
 export * from './core/route';
 export * from './core/shape';
 export * from './core/text';

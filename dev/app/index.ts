@@ -1,3 +1,4 @@
+import { DISABLED_MONITOR } from '@attendance/app/src/platform/monitor';
 import { createPhonePlatform } from '@attendance/app/src/platform/phone/createPhonePlatform';
 import { startApp } from '@attendance/app/src/startApp';
 import Constants from 'expo-constants';
@@ -11,6 +12,7 @@ const { locale, timeZone } = Intl.DateTimeFormat().resolvedOptions();
 const platform = createPhonePlatform({
   serverUrl: `http://${developmentHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
   locale: { languageTags: [locale], timeZone },
+  monitor: DISABLED_MONITOR,
   externalPages: {
     paymentReturnTarget: 'app',
     openPaymentPage: (url) => Linking.openURL(url),

@@ -19,8 +19,9 @@ create policy school_isolation on schools using (id = (select current_school_id(
 grant select, update on schools to pg_database_owner;
 
 create function is_trial_expired(school schools, request_time timestamptz) returns boolean
-language sql immutable
-return school.plan <> 'active' and school.trial_ends_at <= request_time;
+language sql immutable as $$
+  select school.plan <> 'active' and school.trial_ends_at <= request_time
+$$;
 
 -- An ended membership keeps its row, because attendance and audit records refer to it.
 create table memberships (

@@ -2,6 +2,7 @@ import type { Feature } from './core/feature';
 import { deleteOldIdempotencyKeysSweep } from './core/http/idempotency';
 import type { Job, Sweep } from './core/jobs/job';
 import { sendMailJob } from './core/mail/enqueueMail';
+import { deleteExpiredRateLimitsSweep } from './core/rateLimits/rateLimiter';
 import { absencesFeature } from './features/absences';
 import { accountFeature } from './features/account';
 import { attendanceFeature } from './features/attendance';
@@ -82,5 +83,6 @@ export const jobs: Job<never>[] = [sendMailJob, ...features.flatMap((feature) =>
 
 export const sweeps: Sweep[] = [
   deleteOldIdempotencyKeysSweep,
+  deleteExpiredRateLimitsSweep,
   ...features.flatMap((feature) => feature.sweeps ?? []),
 ];

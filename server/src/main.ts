@@ -7,8 +7,28 @@ import { createServer } from './server';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-const settings = readSettings(process.env);
-await migrateDatabase(settings.databaseUrl, MIGRATIONS_DIRECTORY);
+async function runStartupStep<Result>(
+  failureText: string,
+  step: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await step();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    console.error(`${failureText}\n${message || code}`);
+    process.exit(1);
+  }
+}
+
+const settings = await runStartupStep('The settings are invalid:', () => readSettings(process.env));
+await runStartupStep('Cannot migrate the database at DATABASE_URL:', () =>
+  migrateDatabase(settings.databaseUrl, MIGRATIONS_DIRECTORY),
+);
 const server = await createServer({ settings, clock: systemClock, webDirectory: WEB_BUILD_DIRECTORY });
-await server.start();
-closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, () => server.close());
+closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err }) => {
+  if (err) {
+    server.services.errorReporter.reportError(err, 'process');
+  }
+  await server.close();
+});
+await runStartupStep(`Cannot start on port ${settings.port}:`, () => server.start());

@@ -1,9 +1,16 @@
-import { DarkTheme, DefaultTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import type { LinkingOptions, ParamListBase, PathConfigMap, Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../services';
 import { useTheme } from '../ui/theme/useTheme';
+import { renderScreenLayout } from './CrashBoundary';
 import { getPendingPath, setPendingPath } from './pendingPath';
 import type { ScreenDefinition } from './screenDefinition';
 import { TABS_ROUTE_NAME } from './useScreenNavigation';
@@ -51,6 +58,7 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
   const { screens, rootRouteName, defaultPath, tabs, Shell } = props;
   const { platform } = useServices();
   const theme = useNavigationTheme();
+  const containerRef = useNavigationContainerRef<ParamListBase>();
   const [{ linking, initialState, isPendingPathUsed }] = useState(() => {
     const config = buildLinkConfig(props);
     const [pendingState, defaultState] = [getPendingPath(), defaultPath].map((path) =>
@@ -71,10 +79,17 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
   }, [isPendingPathUsed]);
 
   return (
-    <NavigationContainer linking={linking} initialState={initialState} theme={theme}>
+    <NavigationContainer
+      ref={containerRef}
+      onReady={() => platform.monitor.trackNavigation(containerRef)}
+      linking={linking}
+      initialState={initialState}
+      theme={theme}
+    >
       <Stack.Navigator
         initialRouteName={rootRouteName}
         screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
         layout={Shell && (({ children }) => <Shell>{children}</Shell>)}
       >
         {tabs && <Stack.Screen name={TABS_ROUTE_NAME} component={tabs.Navigator} />}

@@ -1,9 +1,11 @@
+import { ROLES, SETUP_STEP_COUNT } from '@attendance/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactElement } from 'react';
 import { useAudience, useMembership } from '../session/useSession';
 import { ScreenChromeContext, type ScreenChrome } from '../ui/screen/screenChrome';
 import { useLayout } from '../ui/theme/useLayout';
 import { appFeatures } from './appFeatures';
+import { renderScreenLayout } from './CrashBoundary';
 import { MemberShell } from './MemberShell';
 import { MoreScreen } from './MoreScreen';
 import { publicScreens } from './publicScreens';
@@ -13,7 +15,6 @@ import { ScreenStack } from './ScreenStack';
 import { useSections } from './sections';
 import { TabBar } from './TabBar';
 import { TABS_ROUTE_NAME } from './useScreenNavigation';
-import { ROLES, SETUP_STEP_COUNT } from '@attendance/contract';
 
 const Tabs = createBottomTabNavigator();
 
@@ -36,7 +37,11 @@ function useScreens(): { tabScreens: ScreenDefinition[]; stackScreens: ScreenDef
 function TabNavigator(): ReactElement {
   const { tabScreens } = useScreens();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabScreens.map(({ name, getComponent }) => (
         <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}

@@ -1,5 +1,6 @@
 import type { FileContent, Language } from '@attendance/contract';
 import type { ComponentType } from 'react';
+import type { Monitor } from './monitor';
 import type { Notifier } from './notifier';
 
 export interface KeyValueStorage {
@@ -65,12 +66,14 @@ export interface Platform {
   storage: KeyValueStorage;
   refreshTokens: RefreshTokenStore;
   notifier: Notifier;
+  monitor: Monitor;
   externalPages: ExternalPages;
   files: DeviceFiles;
   /** Shows a PDF inside a screen. Without it, documents open through `externalPages`. */
   EmbeddedDocument?: ComponentType<{ url: string; title: string }>;
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
   generateId(): string;
+  restartApp(): void;
   /** Must resolve before expo-camera decodes a QR code. */
   prepareQrDecoder(): Promise<void>;
   playSelectionFeedback(): void;

@@ -1,16 +1,18 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
-import { pino } from 'pino';
 import type { Clock } from './clock';
 import { createDatabase, type Database } from './db/database';
 import { createPool } from './db/pool';
 import { createMailer, type Mailer } from './mail/mailer';
+import { createErrorReporter, type ErrorReporter } from './monitoring/errorReporter';
+import { createLogger } from './monitoring/logger';
 import type { Settings } from './settings/settings';
 
 export interface Services {
   settings: Settings;
   clock: Clock;
   logger: FastifyBaseLogger;
+  errorReporter: ErrorReporter;
   mailer: Mailer;
   /** Bypasses row-level security. For accounts, resolving a code or webhook, and finding due work. */
   unscopedDb: Database;
@@ -19,14 +21,22 @@ export interface Services {
 }
 
 export function createServices(settings: Settings, clock: Clock): Services {
-  const logger = pino({ level: settings.logLevel });
+  const logger = createLogger(settings.logLevel);
   const pool = createPool(settings.databaseUrl, settings.databasePoolSize, (error) => {
     logger.warn({ err: error }, 'Database connection failed');
   });
-  return { settings, clock, logger, pool, unscopedDb: createDatabase(pool), mailer: createMailer(settings) };
+  return {
+    settings,
+    clock,
+    logger,
+    pool,
+    unscopedDb: createDatabase(pool),
+    mailer: createMailer(settings),
+    errorReporter: createErrorReporter(logger, settings.sentryDsn),
+  };
 }
 
-export async function closeServices({ mailer, pool }: Services): Promise<void> {
+export async function closeServices({ mailer, pool, errorReporter }: Services): Promise<void> {
   mailer.close();
-  await pool.end();
+  await Promise.all([pool.end(), errorReporter.close()]);
 }

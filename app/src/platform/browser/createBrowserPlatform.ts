@@ -2,6 +2,7 @@ import { del, get, keys, set } from 'idb-keyval';
 import type { KeyValueStorage, Platform, SystemAppearance } from '../platform';
 import { EmbeddedDocument } from './EmbeddedDocument';
 import { browserFiles } from './files';
+import { createBrowserMonitor } from './monitor';
 import { createBrowserNotifier } from './notifier';
 
 const indexedDbStorage: KeyValueStorage = {
@@ -46,6 +47,7 @@ export function createBrowserPlatform(serverUrl: string): Platform {
     storage: indexedDbStorage,
     refreshTokens: { transport: 'cookie', read: () => Promise.resolve(null), write: () => Promise.resolve() },
     notifier: createBrowserNotifier(),
+    monitor: createBrowserMonitor(serverUrl),
     externalPages: {
       paymentReturnTarget: 'web',
       openPaymentPage: async (url) => window.location.assign(url),
@@ -55,6 +57,7 @@ export function createBrowserPlatform(serverUrl: string): Platform {
     EmbeddedDocument,
     fetch: (url, init) => fetch(url, { ...init, credentials: 'include' }),
     generateId: () => crypto.randomUUID(),
+    restartApp: () => window.location.assign('/'),
     prepareQrDecoder: async () => (await import('./qrDecoder')).configureBundledQrDecoder(),
     playSelectionFeedback: () => undefined,
     applyAppearance,

@@ -1,6 +1,7 @@
 import { APP_LINK_PREFIX } from '@attendance/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { selectionAsync } from 'expo-haptics';
@@ -28,7 +29,7 @@ const secureTokenStore: RefreshTokenStore = {
 
 /** `locale` and `externalPages` are parameters because Expo Go lacks their native modules. */
 export function createPhonePlatform(
-  options: Pick<Platform, 'serverUrl' | 'locale' | 'externalPages'>,
+  options: Pick<Platform, 'serverUrl' | 'locale' | 'externalPages' | 'monitor'>,
 ): Platform {
   // The default reachability probe calls a third party.
   NetInfo.configure({
@@ -46,6 +47,7 @@ export function createPhonePlatform(
     files: phoneFiles,
     fetch: (url, init) => fetch(url, init),
     generateId: randomUUID,
+    restartApp: () => void reloadAppAsync(),
     prepareQrDecoder: () => Promise.resolve(),
     playSelectionFeedback: () => void selectionAsync(),
     applyAppearance({ isDark, backgroundColor }): void {

@@ -4,10 +4,13 @@ import fastifyCors from '@fastify/cors';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Feature } from '../feature';
+import { applyRateLimits } from '../rateLimits/rateLimiter';
 import type { Services } from '../services';
-import { handleError } from './errorHandler';
+import { createErrorHandler } from './errorHandler';
 import { buildOpenApiDocument } from './openApi';
 import { registerRoutes } from './registerRoutes';
+import { registerRequestLog } from './requestLog';
+import { registerSecurityHeaders } from './securityHeaders';
 import { registerWebApp } from './webApp';
 
 const MAX_JSON_BODY_BYTES = 512 * 1024;
@@ -18,6 +21,7 @@ export async function createHttpApp(
   webDirectory?: string,
 ): Promise<FastifyInstance> {
   const { settings, logger, unscopedDb } = services;
+  const handleError = createErrorHandler(services.errorReporter);
   const app = fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -28,6 +32,8 @@ export async function createHttpApp(
     frameworkErrors: handleError,
   });
   app.setErrorHandler(handleError);
+  registerSecurityHeaders(app, settings);
+  registerRequestLog(app);
   // Only JSON is accepted, so a cross-site form cannot post with the refresh cookie.
   app.removeContentTypeParser('text/plain');
   await app.register(fastifyCookie);
@@ -45,13 +51,14 @@ export async function createHttpApp(
     await sql`select 1`.execute(unscopedDb);
     return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
+  app.get('/api/monitoring', () => ({ sentryDsn: settings.sentryDsn ?? null }));
   let openApiDocument: object | undefined;
   app.get('/api/openapi.json', () => (openApiDocument ??= buildOpenApiDocument()));
 
   await registerRoutes(
     app,
     services,
-    features.flatMap((feature) => feature.routes),
+    features.flatMap((feature) => feature.routes).map((route) => applyRateLimits(services, route)),
   );
   for (const { registerPlugin } of features) {
     if (registerPlugin) {

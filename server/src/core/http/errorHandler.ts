@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@attendance/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../errors';
+import type { ErrorReporter } from '../monitoring/errorReporter';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
@@ -25,15 +26,15 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
-export function handleError(
-  error: FastifyError | ApiError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const { status, code, message, extras } = toApiError(error);
-  if (code === 'internal_error') {
-    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-  }
-  const body: ErrorBody = { error: { code, message, ...extras } };
-  void reply.status(status).send(body);
+type ErrorHandler = (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) => void;
+
+export function createErrorHandler(errorReporter: ErrorReporter): ErrorHandler {
+  return (error, request, reply) => {
+    const { status, code, message, extras } = toApiError(error);
+    if (code === 'internal_error') {
+      errorReporter.reportError(error, `${request.method} ${request.routeOptions.url}`);
+    }
+    const body: ErrorBody = { error: { code, message, ...extras } };
+    void reply.status(status).send(body);
+  };
 }

@@ -34,7 +34,7 @@ export async function startWorker(services: Services, jobs: Job<never>[], sweeps
     ),
   });
   runner.events.on('job:error', ({ job, error }) => {
-    services.logger.error({ err: error, job: job.task_identifier, attempt: job.attempts }, 'Job failed');
+    services.errorReporter.reportError(error, job.task_identifier);
   });
   return runner;
 }

@@ -21,8 +21,6 @@ export interface Settings {
   operators: OperatorSettings;
 }
 
-export class SettingsError extends Error {}
-
 const ORIGIN_PATTERN = /^https?:\/\/[^/\s]+\/?$/;
 const ORIGIN_MESSAGE = '${path} must be an origin such as https://school.example.com';
 
@@ -51,7 +49,7 @@ const environmentSchema = object({
     .email(),
   TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
   LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  SENTRY_DSN: string(),
+  SENTRY_DSN: string().matches(/^https?:\/\/\w+@[^/\s]+\/\S+$/, '${path} must be a Sentry DSN'),
 }).concat(operatorVariables);
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -78,6 +76,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
       operators: toOperatorSettings(variables),
     };
   } catch (error) {
-    throw error instanceof ValidationError ? new SettingsError(error.errors.join('\n')) : error;
+    throw error instanceof ValidationError ? new Error(error.errors.join('\n')) : error;
   }
 }

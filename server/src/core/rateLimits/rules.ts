@@ -1,0 +1,41 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, type RouteName } from '@attendance/contract';
+
+export interface RateLimitRule {
+  /** Routes that use the same rule share its counters. */
+  name: string;
+  /** What a counter belongs to: the client's network, the `email` of the body, or their combination. */
+  key: ('network' | 'email')[];
+  maxCount: number;
+  windowMs: number;
+  countsFailuresOnly?: boolean;
+}
+
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+const PASSWORD_ATTEMPTS: RateLimitRule[] = [
+  {
+    name: 'passwordsByNetwork',
+    key: ['network'],
+    maxCount: 100,
+    windowMs: QUARTER_HOUR_MS,
+    countsFailuresOnly: true,
+  },
+  {
+    name: 'passwordsByPair',
+    key: ['network', 'email'],
+    maxCount: 10,
+    windowMs: QUARTER_HOUR_MS,
+    countsFailuresOnly: true,
+  },
+  // Higher than one network can reach, so that a stranger cannot lock the owner out.
+  { name: 'passwordsByEmail', key: ['email'], maxCount: 100, windowMs: HOUR_MS, countsFailuresOnly: true },
+];
+
+// Limits by network leave room for a hall full of parents on one Wi-Fi.
+export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
+  signIn: PASSWORD_ATTEMPTS,
+  register: [
+    { name: 'registrations', key: ['network'], maxCount: 200, windowMs: DAY_MS },
+    ...PASSWORD_ATTEMPTS,
+  ],
+};
