@@ -10,6 +10,10 @@ const MAX_GROUP_DURATION_DAYS = 3660;
 export const groupsErrors = {
   group_limit_reached: 409,
   capacity_below_enrolments: 409,
+  group_is_archived: 409,
+  group_has_earlier_classes: 409,
+  group_has_enrolments: 409,
+  group_has_history: 409,
 } as const;
 
 export const groupInput = object({
@@ -53,6 +57,33 @@ export const groupSummaryFields = {
 export const groupSummaryShape = shape.object(groupSummaryFields);
 export type GroupSummary = Infer<typeof groupSummaryShape>;
 
+const teacherGroupShape = shape.object({
+  id: shape.id,
+  name: shape.string,
+  weeklyTimes: shape.array(weeklyTimeShape),
+  enrolledCount: shape.integer,
+});
+export type TeacherGroup = Infer<typeof teacherGroupShape>;
+
+const participantShape = shape.object({
+  childId: shape.id,
+  name: shape.string,
+  birthDate: shape.nullable(shape.date),
+  safetyNote: shape.nullable(shape.string),
+  firstDate: shape.date,
+  guardians: shape.array(
+    shape.object({ id: shape.id, name: shape.string, email: shape.nullable(shape.string), phone: shape.nullable(shape.string) }),
+  ),
+});
+export type Participant = Infer<typeof participantShape>;
+
+const groupDetailShape = shape.object({
+  ...groupSummaryFields,
+  participants: shape.array(participantShape),
+  isDeletable: shape.boolean,
+});
+export type GroupDetail = Infer<typeof groupDetailShape>;
+
 export const groupsRoutes = {
   listGroups: defineRoute({
     method: 'GET',
@@ -76,5 +107,44 @@ export const groupsRoutes = {
     summary: 'Update a group; a changed capacity rebalances its waiting list',
     access: ['admin'],
     input: groupInput,
+  }),
+  getGroup: defineRoute({
+    method: 'GET',
+    path: '/api/groups/:groupId',
+    summary: 'Get a group with its enrolled children',
+    access: ['admin'],
+    output: groupDetailShape,
+  }),
+  archiveGroup: defineRoute({
+    method: 'POST',
+    path: '/api/groups/:groupId/archive',
+    summary: 'Archive an empty or ended group; this ends its classes and rejects its open requests',
+    access: ['admin'],
+  }),
+  restoreGroup: defineRoute({
+    method: 'POST',
+    path: '/api/groups/:groupId/restore',
+    summary: 'Restore an archived group',
+    access: ['admin'],
+  }),
+  deleteGroup: defineRoute({
+    method: 'DELETE',
+    path: '/api/groups/:groupId',
+    summary: 'Delete a group that nothing refers to',
+    access: ['admin'],
+  }),
+  listTeacherGroups: defineRoute({
+    method: 'GET',
+    path: '/api/own-groups',
+    summary: "List the teacher's active groups",
+    access: ['teacher'],
+    output: shape.array(teacherGroupShape),
+  }),
+  getParticipants: defineRoute({
+    method: 'GET',
+    path: '/api/groups/:groupId/participants',
+    summary: "Get a group's children with their safety notes and guardians' contacts",
+    access: ['teacher', 'admin'],
+    output: shape.object({ groupName: shape.string, participants: shape.array(participantShape) }),
   }),
 };

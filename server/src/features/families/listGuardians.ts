@@ -1,29 +1,31 @@
-import type { GuardianSummary, Page } from '@attendance/contract';
+import type { FamilyFilter, GuardianSummary, Page } from '@attendance/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { fetchPage, matchesSearch } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
-import { matchesGuardianSearch } from './searchText';
+import { matchesGuardianSearch, type PersonSearch } from './searchText';
+import { selectGuardians } from './selectGuardians';
 
-function selectGuardianSummaries({ db }: SchoolScope): SelectQueryBuilder<DB, 'guardians', GuardianSummary> {
-  return db
-    .selectFrom('guardians')
-    .select([
-      'guardians.id',
-      'guardians.name',
-      'guardians.email',
-      'guardians.phone',
-      sql<boolean>`guardians.user_id is not null`.as('hasLogin'),
-      sql<string[]>`array(
-        select children.name from child_guardians join children on children.id = child_guardians.child_id
-        where child_guardians.guardian_id = guardians.id
-          and (children.archived_at is null or guardians.archived_at is not null)
-        order by children.name
-      )`.as('childNames'),
-    ])
-    .where('guardians.mergedIntoId', 'is', null)
-    .orderBy('guardians.name')
-    .orderBy('guardians.id');
+/** A guardian who only shares the children of other guardians is listed within their families. */
+const isFamilyRepresentative = sql<boolean>`(
+  exists (select from children where primary_guardian_id = guardians.id)
+  or not exists (select from child_guardians where guardian_id = guardians.id)
+)`;
+
+const FILTER_CONDITIONS: Record<FamilyFilter, RawBuilder<boolean>> = {
+  current: sql`guardians.archived_at is null and ${isFamilyRepresentative}`,
+  withoutLogin: sql`guardians.archived_at is null and guardians.user_id is null and ${isFamilyRepresentative}`,
+  archived: sql`guardians.archived_at is not null`,
+};
+
+function selectGuardianSummaries(scope: SchoolScope): SelectQueryBuilder<DB, 'guardians', GuardianSummary> {
+  const childNames = sql<string[]>`array(
+    select children.name from child_guardians join children on children.id = child_guardians.child_id
+    where child_guardians.guardian_id = guardians.id
+      and (children.archived_at is null or guardians.archived_at is not null)
+    order by children.name
+  )`;
+  return selectGuardians(scope).select(childNames.as('childNames')).orderBy('guardians.name').orderBy('guardians.id');
 }
 
 function matchesGuardianOrChild(search: string): RawBuilder<boolean> {
@@ -33,11 +35,21 @@ function matchesGuardianOrChild(search: string): RawBuilder<boolean> {
   ))`;
 }
 
-export function searchGuardians(
-  scope: SchoolScope,
-  search: string | null,
-  offset: number,
-): Promise<Page<GuardianSummary>> {
+function matchesFamilyMember(search: string): RawBuilder<boolean> {
+  return sql`(${matchesGuardianOrChild(search)} or guardians.id in (
+    select children.primary_guardian_id from guardians
+    join child_guardians on child_guardians.guardian_id = guardians.id
+    join children on children.id = child_guardians.child_id
+    where ${matchesGuardianSearch(search)}
+  ))`;
+}
+
+export function searchGuardians(scope: SchoolScope, { search, offset }: PersonSearch): Promise<Page<GuardianSummary>> {
   const query = selectGuardianSummaries(scope).where('guardians.archivedAt', 'is', null);
   return fetchPage(search ? query.where(matchesGuardianOrChild(search)) : query, offset);
+}
+
+export function listFamilies(scope: SchoolScope, { search, offset }: PersonSearch, filter: FamilyFilter): Promise<Page<GuardianSummary>> {
+  const query = selectGuardianSummaries(scope).where(FILTER_CONDITIONS[filter]);
+  return fetchPage(search ? query.where(matchesFamilyMember(search)) : query, offset);
 }

@@ -1,25 +1,43 @@
 import { routes } from '@attendance/contract';
 import { requireGuardianId } from '../../core/access/memberScope';
-import { allowRole } from '../../core/access/objectRules';
+import { allowRole, authorizeChild, authorizeGuardian } from '../../core/access/objectRules';
 import { implementMemberRoute } from '../../core/http/implementRoute';
 import { addChild } from './addChild';
-import { searchChildren, selectChildSummaries } from './listChildren';
-import { searchGuardians } from './listGuardians';
+import { archiveChildren, restoreChild } from './archiveChildren';
+import { restoreFamily } from './archiveFamilyRecords';
+import { getChildProfile, updateChild } from './childProfile';
+import { deleteChild } from './deleteChild';
+import { updateGuardian } from './guardianDetails';
+import { setPrimaryGuardian } from './guardianLinks';
+import { searchChildren, selectCurrentChildren } from './listChildren';
+import { listFamilies, searchGuardians } from './listGuardians';
 
 export const familiesRoutes = [
+  implementMemberRoute(routes.listFamilies, {
+    authorize: allowRole,
+    handle: (context) => listFamilies(context, context.input, context.input.filter ?? 'current'),
+  }),
+
+  implementMemberRoute(routes.restoreFamily, { authorize: authorizeGuardian, handle: restoreFamily }),
+
   implementMemberRoute(routes.searchGuardians, {
     authorize: allowRole,
-    handle: (context) => searchGuardians(context, context.input.search, context.input.offset),
+    handle: (context) => searchGuardians(context, context.input),
+  }),
+
+  implementMemberRoute(routes.updateGuardian, {
+    authorize: authorizeGuardian,
+    handle: (context, guardian) => updateGuardian(context, guardian, context.input),
   }),
 
   implementMemberRoute(routes.searchChildren, {
     authorize: allowRole,
-    handle: (context) => searchChildren(context, context.input.search, context.input.offset),
+    handle: (context) => searchChildren(context, context.input),
   }),
 
   implementMemberRoute(routes.listOwnChildren, {
-    authorize: allowRole,
-    handle: (context) => selectChildSummaries(context).execute(),
+    authorize: requireGuardianId,
+    handle: (context, guardianId) => selectCurrentChildren(context, guardianId).execute(),
   }),
 
   implementMemberRoute(routes.addOwnChild, {
@@ -27,5 +45,32 @@ export const familiesRoutes = [
     handle: async (context, primaryGuardianId) => ({
       id: await addChild(context, { ...context.input, primaryGuardianId, otherGuardianIds: [] }),
     }),
+  }),
+
+  implementMemberRoute(routes.getChild, { authorize: authorizeChild, handle: getChildProfile }),
+
+  implementMemberRoute(routes.updateChild, {
+    authorize: authorizeChild,
+    handle: (context, child) => updateChild(context, child, context.input),
+  }),
+
+  implementMemberRoute(routes.deleteChild, {
+    authorize: authorizeChild,
+    handle: (context, child) => deleteChild(context, child.id),
+  }),
+
+  implementMemberRoute(routes.archiveChild, {
+    authorize: authorizeChild,
+    handle: (context, child) => archiveChildren(context, [child.id]),
+  }),
+
+  implementMemberRoute(routes.restoreChild, {
+    authorize: authorizeChild,
+    handle: (context, child) => restoreChild(context, child.id),
+  }),
+
+  implementMemberRoute(routes.setPrimaryGuardian, {
+    authorize: authorizeChild,
+    handle: (context, child) => setPrimaryGuardian(context, child.id, context.input.guardianId),
   }),
 ];

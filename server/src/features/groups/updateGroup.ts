@@ -1,38 +1,51 @@
 import type { GroupInput } from '@attendance/contract';
+import type { Selectable } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
-import { selectActiveEnrolments } from '../../core/db/queryHelpers';
+import type { Groups } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
+import { countActiveEnrolments } from './countEnrolments';
 import { assertCurrentTeachers } from './groupTeachers';
 import { lockGroup } from './lockGroups';
 
-async function assertCapacityCoversEnrolments(
-  { db, today }: SchoolScope,
-  groupId: string,
-  capacity: number,
-): Promise<void> {
-  const { enrolledCount } = await db
-    .selectFrom(selectActiveEnrolments(today).as('enrolments'))
-    .select((eb) => eb.fn.countAll<number>().as('enrolledCount'))
-    .where('groupId', '=', groupId)
-    .executeTakeFirstOrThrow();
+async function assertCapacityCoversEnrolments(scope: SchoolScope, groupId: string, capacity: number): Promise<void> {
+  const enrolledCount = await countActiveEnrolments(scope, groupId);
   if (capacity < enrolledCount) {
-    throw new ApiError(
-      'capacity_below_enrolments',
-      `Capacity ${capacity} is below the ${enrolledCount} active enrolments`,
-      {
-        details: { enrolledCount },
-      },
-    );
+    throw new ApiError('capacity_below_enrolments', `Capacity ${capacity} is below the ${enrolledCount} active enrolments`, {
+      details: { enrolledCount },
+    });
   }
 }
 
-export async function updateGroup(scope: SchoolScope, groupId: string, input: GroupInput): Promise<void> {
+async function assertNoClassBefore({ db }: SchoolScope, groupId: string, firstDate: string): Promise<void> {
+  const earlierClass = await db
+    .selectFrom('classes')
+    .select('date')
+    .where('groupId', '=', groupId)
+    .where('date', '<', firstDate)
+    .where('status', '!=', 'cancelled')
+    .limit(1)
+    .executeTakeFirst();
+  if (earlierClass) {
+    throw new ApiError('group_has_earlier_classes', `A class on ${earlierClass.date} precedes firstDate ${firstDate}`);
+  }
+}
+
+/** Locks and updates the group. Returns its row from before the update. */
+export async function updateGroup(scope: SchoolScope, groupId: string, input: GroupInput): Promise<Selectable<Groups>> {
   await assertCurrentTeachers(scope, [input.teacherId]);
-  const group = await lockGroup(scope, groupId);
-  await assertCapacityCoversEnrolments(scope, groupId, input.capacity);
+  const previous = await lockGroup(scope, groupId);
+  if (!previous.isActive) {
+    throw new ApiError('group_is_archived', `Group ${groupId} is archived`);
+  }
+  if (input.firstDate > previous.firstDate) {
+    await assertNoClassBefore(scope, groupId, input.firstDate);
+  }
   await scope.db.updateTable('groups').set(input).where('id', '=', groupId).execute();
-  if (input.monthlyPrice !== group.monthlyPrice) {
+  // Counted after the update, because extending an ended group reactivates its enrolments.
+  await assertCapacityCoversEnrolments(scope, groupId, input.capacity);
+  if (input.monthlyPrice !== previous.monthlyPrice) {
     await recordAuditEvent(scope, { action: 'price_changed', groupId, amount: input.monthlyPrice });
   }
+  return previous;
 }

@@ -1,0 +1,52 @@
+import { MAX_GUARDIANS_PER_CHILD } from '@attendance/contract';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
+import { ApiError } from '../../core/errors';
+import { insertGuardianLinks } from './createRecords';
+import { lockChild, lockCurrentGuardians } from './locks';
+
+async function listLinkedGuardianIds({ db }: SchoolScope, childId: string): Promise<string[]> {
+  const links = await db.selectFrom('childGuardians').select('guardianId').where('childId', '=', childId).execute();
+  return links.map((link) => link.guardianId);
+}
+
+export async function addGuardianLink(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
+  await lockCurrentGuardians(scope, [guardianId]);
+  await lockChild(scope, childId);
+  const linkedIds = await listLinkedGuardianIds(scope, childId);
+  if (linkedIds.includes(guardianId)) {
+    return;
+  }
+  if (linkedIds.length >= MAX_GUARDIANS_PER_CHILD) {
+    throw new ApiError('guardian_limit_reached', `A child has at most ${MAX_GUARDIANS_PER_CHILD} guardians`, {
+      details: { max: MAX_GUARDIANS_PER_CHILD },
+    });
+  }
+  await insertGuardianLinks(scope, [{ childId, guardianId }]);
+  await recordAuditEvent(scope, { action: 'guardian_linked', childId, guardianId });
+}
+
+export async function removeGuardianLink(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
+  const child = await lockChild(scope, childId);
+  if (child.primaryGuardianId === guardianId) {
+    throw new ApiError('guardian_is_primary', `Guardian ${guardianId} is the primary guardian of child ${childId}`);
+  }
+  const removedLink = await scope.db
+    .deleteFrom('childGuardians')
+    .where('childId', '=', childId)
+    .where('guardianId', '=', guardianId)
+    .returning('childId')
+    .executeTakeFirst();
+  if (removedLink) {
+    await recordAuditEvent(scope, { action: 'guardian_unlinked', childId, guardianId });
+  }
+}
+
+export async function setPrimaryGuardian(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
+  await lockCurrentGuardians(scope, [guardianId]);
+  await lockChild(scope, childId);
+  if (!(await listLinkedGuardianIds(scope, childId)).includes(guardianId)) {
+    throw new ApiError('not_found', 'Guardian not found');
+  }
+  await scope.db.updateTable('children').set({ primaryGuardianId: guardianId }).where('id', '=', childId).execute();
+}
