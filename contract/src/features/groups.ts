@@ -72,7 +72,12 @@ const participantShape = shape.object({
   safetyNote: shape.nullable(shape.string),
   firstDate: shape.date,
   guardians: shape.array(
-    shape.object({ id: shape.id, name: shape.string, email: shape.nullable(shape.string), phone: shape.nullable(shape.string) }),
+    shape.object({
+      id: shape.id,
+      name: shape.string,
+      email: shape.nullable(shape.string),
+      phone: shape.nullable(shape.string),
+    }),
   ),
 });
 export type Participant = Infer<typeof participantShape>;

@@ -2,7 +2,13 @@ import { object } from 'yup';
 import { field } from '../../core/field';
 import { defineRoute } from '../../core/route';
 import { createdShape, shape } from '../../core/shape';
-import { childInput, childUpdateInput, childWithGuardiansInput, guardianLinkInput, personSearchInput } from './inputs';
+import {
+  childInput,
+  childUpdateInput,
+  childWithGuardiansInput,
+  guardianLinkInput,
+  personSearchInput,
+} from './inputs';
 import { childProfileShape, childSearchResultShape, childSummaryShape } from './shapes';
 
 export const childRoutes = {
@@ -79,7 +85,7 @@ export const childRoutes = {
   unlinkGuardian: defineRoute({
     method: 'DELETE',
     path: '/api/children/:childId/guardians/:guardianId',
-    summary: "Remove a guardian, other than the primary one, from a child",
+    summary: 'Remove a guardian, other than the primary one, from a child',
     access: ['admin'],
     isAllowedAfterTrial: true,
   }),

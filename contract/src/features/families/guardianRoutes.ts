@@ -17,7 +17,7 @@ export const guardianRoutes = {
   getFamily: defineRoute({
     method: 'GET',
     path: '/api/families/:guardianId',
-    summary: 'Get a guardian with their children and balance',
+    summary: 'Get a guardian with their children and the other guardians of those',
     access: ['admin'],
     output: familyShape,
   }),

@@ -31,7 +31,10 @@ export type GuardianInput = Infer<typeof guardianInput>;
 const guardianChoiceInput = guardianInput
   .shape({ id: field.optional(field.id), name: field.optional(field.name) })
   .test('idOrName', ({ id, name }, context) => {
-    return Boolean(id ?? name) || context.createError({ path: `${context.path}.name`, message: createIssue('required') });
+    return (
+      Boolean(id ?? name) ||
+      context.createError({ path: `${context.path}.name`, message: createIssue('required') })
+    );
   });
 export type GuardianChoice = Infer<typeof guardianChoiceInput>;
 

@@ -1,5 +1,4 @@
 import { shape, type Infer } from '../../core/shape';
-import { balanceShape } from '../billing';
 
 const guardianFields = {
   id: shape.id,
@@ -11,7 +10,10 @@ const guardianFields = {
 const guardianShape = shape.object(guardianFields);
 export type Guardian = Infer<typeof guardianShape>;
 
-export const guardianSummaryShape = shape.object({ ...guardianFields, childNames: shape.array(shape.string) });
+export const guardianSummaryShape = shape.object({
+  ...guardianFields,
+  childNames: shape.array(shape.string),
+});
 export type GuardianSummary = Infer<typeof guardianSummaryShape>;
 
 const childSummaryFields = {
@@ -49,6 +51,5 @@ export const familyShape = shape.object({
   children: shape.array(childSummaryShape),
   /** The other guardians of `children`. */
   otherGuardians: shape.array(guardianShape),
-  balance: balanceShape,
 });
 export type Family = Infer<typeof familyShape>;

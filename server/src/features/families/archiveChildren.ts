@@ -19,11 +19,20 @@ export async function archiveChildren(scope: SchoolScope, childIds: readonly str
     )
     .executeTakeFirst();
   if (enrolledChild) {
-    throw new ApiError('child_is_enrolled', `Child ${enrolledChild.id} has an active enrolment or an open request`, {
-      details: { name: enrolledChild.name },
-    });
+    throw new ApiError(
+      'child_is_enrolled',
+      `Child ${enrolledChild.id} has an active enrolment or an open request`,
+      {
+        details: { name: enrolledChild.name },
+      },
+    );
   }
-  await db.updateTable('children').set({ archivedAt: now }).where(isAnyId('id', childIds)).where('archivedAt', 'is', null).execute();
+  await db
+    .updateTable('children')
+    .set({ archivedAt: now })
+    .where(isAnyId('id', childIds))
+    .where('archivedAt', 'is', null)
+    .execute();
 }
 
 export async function restoreChild({ db }: SchoolScope, childId: string): Promise<void> {

@@ -23,11 +23,21 @@ function isFamilyGuardian(primaryGuardianId: string): RawBuilder<boolean> {
  * Archives the guardian, the children whose primary guardian they are, and every other guardian
  * who is left without a child. Returns the archived guardians.
  */
-export async function archiveFamilyRecords(scope: SchoolScope, guardianId: string): Promise<Selectable<Guardians>[]> {
+export async function archiveFamilyRecords(
+  scope: SchoolScope,
+  guardianId: string,
+): Promise<Selectable<Guardians>[]> {
   const { db, now } = scope;
   await lockCurrentGuardians(scope, [guardianId]);
-  const children = await db.selectFrom('children').select('id').where('primaryGuardianId', '=', guardianId).execute();
-  await archiveChildren(scope, children.map((child) => child.id));
+  const children = await db
+    .selectFrom('children')
+    .select('id')
+    .where('primaryGuardianId', '=', guardianId)
+    .execute();
+  await archiveChildren(
+    scope,
+    children.map((child) => child.id),
+  );
   const archivedGuardians = await db
     .updateTable('guardians')
     .set({ archivedAt: now })
@@ -37,7 +47,10 @@ export async function archiveFamilyRecords(scope: SchoolScope, guardianId: strin
     .returningAll()
     .execute();
   if (!archivedGuardians.some((guardian) => guardian.id === guardianId)) {
-    throw new ApiError('guardian_has_linked_children', `Guardian ${guardianId} is linked to a child of another family`);
+    throw new ApiError(
+      'guardian_has_linked_children',
+      `Guardian ${guardianId} is linked to a child of another family`,
+    );
   }
   return archivedGuardians;
 }
@@ -48,7 +61,12 @@ export async function restoreFamily({ db }: SchoolScope, guardian: Selectable<Gu
   if (guardian.mergedIntoId !== null || guardian.anonymisedAt !== null) {
     throw new ApiError('not_found', `Guardian ${id} was merged or anonymised`);
   }
-  await db.updateTable('children').set({ archivedAt: null }).where('primaryGuardianId', '=', id).where('archivedAt', '=', archivedAt).execute();
+  await db
+    .updateTable('children')
+    .set({ archivedAt: null })
+    .where('primaryGuardianId', '=', id)
+    .where('archivedAt', '=', archivedAt)
+    .execute();
   await db
     .updateTable('guardians')
     .set({ archivedAt: null })

@@ -17,7 +17,10 @@ function listChildGuardians(scope: SchoolScope, child: Selectable<Children>): Pr
     .execute();
 }
 
-export async function getChildProfile(scope: MemberScope, child: Selectable<Children>): Promise<ChildProfile> {
+export async function getChildProfile(
+  scope: MemberScope,
+  child: Selectable<Children>,
+): Promise<ChildProfile> {
   return {
     id: child.id,
     name: child.name,
@@ -29,7 +32,11 @@ export async function getChildProfile(scope: MemberScope, child: Selectable<Chil
   };
 }
 
-export async function updateChild(scope: SchoolScope, child: Selectable<Children>, input: ChildUpdateInput): Promise<void> {
+export async function updateChild(
+  scope: SchoolScope,
+  child: Selectable<Children>,
+  input: ChildUpdateInput,
+): Promise<void> {
   if (input.birthDate === null && child.birthDate !== null) {
     throw createValidationError('birthDate', createIssue('required'));
   }

@@ -6,15 +6,24 @@ import { ApiError, requireFound } from '../../core/errors';
 import { createGuardians } from './createRecords';
 
 /** Returns the id of the chosen guardian, creating the record if the choice describes a new one. */
-export async function resolveGuardianChoice(scope: SchoolScope, { id, name, email, phone }: GuardianChoice): Promise<string> {
+export async function resolveGuardianChoice(
+  scope: SchoolScope,
+  { id, name, email, phone }: GuardianChoice,
+): Promise<string> {
   if (id !== null) {
     return id;
   }
-  const [createdId] = await createGuardians(scope, [{ name: requireFound(name, 'Guardian name'), email, phone }]);
+  const [createdId] = await createGuardians(scope, [
+    { name: requireFound(name, 'Guardian name'), email, phone },
+  ]);
   return requireFound(createdId, 'Guardian');
 }
 
-export async function updateGuardian({ db }: SchoolScope, guardian: Selectable<Guardians>, input: GuardianInput): Promise<void> {
+export async function updateGuardian(
+  { db }: SchoolScope,
+  guardian: Selectable<Guardians>,
+  input: GuardianInput,
+): Promise<void> {
   if (guardian.archivedAt !== null) {
     throw new ApiError('family_is_archived', `Guardian ${guardian.id} is archived`);
   }

@@ -6,11 +6,19 @@ import { insertGuardianLinks } from './createRecords';
 import { lockChild, lockCurrentGuardians } from './locks';
 
 async function listLinkedGuardianIds({ db }: SchoolScope, childId: string): Promise<string[]> {
-  const links = await db.selectFrom('childGuardians').select('guardianId').where('childId', '=', childId).execute();
+  const links = await db
+    .selectFrom('childGuardians')
+    .select('guardianId')
+    .where('childId', '=', childId)
+    .execute();
   return links.map((link) => link.guardianId);
 }
 
-export async function addGuardianLink(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
+export async function addGuardianLink(
+  scope: SchoolScope,
+  childId: string,
+  guardianId: string,
+): Promise<void> {
   await lockCurrentGuardians(scope, [guardianId]);
   await lockChild(scope, childId);
   const linkedIds = await listLinkedGuardianIds(scope, childId);
@@ -26,10 +34,17 @@ export async function addGuardianLink(scope: SchoolScope, childId: string, guard
   await recordAuditEvent(scope, { action: 'guardian_linked', childId, guardianId });
 }
 
-export async function removeGuardianLink(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
+export async function removeGuardianLink(
+  scope: SchoolScope,
+  childId: string,
+  guardianId: string,
+): Promise<void> {
   const child = await lockChild(scope, childId);
   if (child.primaryGuardianId === guardianId) {
-    throw new ApiError('guardian_is_primary', `Guardian ${guardianId} is the primary guardian of child ${childId}`);
+    throw new ApiError(
+      'guardian_is_primary',
+      `Guardian ${guardianId} is the primary guardian of child ${childId}`,
+    );
   }
   const removedLink = await scope.db
     .deleteFrom('childGuardians')
@@ -42,11 +57,19 @@ export async function removeGuardianLink(scope: SchoolScope, childId: string, gu
   }
 }
 
-export async function setPrimaryGuardian(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
+export async function setPrimaryGuardian(
+  scope: SchoolScope,
+  childId: string,
+  guardianId: string,
+): Promise<void> {
   await lockCurrentGuardians(scope, [guardianId]);
   await lockChild(scope, childId);
   if (!(await listLinkedGuardianIds(scope, childId)).includes(guardianId)) {
     throw new ApiError('not_found', 'Guardian not found');
   }
-  await scope.db.updateTable('children').set({ primaryGuardianId: guardianId }).where('id', '=', childId).execute();
+  await scope.db
+    .updateTable('children')
+    .set({ primaryGuardianId: guardianId })
+    .where('id', '=', childId)
+    .execute();
 }

@@ -1,6 +1,11 @@
 import type { Feature } from '../../core/feature';
 import { familiesRoutes } from './routes';
 
+export { addChild } from './addChild';
+export { archiveFamilyRecords } from './archiveFamilyRecords';
+export { resolveGuardianChoice } from './guardianDetails';
+export { addGuardianLink, removeGuardianLink } from './guardianLinks';
+export { selectCurrentChildren } from './listChildren';
 export { createChildren, createGuardians, insertGuardianLinks } from './createRecords';
 export {
   claimGuardian,

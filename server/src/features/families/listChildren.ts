@@ -27,7 +27,10 @@ function selectChildSummaries({ db, today }: SchoolScope): ChildSummaryQuery {
 
 /** Selects every child linked to the guardian, archived ones included. */
 export function selectLinkedChildren(scope: SchoolScope, guardianId: string): ChildSummaryQuery {
-  const childIds = scope.db.selectFrom('childGuardians').select('childId').where('guardianId', '=', guardianId);
+  const childIds = scope.db
+    .selectFrom('childGuardians')
+    .select('childId')
+    .where('guardianId', '=', guardianId);
   return selectChildSummaries(scope).where('children.id', 'in', childIds);
 }
 
@@ -35,13 +38,18 @@ export function selectCurrentChildren(scope: SchoolScope, guardianId: string): C
   return selectLinkedChildren(scope, guardianId).where('children.archivedAt', 'is', null);
 }
 
-export function searchChildren(scope: SchoolScope, { search, offset }: PersonSearch): Promise<Page<ChildSearchResult>> {
+export function searchChildren(
+  scope: SchoolScope,
+  { search, offset }: PersonSearch,
+): Promise<Page<ChildSearchResult>> {
   let query = selectChildSummaries(scope)
     .innerJoin('guardians', 'guardians.id', 'children.primaryGuardianId')
     .select(['children.primaryGuardianId', 'guardians.name as guardianName'])
     .where('children.archivedAt', 'is', null);
   if (search) {
-    query = query.where((eb) => eb.or([matchesSearch('children.searchText', search), matchesGuardianSearch(search)]));
+    query = query.where((eb) =>
+      eb.or([matchesSearch('children.searchText', search), matchesGuardianSearch(search)]),
+    );
   }
   return fetchPage(query, offset);
 }

@@ -25,7 +25,10 @@ function selectGuardianSummaries(scope: SchoolScope): SelectQueryBuilder<DB, 'gu
       and (children.archived_at is null or guardians.archived_at is not null)
     order by children.name
   )`;
-  return selectGuardians(scope).select(childNames.as('childNames')).orderBy('guardians.name').orderBy('guardians.id');
+  return selectGuardians(scope)
+    .select(childNames.as('childNames'))
+    .orderBy('guardians.name')
+    .orderBy('guardians.id');
 }
 
 function matchesGuardianOrChild(search: string): RawBuilder<boolean> {
@@ -44,12 +47,19 @@ function matchesFamilyMember(search: string): RawBuilder<boolean> {
   ))`;
 }
 
-export function searchGuardians(scope: SchoolScope, { search, offset }: PersonSearch): Promise<Page<GuardianSummary>> {
+export function searchGuardians(
+  scope: SchoolScope,
+  { search, offset }: PersonSearch,
+): Promise<Page<GuardianSummary>> {
   const query = selectGuardianSummaries(scope).where('guardians.archivedAt', 'is', null);
   return fetchPage(search ? query.where(matchesGuardianOrChild(search)) : query, offset);
 }
 
-export function listFamilies(scope: SchoolScope, { search, offset }: PersonSearch, filter: FamilyFilter): Promise<Page<GuardianSummary>> {
+export function listFamilies(
+  scope: SchoolScope,
+  { search, offset }: PersonSearch,
+  filter: FamilyFilter,
+): Promise<Page<GuardianSummary>> {
   const query = selectGuardianSummaries(scope).where(FILTER_CONDITIONS[filter]);
   return fetchPage(search ? query.where(matchesFamilyMember(search)) : query, offset);
 }

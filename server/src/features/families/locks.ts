@@ -7,7 +7,10 @@ import { ApiError, requireFound } from '../../core/errors';
 // The lock order is groups, the ledger, guardians, children.
 
 /** Locks the guardians in id order. Throws 404 if any of them is unknown or archived. */
-export async function lockCurrentGuardians({ db }: SchoolScope, guardianIds: readonly string[]): Promise<void> {
+export async function lockCurrentGuardians(
+  { db }: SchoolScope,
+  guardianIds: readonly string[],
+): Promise<void> {
   const guardians = await db
     .selectFrom('guardians')
     .select('id')
@@ -22,8 +25,17 @@ export async function lockCurrentGuardians({ db }: SchoolScope, guardianIds: rea
 }
 
 /** FOR UPDATE also waits for transactions that are inserting rows which refer to these children. */
-export function lockChildren({ db }: SchoolScope, childIds: readonly string[]): Promise<Selectable<Children>[]> {
-  return db.selectFrom('children').selectAll().where(isAnyId('id', childIds)).orderBy('id').forUpdate().execute();
+export function lockChildren(
+  { db }: SchoolScope,
+  childIds: readonly string[],
+): Promise<Selectable<Children>[]> {
+  return db
+    .selectFrom('children')
+    .selectAll()
+    .where(isAnyId('id', childIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
 }
 
 export async function lockChild(scope: SchoolScope, childId: string): Promise<Selectable<Children>> {

@@ -7,6 +7,7 @@ import { archiveChildren, restoreChild } from './archiveChildren';
 import { restoreFamily } from './archiveFamilyRecords';
 import { getChildProfile, updateChild } from './childProfile';
 import { deleteChild } from './deleteChild';
+import { getFamily } from './getFamily';
 import { updateGuardian } from './guardianDetails';
 import { setPrimaryGuardian } from './guardianLinks';
 import { searchChildren, selectCurrentChildren } from './listChildren';
@@ -16,6 +17,11 @@ export const familiesRoutes = [
   implementMemberRoute(routes.listFamilies, {
     authorize: allowRole,
     handle: (context) => listFamilies(context, context.input, context.input.filter ?? 'current'),
+  }),
+
+  implementMemberRoute(routes.getFamily, {
+    authorize: authorizeGuardian,
+    handle: (context, guardian) => getFamily(context, guardian.id),
   }),
 
   implementMemberRoute(routes.restoreFamily, { authorize: authorizeGuardian, handle: restoreFamily }),

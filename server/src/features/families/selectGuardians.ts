@@ -15,6 +15,12 @@ export function selectGuardians({ db, now }: SchoolScope): SelectQueryBuilder<DB
   end`;
   return db
     .selectFrom('guardians')
-    .select(['guardians.id', 'guardians.name', 'guardians.email', 'guardians.phone', loginStatus.as('loginStatus')])
+    .select([
+      'guardians.id',
+      'guardians.name',
+      'guardians.email',
+      'guardians.phone',
+      loginStatus.as('loginStatus'),
+    ])
     .where('guardians.mergedIntoId', 'is', null);
 }

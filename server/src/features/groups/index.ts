@@ -1,6 +1,7 @@
 import type { Feature } from '../../core/feature';
 import { groupsRoutes } from './routes';
 
+export { deactivateGroup } from './archiveGroup';
 export { createGroups } from './createGroups';
 export { assignTeacherIfNone, unassignTeachers } from './groupTeachers';
 export { lockGroup, lockGroups } from './lockGroups';

@@ -41,6 +41,9 @@ export const groupsRoutes = [
 
   implementMemberRoute(routes.getParticipants, {
     authorize: authorizeGroup,
-    handle: async (context, group) => ({ groupName: group.name, participants: await listParticipants(context, group.id) }),
+    handle: async (context, group) => ({
+      groupName: group.name,
+      participants: await listParticipants(context, group.id),
+    }),
   }),
 ];

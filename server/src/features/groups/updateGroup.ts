@@ -8,12 +8,20 @@ import { countActiveEnrolments } from './countEnrolments';
 import { assertCurrentTeachers } from './groupTeachers';
 import { lockGroup } from './lockGroups';
 
-async function assertCapacityCoversEnrolments(scope: SchoolScope, groupId: string, capacity: number): Promise<void> {
+async function assertCapacityCoversEnrolments(
+  scope: SchoolScope,
+  groupId: string,
+  capacity: number,
+): Promise<void> {
   const enrolledCount = await countActiveEnrolments(scope, groupId);
   if (capacity < enrolledCount) {
-    throw new ApiError('capacity_below_enrolments', `Capacity ${capacity} is below the ${enrolledCount} active enrolments`, {
-      details: { enrolledCount },
-    });
+    throw new ApiError(
+      'capacity_below_enrolments',
+      `Capacity ${capacity} is below the ${enrolledCount} active enrolments`,
+      {
+        details: { enrolledCount },
+      },
+    );
   }
 }
 
@@ -27,12 +35,19 @@ async function assertNoClassBefore({ db }: SchoolScope, groupId: string, firstDa
     .limit(1)
     .executeTakeFirst();
   if (earlierClass) {
-    throw new ApiError('group_has_earlier_classes', `A class on ${earlierClass.date} precedes firstDate ${firstDate}`);
+    throw new ApiError(
+      'group_has_earlier_classes',
+      `A class on ${earlierClass.date} precedes firstDate ${firstDate}`,
+    );
   }
 }
 
 /** Locks and updates the group. Returns its row from before the update. */
-export async function updateGroup(scope: SchoolScope, groupId: string, input: GroupInput): Promise<Selectable<Groups>> {
+export async function updateGroup(
+  scope: SchoolScope,
+  groupId: string,
+  input: GroupInput,
+): Promise<Selectable<Groups>> {
   await assertCurrentTeachers(scope, [input.teacherId]);
   const previous = await lockGroup(scope, groupId);
   if (!previous.isActive) {

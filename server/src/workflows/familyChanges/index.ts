@@ -1,3 +1,6 @@
 import type { Feature } from '../../core/feature';
+import { familyChangesRoutes } from './routes';
 
-export const familyChangesWorkflow: Feature = { routes: [] };
+export { mergeGuardians } from './mergeGuardians';
+
+export const familyChangesWorkflow: Feature = { routes: familyChangesRoutes };

@@ -1,11 +1,16 @@
 import { routes } from '@attendance/contract';
 import { authorizeGroup } from '../../core/access/objectRules';
 import { implementMemberRoute } from '../../core/http/implementRoute';
-import { updateGroup } from '../../features/groups';
+import { archiveGroup, changeGroup } from './changeGroup';
 
 export const groupChangesRoutes = [
   implementMemberRoute(routes.updateGroup, {
     authorize: authorizeGroup,
-    handle: (context, group) => updateGroup(context, group.id, context.input),
+    handle: (context, group) => changeGroup(context, group.id, context.input),
+  }),
+
+  implementMemberRoute(routes.archiveGroup, {
+    authorize: authorizeGroup,
+    handle: (context, group) => archiveGroup(context, group.id),
   }),
 ];

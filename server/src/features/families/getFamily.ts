@@ -5,12 +5,17 @@ import { requireFound } from '../../core/errors';
 import { selectLinkedChildren } from './listChildren';
 import { selectGuardians } from './selectGuardians';
 
-export async function getFamilyMembers(scope: SchoolScope, guardianId: string): Promise<Omit<Family, 'balance'>> {
-  const guardianQuery = selectGuardians(scope).select('guardians.archivedAt').where('guardians.id', '=', guardianId);
+export async function getFamily(scope: SchoolScope, guardianId: string): Promise<Family> {
+  const guardianQuery = selectGuardians(scope)
+    .select('guardians.archivedAt')
+    .where('guardians.id', '=', guardianId);
   const { archivedAt, ...guardian } = requireFound(await guardianQuery.executeTakeFirst(), 'Guardian');
   const children = await selectLinkedChildren(scope, guardianId).execute();
   const childIds = children.map((child) => child.id);
-  const linkedGuardianIds = scope.db.selectFrom('childGuardians').select('guardianId').where(isAnyId('childId', childIds));
+  const linkedGuardianIds = scope.db
+    .selectFrom('childGuardians')
+    .select('guardianId')
+    .where(isAnyId('childId', childIds));
   const otherGuardians = await selectGuardians(scope)
     .where('guardians.id', 'in', linkedGuardianIds)
     .where('guardians.id', '!=', guardianId)

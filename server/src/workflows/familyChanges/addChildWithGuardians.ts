@@ -1,0 +1,40 @@
+import type { ChildWithGuardiansInput } from '@attendance/contract';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { requireFound } from '../../core/errors';
+import { lockLedger } from '../../features/billing';
+import { enrolChildren } from '../../features/enrolment';
+import { addChild, resolveGuardianChoice } from '../../features/families';
+import { lockGroup } from '../../features/groups';
+import { inviteGuardians } from '../../features/invitations';
+
+/** Only new guardians are invited, because inviting an existing one again would void their link. */
+export async function addChildWithGuardians(
+  scope: SchoolScope,
+  input: ChildWithGuardiansInput,
+): Promise<string> {
+  const { guardians, sendsInvitations, groupId, issuesFirstCharge, ...child } = input;
+  if (groupId) {
+    // `enrolChildren` takes these locks, and they must precede the guardian locks of `addChild`.
+    await lockGroup(scope, groupId);
+    await lockLedger(scope);
+  }
+
+  const guardianIds: string[] = [];
+  for (const choice of guardians) {
+    guardianIds.push(await resolveGuardianChoice(scope, choice));
+  }
+  const childId = await addChild(scope, {
+    ...child,
+    primaryGuardianId: requireFound(guardianIds[0], 'Guardian'),
+    otherGuardianIds: guardianIds.slice(1),
+  });
+
+  if (groupId) {
+    await enrolChildren(scope, [{ childId, groupId, firstCharge: issuesFirstCharge ? {} : null }]);
+  }
+  if (sendsInvitations) {
+    const newGuardianIds = guardianIds.filter((id) => !guardians.some((choice) => choice.id === id));
+    await inviteGuardians(scope, newGuardianIds);
+  }
+  return childId;
+}

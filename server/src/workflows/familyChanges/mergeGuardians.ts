@@ -1,0 +1,17 @@
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
+import { lockLedger, transferGuardianPayments } from '../../features/billing';
+import { mergeGuardianRecords } from '../../features/families';
+import { transferNotifications } from '../../features/notifications';
+
+/** Moves the children, payments and notifications of `sourceId`, which has no login, to `targetId`. */
+export async function mergeGuardians(
+  scope: SchoolScope,
+  { sourceId, targetId }: { sourceId: string; targetId: string },
+): Promise<void> {
+  await lockLedger(scope);
+  await mergeGuardianRecords(scope, sourceId, targetId);
+  await transferGuardianPayments(scope, sourceId, targetId);
+  await transferNotifications(scope, sourceId, targetId);
+  await recordAuditEvent(scope, { action: 'guardian_linked', guardianId: targetId });
+}

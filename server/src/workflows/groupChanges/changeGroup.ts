@@ -1,0 +1,17 @@
+import type { GroupInput } from '@attendance/contract';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { rebalanceWaitingList } from '../../features/enrolment';
+import { deactivateGroup, updateGroup } from '../../features/groups';
+import { publishChange } from '../../features/notifications';
+
+export async function changeGroup(scope: SchoolScope, groupId: string, input: GroupInput): Promise<void> {
+  const previous = await updateGroup(scope, groupId, input);
+  if (input.capacity !== previous.capacity) {
+    await rebalanceWaitingList(scope, groupId, input.capacity - previous.capacity);
+  }
+  await publishChange(scope, 'classes', { groupIds: [groupId] });
+}
+
+export async function archiveGroup(scope: SchoolScope, groupId: string): Promise<void> {
+  await deactivateGroup(scope, groupId);
+}
