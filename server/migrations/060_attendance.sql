@@ -30,3 +30,16 @@ language sql stable as $$
   join attendance a on a.class_id = c.id
   where c.status <> 'cancelled' and (a.source = 'teacher' or c.starts_at <= request_time)
 $$;
+
+-- The answer given to each batch of marks. A replayed batch gets it again and changes nothing.
+create table attendance_batches (
+  school_id uuid not null,
+  marked_by uuid not null,
+  batch_id uuid not null,
+  outcomes text[] not null,
+  received_at timestamptz not null,
+  primary key (marked_by, batch_id),
+  foreign key (school_id, marked_by) references memberships (school_id, id)
+);
+create index on attendance_batches (received_at);
+call enable_school_isolation('attendance_batches');

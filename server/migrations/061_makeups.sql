@@ -1,5 +1,7 @@
 create type makeup_status as enum ('available', 'booked', 'used', 'expired', 'cancelled');
 
+alter table schools add column are_freed_seats_bookable boolean not null default false;
+
 create table makeups (
   id uuid primary key default gen_random_uuid(),
   school_id uuid not null,
@@ -10,23 +12,36 @@ create table makeups (
   last_date date not null,
   -- The end of last_date in the school's time zone.
   expires_at timestamptz not null,
+  -- True when an admin granted it, and false when an absence report earned it.
+  is_granted boolean not null default false,
+  -- Correcting the 'present' mark that cancelled a make-up restores it.
+  is_cancelled_by_presence boolean not null default false,
   created_at timestamptz not null,
   check ((status in ('booked', 'used')) = (target_class_id is not null)),
+  unique (missed_class_id, child_id),
   foreign key (school_id, child_id) references children (school_id, id),
   foreign key (school_id, missed_class_id) references classes (school_id, id),
   foreign key (school_id, target_class_id) references classes (school_id, id)
 );
-create unique index on makeups (missed_class_id, child_id) where status <> 'cancelled';
 create unique index on makeups (target_class_id, child_id) where target_class_id is not null;
 create index on makeups (child_id);
+create index on makeups (expires_at) where status = 'available';
+create index on makeups (target_class_id) where status = 'booked';
 call enable_school_isolation('makeups');
 
--- The children enrolled on the date of each class, and its make-up guests.
+-- The children enrolled on the date of each class, and its make-up guests. A child appears once.
 create view class_rosters with (security_invoker) as
   select c.id as class_id, e.child_id, false as is_guest
   from classes c
   join enrolments e on e.group_id = c.group_id
     and e.first_date <= c.date and (e.last_date is null or e.last_date >= c.date)
   union all
-  select target_class_id, child_id, true from makeups where target_class_id is not null;
+  select m.target_class_id, m.child_id, true
+  from makeups m
+  where m.target_class_id is not null and not exists (
+    select from classes c
+    join enrolments e on e.group_id = c.group_id
+      and e.first_date <= c.date and (e.last_date is null or e.last_date >= c.date)
+    where c.id = m.target_class_id and e.child_id = m.child_id
+  );
 grant select on class_rosters to pg_database_owner;

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { absencesRoutes } from './routes';
 
-export const absencesFeature: Feature = { routes: [] };
+export const absencesFeature: Feature = { routes: absencesRoutes };

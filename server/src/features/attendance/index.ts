@@ -1,3 +1,8 @@
 import type { Feature } from '../../core/feature';
+import { attendanceRoutes } from './routes';
+import { deleteOldBatchesSweep } from './saveMarks';
 
-export const attendanceFeature: Feature = { routes: [] };
+export { reconcileChildAttendance, reconcileMovedClasses, returnMakeupsOfCancelledClasses } from './reconcile';
+export { deleteAbsenceReport, storeAbsenceReports } from './reports';
+
+export const attendanceFeature: Feature = { routes: attendanceRoutes, sweeps: [deleteOldBatchesSweep] };

@@ -1,3 +1,20 @@
 import type { Feature } from '../../core/feature';
+import { makeupsRoutes } from './routes';
+import { settleMakeupsSweep } from './settleMakeupsSweep';
 
-export const makeupsFeature: Feature = { routes: [] };
+export { applyMarksToMakeups, cancelEarnedMakeup, releaseBookings, type StoredMark } from './attendanceEffects';
+export { buildLocalInstantJson, getNoticeDeadline } from './expressions';
+export { issueEarnedMakeups } from './issueMakeups';
+export {
+  cancelGrantsOfRestoredClasses,
+  cancelMakeupsWithoutReport,
+  cancelUnusedMakeups,
+  extendMakeupsOfMovedClasses,
+  returnBookingsOfClasses,
+  returnRedundantBookings,
+} from './lifecycle';
+export { lockChild, lockClasses, type LockedClass } from './locks';
+export { areFreedSeatsTaken } from './seats';
+export { selectGuardianMakeups, selectMakeups, selectOpenMakeups } from './selectMakeups';
+
+export const makeupsFeature: Feature = { routes: makeupsRoutes, sweeps: [settleMakeupsSweep] };

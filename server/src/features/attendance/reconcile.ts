@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
+import {
+  cancelMakeupsWithoutReport,
+  extendMakeupsOfMovedClasses,
+  returnBookingsOfClasses,
+  returnRedundantBookings,
+} from '../makeups';
+
+/** Removes the guests from the rosters of `classIds`, so collect the recipients of a notice first. */
+export async function returnMakeupsOfCancelledClasses(
+  scope: SchoolScope,
+  classIds: readonly string[],
+): Promise<void> {
+  await scope.db
+    .deleteFrom('attendance')
+    .using('makeups')
+    .where(isAnyId('makeups.targetClassId', classIds))
+    .whereRef('attendance.classId', '=', 'makeups.targetClassId')
+    .whereRef('attendance.childId', '=', 'makeups.childId')
+    .execute();
+  await returnBookingsOfClasses(scope, classIds);
+}
+
+/** Drops the reports and bookings of upcoming classes that the children's enrolments no longer allow. */
+export async function reconcileChildAttendance(
+  scope: SchoolScope,
+  childIds: readonly string[],
+): Promise<void> {
+  await returnRedundantBookings(scope, childIds);
+  await sql`
+    delete from attendance a using classes c
+    where ${isAnyId('a.childId', childIds)} and c.id = a.class_id and c.starts_at > ${scope.now}
+      and not exists (
+        select from class_rosters r
+        where r.class_id = a.class_id and r.child_id = a.child_id and ${isAnyId('r.childId', childIds)})
+  `.execute(scope.db);
+  await cancelMakeupsWithoutReport(scope, childIds);
+}
+
+/** Reports and bookings survive a move, unless the new date changes who is enrolled. */
+export async function reconcileMovedClasses(scope: SchoolScope, classIds: readonly string[]): Promise<void> {
+  const { db } = scope;
+  await extendMakeupsOfMovedClasses(scope, classIds);
+  const children = await db
+    .selectFrom('attendance')
+    .select('childId')
+    .where(isAnyId('classId', classIds))
+    .union(db.selectFrom('makeups').select('childId').where(isAnyId('targetClassId', classIds)))
+    .execute();
+  await reconcileChildAttendance(
+    scope,
+    children.map(({ childId }) => childId),
+  );
+}

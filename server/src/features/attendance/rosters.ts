@@ -1,0 +1,70 @@
+import { addDays, ATTENDANCE_LIMITS, type RosterChild, type RosterEntry } from '@attendance/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { MemberScope } from '../../core/access/memberScope';
+import { canAccessClass } from '../../core/access/objectRules';
+import { isAnyId } from '../../core/db/queryHelpers';
+import { requireFound } from '../../core/errors';
+import { buildLocalInstantJson } from '../makeups';
+import { isClassInRange, selectClassSummaries, selectTeacherClasses, type ClassSummaryRow } from '../timetable';
+
+type RosterRow = ClassSummaryRow & { entries: RosterEntry[] };
+
+function selectEntries(scope: MemberScope): RawBuilder<RosterEntry[]> {
+  return jsonArrayFrom(sql<RosterEntry>`(
+    select r.child_id, r.is_guest, a.reported_at is not null as is_reported, a.status,
+      ${buildLocalInstantJson(scope, sql`a.marked_at`)} as marked_at,
+      (select u.display_name from memberships m join users u on u.id = m.user_id where m.id = a.marked_by)
+        as marked_by_name
+    from class_rosters r
+    join children on children.id = r.child_id
+    left join attendance a on a.class_id = classes.id and a.child_id = r.child_id
+    where r.class_id = classes.id
+    order by r.is_guest, children.name, children.id)`);
+}
+
+export async function loadRoster(scope: MemberScope, classId: string): Promise<RosterRow> {
+  const query = selectClassSummaries(scope)
+    .select(selectEntries(scope).as('entries'))
+    .where('classes.id', '=', classId)
+    .where(canAccessClass(scope));
+  return requireFound(await query.executeTakeFirst(), 'Class');
+}
+
+/** Lists each child of `rosters` once, with the primary guardian first. */
+export function listRosterChildren({ db }: MemberScope, rosters: RosterRow[]): Promise<RosterChild[]> {
+  const childIds = new Set(rosters.flatMap(({ entries }) => entries.map(({ childId }) => childId)));
+  return db
+    .selectFrom('children')
+    .select((eb) => [
+      'id',
+      'name',
+      'safetyNote',
+      jsonArrayFrom(
+        eb
+          .selectFrom('childGuardians')
+          .innerJoin('guardians', 'guardians.id', 'childGuardians.guardianId')
+          .select(['guardians.name', 'guardians.phone', 'guardians.email'])
+          .whereRef('childGuardians.childId', '=', 'children.id')
+          .orderBy(sql`guardians.id <> children.primary_guardian_id`)
+          .orderBy('guardians.name'),
+      ).as('guardians'),
+    ])
+    .where(isAnyId('id', [...childIds]))
+    .orderBy('id')
+    .execute();
+}
+
+export async function listTeacherRosters(
+  scope: MemberScope,
+): Promise<{ lastDate: string; rosters: RosterRow[]; children: RosterChild[] }> {
+  const firstDate = addDays(scope.today, -ATTENDANCE_LIMITS.prefetchedPastDays);
+  const lastDate = addDays(scope.today, ATTENDANCE_LIMITS.prefetchedFutureDays);
+  const rosters = await selectTeacherClasses(scope, scope.member.id)
+    .select(selectEntries(scope).as('entries'))
+    .where(isClassInRange({ firstDate, lastDate }))
+    .orderBy('classes.startsAt')
+    .orderBy('classes.id')
+    .execute();
+  return { lastDate, rosters, children: await listRosterChildren(scope, rosters) };
+}

@@ -1,0 +1,92 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
+import { buildExpiryColumns, getMinLastDate, isUnspent } from './expressions';
+
+async function cancelMakeups(scope: SchoolScope, condition: RawBuilder<boolean>): Promise<void> {
+  await scope.db
+    .updateTable('makeups')
+    .set({ status: 'cancelled', targetClassId: null, isCancelledByPresence: false })
+    .where(condition)
+    .where(sql<boolean>`(${isUnspent(scope)} or is_cancelled_by_presence)`)
+    .execute();
+}
+
+/** Makes bookings available again, for at least the minimum number of days. */
+async function returnBookings(scope: SchoolScope, condition: RawBuilder<boolean>): Promise<void> {
+  const expiry = buildExpiryColumns(scope, sql`greatest(last_date, ${getMinLastDate(scope)}::date)`);
+  await scope.db
+    .updateTable('makeups')
+    .set({ status: 'available', targetClassId: null, ...expiry })
+    .where(condition)
+    .execute();
+}
+
+export function cancelMakeup(scope: SchoolScope, makeupId: string): Promise<void> {
+  return cancelMakeups(scope, sql`id = ${makeupId}`);
+}
+
+/** Cancels the make-ups that a child holds for missed classes of one group. */
+export function cancelUnusedMakeups(scope: SchoolScope, childId: string, groupId: string): Promise<void> {
+  return cancelMakeups(
+    scope,
+    sql`child_id = ${childId} and status <> 'expired'
+      and missed_class_id in (select id from classes where group_id = ${groupId})`,
+  );
+}
+
+/** Cancels the earned make-ups of `childIds` whose report of an upcoming class no longer exists. */
+export function cancelMakeupsWithoutReport(scope: SchoolScope, childIds: readonly string[]): Promise<void> {
+  return cancelMakeups(
+    scope,
+    sql`${isAnyId('childId', childIds)} and not is_granted
+      and (select starts_at from classes where id = makeups.missed_class_id) > ${scope.now}
+      and not exists (
+        select from attendance a
+        where a.class_id = makeups.missed_class_id and a.child_id = makeups.child_id and a.reported_at is not null)`,
+  );
+}
+
+/** Cancels the unbooked make-ups that were granted for cancelled classes which now take place. */
+export function cancelGrantsOfRestoredClasses(
+  scope: SchoolScope,
+  classIds: readonly string[],
+): Promise<void> {
+  return cancelMakeups(
+    scope,
+    sql`${isAnyId('missedClassId', classIds)} and is_granted and status = 'available' and not exists (
+      select from attendance a where a.class_id = makeups.missed_class_id and a.child_id = makeups.child_id)`,
+  );
+}
+
+export function returnBookingsOfClasses(scope: SchoolScope, classIds: readonly string[]): Promise<void> {
+  return returnBookings(scope, isAnyId('targetClassId', classIds));
+}
+
+/** Returns the bookings of `childIds` in upcoming classes for which they are now enrolled. */
+export function returnRedundantBookings(scope: SchoolScope, childIds: readonly string[]): Promise<void> {
+  return returnBookings(
+    scope,
+    sql`${isAnyId('childId', childIds)} and status = 'booked' and ${isUnspent(scope)} and exists (
+      select from class_rosters r
+      where r.class_id = makeups.target_class_id and r.child_id = makeups.child_id and not r.is_guest
+        and ${isAnyId('r.childId', childIds)})`,
+  );
+}
+
+/** Moves the deadline of make-ups whose missed class is now on a later date. */
+export async function extendMakeupsOfMovedClasses(
+  scope: SchoolScope,
+  classIds: readonly string[],
+): Promise<void> {
+  const windowEnd = sql<string>`(
+    select c.date + g.makeup_window_days from classes c join groups g on g.id = c.group_id
+    where c.id = makeups.missed_class_id)`;
+  await scope.db
+    .updateTable('makeups')
+    .set(buildExpiryColumns(scope, windowEnd))
+    .where(isAnyId('missedClassId', classIds))
+    .where('status', 'in', ['available', 'booked'])
+    .where('lastDate', '<', windowEnd)
+    .execute();
+}

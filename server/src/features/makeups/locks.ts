@@ -1,0 +1,22 @@
+import type { Selectable } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
+import type { Classes } from '../../core/db/schema.generated';
+
+// Reports and bookings lock in one order: the child, then classes by id, then the make-up.
+
+export type LockedClass = Pick<Selectable<Classes>, 'id' | 'startsAt' | 'status'>;
+
+export async function lockChild({ db }: SchoolScope, childId: string): Promise<void> {
+  await db.selectFrom('children').select('id').where('id', '=', childId).forNoKeyUpdate().execute();
+}
+
+export function lockClasses({ db }: SchoolScope, classIds: readonly string[]): Promise<LockedClass[]> {
+  return db
+    .selectFrom('classes')
+    .select(['id', 'startsAt', 'status'])
+    .where(isAnyId('id', classIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
