@@ -18,7 +18,12 @@ export const MAKEUP_NOTICE_MS = 2 * HOUR_MS;
 const MAKEUP_STATUSES = ['available', 'booked', 'used', 'expired', 'cancelled'] as const;
 export type MakeupStatus = (typeof MAKEUP_STATUSES)[number];
 
-const NO_SLOT_REASONS = ['no_matching_group', 'no_class_in_window', 'schedule_clash', 'no_free_seat'] as const;
+const NO_SLOT_REASONS = [
+  'no_matching_group',
+  'no_class_in_window',
+  'schedule_clash',
+  'no_free_seat',
+] as const;
 export type NoSlotReason = (typeof NO_SLOT_REASONS)[number];
 
 const makeupClassShape = shape.object({

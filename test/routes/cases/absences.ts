@@ -1,7 +1,10 @@
 import type { absencesRoutes } from '@attendance/contract';
 import type { RouteCases, Scenario } from '../routeCase';
 
-const buildParticipation = ({ futureClass, child }: Scenario) => ({ classId: futureClass.id, childId: child.id });
+const buildParticipation = ({ futureClass, child }: Scenario) => ({
+  classId: futureClass.id,
+  childId: child.id,
+});
 
 export const absencesCases: RouteCases<typeof absencesRoutes> = {
   getFamilyClass: { target: 'object', buildArgs: ({ futureClass }) => ({ classId: futureClass.id }) },

@@ -15,7 +15,11 @@ export async function getFamilyClass(
   summary: ClassSummaryRow,
   childId: string | null,
 ): Promise<Serializable<FamilyClass>> {
-  const childMakeups = selectMakeups(scope).where('makeups.childId', '=', sql<string>`class_rosters.child_id`);
+  const childMakeups = selectMakeups(scope).where(
+    'makeups.childId',
+    '=',
+    sql<string>`class_rosters.child_id`,
+  );
   const participations = await scope.db
     .selectFrom('classRosters')
     .innerJoin('children', 'children.id', 'classRosters.childId')

@@ -32,9 +32,15 @@ async function lockUpcomingClass(scope: MemberScope, participation: Participatio
 }
 
 /** A timely report earns an enrolled child a make-up, and cancels a guest's booking instead. */
-async function reportClasses(scope: MemberScope, childId: string, classes: LockedClass[]): Promise<AbsenceReport> {
+async function reportClasses(
+  scope: MemberScope,
+  childId: string,
+  classes: LockedClass[],
+): Promise<AbsenceReport> {
   const classIds = classes.map(({ id }) => id);
-  const timelyIds = classes.filter(({ startsAt }) => scope.now <= getNoticeDeadline(startsAt)).map(({ id }) => id);
+  const timelyIds = classes
+    .filter(({ startsAt }) => scope.now <= getNoticeDeadline(startsAt))
+    .map(({ id }) => id);
   const releasedIds = await releaseBookings(scope, childId, timelyIds);
   const reportedIds = await storeAbsenceReports(
     scope,
@@ -50,7 +56,10 @@ async function reportClasses(scope: MemberScope, childId: string, classes: Locke
   return { classCount: classes.length, makeupCount };
 }
 
-export async function reportAbsence(scope: MemberScope, participation: Participation): Promise<AbsenceReport> {
+export async function reportAbsence(
+  scope: MemberScope,
+  participation: Participation,
+): Promise<AbsenceReport> {
   return reportClasses(scope, participation.childId, [await lockUpcomingClass(scope, participation)]);
 }
 
@@ -71,7 +80,9 @@ export async function reportAbsenceRange(
     scope,
     classesInRange.map(({ id }) => id),
   );
-  const classes = lockedClasses.filter(({ status, startsAt }) => status !== 'cancelled' && startsAt > scope.now);
+  const classes = lockedClasses.filter(
+    ({ status, startsAt }) => status !== 'cancelled' && startsAt > scope.now,
+  );
   if (classes.length === 0) {
     throw new ApiError(
       'absence_range_empty',
@@ -92,5 +103,7 @@ export async function undoAbsence(scope: MemberScope, participation: Participati
     throw new ApiError('absence_seat_taken', `Make-up guests have filled class ${classId}`);
   }
   const bookedClassId = await cancelEarnedMakeup(scope, childId, classId);
-  await publishChange(scope, 'attendance', { classIds: bookedClassId ? [classId, bookedClassId] : [classId] });
+  await publishChange(scope, 'attendance', {
+    classIds: bookedClassId ? [classId, bookedClassId] : [classId],
+  });
 }

@@ -19,7 +19,11 @@ export async function storeAbsenceReports(
 }
 
 /** Returns false when there was no report to delete. */
-export async function deleteAbsenceReport({ db }: MemberScope, childId: string, classId: string): Promise<boolean> {
+export async function deleteAbsenceReport(
+  { db }: MemberScope,
+  childId: string,
+  classId: string,
+): Promise<boolean> {
   const { numDeletedRows } = await db
     .deleteFrom('attendance')
     .where('classId', '=', classId)

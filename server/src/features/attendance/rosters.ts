@@ -6,7 +6,12 @@ import { canAccessClass } from '../../core/access/objectRules';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { requireFound } from '../../core/errors';
 import { buildLocalInstantJson } from '../makeups';
-import { isClassInRange, selectClassSummaries, selectTeacherClasses, type ClassSummaryRow } from '../timetable';
+import {
+  isClassInRange,
+  selectClassSummaries,
+  selectTeacherClasses,
+  type ClassSummaryRow,
+} from '../timetable';
 
 type RosterRow = ClassSummaryRow & { entries: RosterEntry[] };
 

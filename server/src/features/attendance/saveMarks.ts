@@ -99,7 +99,11 @@ async function getStoredOutcomes({ db, member }: MemberScope, batchId: string): 
 }
 
 /** `classIds` are the locked classes that the member can access. Returns one outcome per mark. */
-export async function saveMarks(scope: MemberScope, batch: Batch, classIds: string[]): Promise<MarkOutcome[]> {
+export async function saveMarks(
+  scope: MemberScope,
+  batch: Batch,
+  classIds: string[],
+): Promise<MarkOutcome[]> {
   const insertedBatch = await insertBatch(scope, batch, classIds);
   if (!insertedBatch) {
     return getStoredOutcomes(scope, batch.batchId);
@@ -110,9 +114,12 @@ export async function saveMarks(scope: MemberScope, batch: Batch, classIds: stri
   return outcomes;
 }
 
-export const deleteOldBatchesSweep = defineSweep('deleteOldAttendanceBatches', async ({ unscopedDb, clock }) => {
-  await unscopedDb
-    .deleteFrom('attendanceBatches')
-    .where('receivedAt', '<', new Date(clock.now().getTime() - BATCH_RETENTION_MS))
-    .execute();
-});
+export const deleteOldBatchesSweep = defineSweep(
+  'deleteOldAttendanceBatches',
+  async ({ unscopedDb, clock }) => {
+    await unscopedDb
+      .deleteFrom('attendanceBatches')
+      .where('receivedAt', '<', new Date(clock.now().getTime() - BATCH_RETENTION_MS))
+      .execute();
+  },
+);

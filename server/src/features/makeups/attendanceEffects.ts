@@ -12,7 +12,10 @@ export interface StoredMark {
   status: AttendanceStatus;
 }
 
-function matchesMarks(classColumn: 'missedClassId' | 'targetClassId', marks: StoredMark[]): RawBuilder<boolean> {
+function matchesMarks(
+  classColumn: 'missedClassId' | 'targetClassId',
+  marks: StoredMark[],
+): RawBuilder<boolean> {
   const classIds = marks.map(({ classId }) => classId);
   const childIds = marks.map(({ childId }) => childId);
   return sql`(${sql.ref(`makeups.${classColumn}`)}, makeups.child_id)
@@ -27,7 +30,11 @@ export async function applyMarksToMakeups(scope: SchoolScope, marks: StoredMark[
   const { db } = scope;
   const presences = marks.filter(({ status }) => status === 'present');
   const absences = marks.filter(({ status }) => status !== 'present');
-  await db.updateTable('makeups').set({ status: 'used' }).where(matchesMarks('targetClassId', marks)).execute();
+  await db
+    .updateTable('makeups')
+    .set({ status: 'used' })
+    .where(matchesMarks('targetClassId', marks))
+    .execute();
   await db
     .updateTable('makeups')
     .set({ status: 'available', isCancelledByPresence: false })

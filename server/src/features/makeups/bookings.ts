@@ -28,7 +28,10 @@ function assertChangeable({ now }: MemberScope, makeup: Makeup): void {
     throw new ApiError('makeup_unavailable', `Make-up ${id} has status ${status}`);
   }
   if (changeDeadline && now > new Date(changeDeadline.instant)) {
-    throw new ApiError('booking_deadline_passed', `Make-up ${id} was changeable until ${changeDeadline.instant}`);
+    throw new ApiError(
+      'booking_deadline_passed',
+      `Make-up ${id} was changeable until ${changeDeadline.instant}`,
+    );
   }
 }
 

@@ -2,7 +2,12 @@ import type { Feature } from '../../core/feature';
 import { makeupsRoutes } from './routes';
 import { settleMakeupsSweep } from './settleMakeupsSweep';
 
-export { applyMarksToMakeups, cancelEarnedMakeup, releaseBookings, type StoredMark } from './attendanceEffects';
+export {
+  applyMarksToMakeups,
+  cancelEarnedMakeup,
+  releaseBookings,
+  type StoredMark,
+} from './attendanceEffects';
 export { buildLocalInstantJson, getNoticeDeadline } from './expressions';
 export { issueEarnedMakeups } from './issueMakeups';
 export {

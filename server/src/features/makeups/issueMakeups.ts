@@ -45,7 +45,11 @@ export function issueEarnedMakeups(
   return issueMakeups(scope, { classIds, childId, lastDate: WINDOW_END, isGranted: false });
 }
 
-export async function grantMakeups(scope: SchoolScope, classId: string, childId: string | null): Promise<number> {
+export async function grantMakeups(
+  scope: SchoolScope,
+  classId: string,
+  childId: string | null,
+): Promise<number> {
   const lastDate = sql<string>`greatest(${WINDOW_END}, ${getMinLastDate(scope)}::date)`;
   const grantedCount = await issueMakeups(scope, { classIds: [classId], childId, lastDate, isGranted: true });
   await publishChange(scope, 'attendance', { classIds: [classId] });

@@ -22,11 +22,16 @@ export const makeupsRoutes = [
     handle: (context, makeup) => bookMakeup(context, makeup, context.input.classId),
   }),
 
-  implementMemberRoute(routes.cancelMakeupBooking, { authorize: authorizeMakeup, handle: cancelMakeupBooking }),
+  implementMemberRoute(routes.cancelMakeupBooking, {
+    authorize: authorizeMakeup,
+    handle: cancelMakeupBooking,
+  }),
 
   implementMemberRoute(routes.grantMakeups, {
     authorize: authorizeClass,
-    handle: async (context, { id }) => ({ grantedCount: await grantMakeups(context, id, context.input.childId) }),
+    handle: async (context, { id }) => ({
+      grantedCount: await grantMakeups(context, id, context.input.childId),
+    }),
   }),
 
   implementMemberRoute(routes.revokeMakeup, { authorize: authorizeMakeup, handle: revokeMakeup }),
