@@ -1,0 +1,84 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { createStore, type StoreApi } from 'zustand';
+import { PERSISTED_QUERY_LIFETIME_MS } from '../api/useApiQuery';
+import type { Services } from '../services';
+import { getCacheKeyPrefix } from '../session/storageKeys';
+import { AttendanceDrafts } from './attendanceDrafts';
+import { AttendanceQueue } from './attendanceQueue';
+
+/** Increment this when the response of a persisted query changes incompatibly. The journal is unaffected. */
+const CACHE_VERSION = '1';
+const STALE_TIME_MS = 10_000;
+
+type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
+
+export interface UserStores {
+  queryClient: QueryClient;
+  persistOptions: PersistOptions;
+  /** The routes whose results are in storage, and so are available after a restart without a network. */
+  storedRouteNames: StoreApi<string[]>;
+  queue: AttendanceQueue;
+  drafts: AttendanceDrafts;
+}
+
+function listRouteNames({ clientState }: PersistedClient): string[] {
+  return clientState.queries.map(({ queryKey }) => String(queryKey[0]));
+}
+
+function createPersistOptions(
+  { platform, session }: Services,
+  userId: string,
+  storedRouteNames: UserStores['storedRouteNames'],
+): PersistOptions {
+  const { storage } = platform;
+  let serializedRouteNames: string[] = [];
+  const persister = createAsyncStoragePersister({
+    key: `${getCacheKeyPrefix(userId)}queries`,
+    serialize: (cache) => {
+      serializedRouteNames = listRouteNames(cache);
+      return JSON.stringify(cache);
+    },
+    deserialize: (text) => {
+      const cache = JSON.parse(text) as PersistedClient;
+      storedRouteNames.setState(listRouteNames(cache), true);
+      return cache;
+    },
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      setItem: async (key, value) => {
+        // A throttled write must not recreate the cache after sign-out deleted it.
+        if (session.store.getState().account?.id === userId) {
+          await storage.setItem(key, value);
+          storedRouteNames.setState(serializedRouteNames, true);
+        }
+      },
+    },
+  });
+  return {
+    persister,
+    buster: CACHE_VERSION,
+    maxAge: PERSISTED_QUERY_LIFETIME_MS,
+    dehydrateOptions: {
+      // The default keeps only successful queries, which drops cached data after one failed refetch.
+      shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
+      // The journal stores the only mutations that are sent later.
+      shouldDehydrateMutation: () => false,
+    },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: PERSISTED_QUERY_LIFETIME_MS } } },
+  };
+}
+
+export function createUserStores(services: Services, userId: string): UserStores {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: STALE_TIME_MS } } });
+  const storedRouteNames = createStore<string[]>(() => []);
+  return {
+    queryClient,
+    persistOptions: createPersistOptions(services, userId, storedRouteNames),
+    storedRouteNames,
+    queue: new AttendanceQueue(services, queryClient, userId),
+    drafts: new AttendanceDrafts(services.platform.storage, userId),
+  };
+}
