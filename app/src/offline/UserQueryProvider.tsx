@@ -20,7 +20,11 @@ export function UserQueryProvider({ children }: { children: ReactNode }): ReactE
   }, [stores, userId]);
 
   return (
-    <PersistQueryClientProvider key={userId} client={stores.queryClient} persistOptions={stores.persistOptions}>
+    <PersistQueryClientProvider
+      key={userId}
+      client={stores.queryClient}
+      persistOptions={stores.persistOptions}
+    >
       <UserStoresContext value={stores}>{children}</UserStoresContext>
     </PersistQueryClientProvider>
   );

@@ -36,7 +36,10 @@ export class AttendanceDrafts {
 
   addMarks(classId: string, marks: Mark[]): void {
     const childIds = new Set(marks.map(({ childId }) => childId));
-    this.setMarks(classId, [...this.getMarks(classId).filter(({ childId }) => !childIds.has(childId)), ...marks]);
+    this.setMarks(classId, [
+      ...this.getMarks(classId).filter(({ childId }) => !childIds.has(childId)),
+      ...marks,
+    ]);
   }
 
   /** Compares by identity, so a tap made while `marks` were being saved is kept. */

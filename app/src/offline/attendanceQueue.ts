@@ -96,7 +96,11 @@ export class AttendanceQueue {
 
   private ensureMutation(record: JournalRecord): void {
     const mutationKey = ['markAttendanceBulk', record.batchId];
-    if (!this.isRunning || record.unsentMarks.length === 0 || this.queryClient.isMutating({ mutationKey }) > 0) {
+    if (
+      !this.isRunning ||
+      record.unsentMarks.length === 0 ||
+      this.queryClient.isMutating({ mutationKey }) > 0
+    ) {
       return;
     }
     const observer = new MutationObserver(this.queryClient, {

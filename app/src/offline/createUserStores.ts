@@ -72,7 +72,9 @@ function createPersistOptions(
 }
 
 export function createUserStores(services: Services, userId: string): UserStores {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: STALE_TIME_MS } } });
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry: false, staleTime: STALE_TIME_MS } },
+  });
   const storedRouteNames = createStore<string[]>(() => []);
   return {
     queryClient,

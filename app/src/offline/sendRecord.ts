@@ -12,7 +12,11 @@ const BATCH_REFUSAL_REASONS: Partial<Record<ApiErrorCode, RefusalReason>> = {
 };
 
 /** Sends the unsent marks of `record` and returns the refused ones. Rejects only with a transient error. */
-export async function sendRecord(callApi: CallApi, userId: string, record: JournalRecord): Promise<RefusedMark[]> {
+export async function sendRecord(
+  callApi: CallApi,
+  userId: string,
+  record: JournalRecord,
+): Promise<RefusedMark[]> {
   const { batchId, membershipId, unsentMarks: marks } = record;
   const caller = { userId, membershipId, previewGuardianId: null };
   try {
