@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/schoolsCommand.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

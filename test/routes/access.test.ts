@@ -2,7 +2,7 @@ import { routes, type RouteDefinition, type RouteName } from '@attendance/contra
 import { describe, expect, test } from 'vitest';
 import { features } from '../../server/src/featureList';
 import { startTestServer } from '../support/testServer';
-import { createScenario, PRIVATE_MARKER, type RouteCase } from './routeCase';
+import { createScenario, getAuthorizedCaller, PRIVATE_MARKER, type RouteCase } from './routeCase';
 import { routeCases } from './routeCases';
 
 const server = await startTestServer();
@@ -64,8 +64,7 @@ describe.each(routeEntries)('%s', (name, route) => {
       ).toEqual([]);
     }
 
-    const authorizedRole = typeof route.access === 'string' ? 'guardian' : route.access[0]!;
-    const response = await server.sendRequest(scenario[authorizedRole], name, args, options);
+    const response = await server.sendRequest(getAuthorizedCaller(scenario, route), name, args, options);
     expect(response.statusCode, response.body).toBeLessThan(400);
   });
 });

@@ -1,4 +1,4 @@
-import { addDays, type ApiArgs, type RouteName } from '@attendance/contract';
+import { addDays, type ApiArgs, type RouteDefinition, type RouteName } from '@attendance/contract';
 import type { TestServer } from '../support/testServer';
 
 /** Every name in the scenario contains this, so that a response can be searched for leaked data. */
@@ -53,3 +53,7 @@ interface RouteRequestOptions {
 }
 
 export type RouteCases<FeatureRoutes> = { [Name in keyof FeatureRoutes & RouteName]: RouteCase<Name> };
+
+export function getAuthorizedCaller(scenario: Scenario, route: RouteDefinition) {
+  return scenario[typeof route.access === 'string' ? 'guardian' : route.access[0]!];
+}

@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@sentry',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      configFile: require.resolve('./babel.config.js'),
+      caller: { name: 'metro', bundler: 'metro', platform },
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/../test/app'],
+    testMatch: ['**/*.test.tsx'],
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/../test/app/globalSetup.cjs',
+  globalTeardown: '<rootDir>/../test/app/globalTeardown.cjs',
+  testTimeout: 120_000,
+};
