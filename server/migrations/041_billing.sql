@@ -9,7 +9,8 @@ create type payment_flag as enum ('duplicate', 'long_pending', 'unknown_status')
 alter table schools
   add column account_number text check (account_number ~ '^\d{26}$'),
   add column transfer_recipient text,
-  add column tax_id text check (tax_id ~ '^\d{10}$');
+  add column tax_id text check (tax_id ~ '^\d{10}$'),
+  add column due_day integer not null default 10 check (due_day between 1 and 28);
 
 -- Orders the charges and payments that share a date.
 create sequence ledger_entry_numbers;
@@ -30,6 +31,8 @@ create table charges (
   -- The sum of this charge's allocations.
   paid_amount integer not null default 0 check (paid_amount between 0 and amount),
   due_date date not null,
+  -- The month under which the charge is listed.
+  listed_month date not null generated always as (coalesce(month, date_trunc('month', due_date::timestamp)::date)) stored,
   created_at timestamptz not null,
   cancelled_at timestamptz,
   is_cancelled_by_withdrawal boolean not null default false,
@@ -48,7 +51,7 @@ create table charges (
 create unique index charges_monthly_key on charges (child_id, group_id, month)
   where kind = 'monthly' and not is_cancelled_by_withdrawal;
 create index on charges (child_id);
-create index on charges (school_id, due_date);
+create index on charges (school_id, listed_month);
 create index on charges (school_id, due_date) where status = 'open';
 call enable_school_isolation('charges');
 
@@ -74,6 +77,8 @@ create table payments (
   note text,
   created_at timestamptz not null,
   paid_at timestamptz,
+  -- The time under which the payment is listed.
+  listed_at timestamptz not null generated always as (coalesce(paid_at, created_at)) stored,
   voided_at timestamptz,
   void_reason text,
   check ((method = 'online') = (provider is not null)),
@@ -82,8 +87,7 @@ create table payments (
   foreign key (school_id, guardian_id) references guardians (school_id, id)
 );
 create index on payments (guardian_id);
-create index on payments (school_id, paid_at) where status = 'succeeded';
-create index on payments (school_id, created_at) where status <> 'succeeded';
+create index on payments (school_id, listed_at);
 create index on payments (school_id, guardian_id) where status = 'succeeded' and allocated_amount <> amount;
 create index on payments (school_id) where flag is not null;
 call enable_school_isolation('payments');

@@ -1,4 +1,11 @@
 import type { tuitionRoutes } from '@attendance/contract';
-import type { RouteCases } from '../routeCase';
+import type { RouteCases, Scenario } from '../routeCase';
 
-export const tuitionCases: RouteCases<typeof tuitionRoutes> = {};
+const buildBillingArgs = ({ group }: Scenario) => ({ month: '2027-01', groupId: group.id });
+
+export const tuitionCases: RouteCases<typeof tuitionRoutes> = {
+  previewMonthlyBilling: { target: 'object', buildArgs: buildBillingArgs },
+  runMonthlyBilling: { target: 'object', buildArgs: buildBillingArgs },
+  getAutomaticBilling: { target: 'caller', buildArgs: () => ({}) },
+  updateAutomaticBilling: { target: 'caller', buildArgs: () => ({ isEnabled: true }) },
+};

@@ -6,6 +6,14 @@ export const billingErrorMessages: Record<keyof typeof billingErrors, Message> =
     en: 'These charges have already been paid or cancelled.',
     pl: 'Te należności są już opłacone lub anulowane.',
   },
+  no_children_to_charge: {
+    en: 'No child is enrolled in this group.',
+    pl: 'Do tej grupy nie jest zapisane żadne dziecko.',
+  },
+  online_payment_not_voidable: {
+    en: 'An online payment cannot be voided. Record a refund instead.',
+    pl: 'Płatności online nie można unieważnić. Zamiast tego zapisz zwrot.',
+  },
   refund_exceeds_credit: {
     en: 'A refund cannot exceed the credit. Cancel the paid charge first.',
     pl: 'Zwrot nie może przekroczyć nadpłaty. Najpierw anuluj opłaconą należność.',

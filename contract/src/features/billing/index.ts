@@ -1,3 +1,6 @@
+export * from './bankTransfer';
+export * from './charges';
 export * from './discount';
-export * from './ledger';
+export * from './inputs';
 export * from './routes';
+export * from './shapes';

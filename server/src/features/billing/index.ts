@@ -1,10 +1,17 @@
 import type { Feature } from '../../core/feature';
+import { mailPaymentReminderJob } from './reminders/sendReminders';
+import { billingRoutes } from './routes';
 
 export { applyCredit } from './ledger/allocations';
 export { cancelChargesAfterWithdrawal, previewWithdrawalCharges } from './ledger/cancelCharges';
-export { issueMonthlyCharges, type MonthlyChargeDraft } from './ledger/issueCharges';
+export { calculateDueDate, issueMonthlyCharges, type MonthlyChargeDraft } from './ledger/issueCharges';
 export { lockLedger } from './ledger/lockLedger';
-export { createPendingPayment, flagPendingPayments, settlePayment } from './ledger/onlinePayments';
+export {
+  createPendingPayment,
+  flagPendingPayments,
+  quoteOpenCharges,
+  settlePayment,
+} from './ledger/onlinePayments';
 export {
   recordOpeningBalances,
   recordPayments,
@@ -12,6 +19,11 @@ export {
   type PaymentDraft,
 } from './ledger/recordPayments';
 export { voidPayments } from './ledger/voidPayments';
-export { getGuardianBalance, selectArrearsTotal, selectGuardianBalance, selectRevenue } from './totals';
+export {
+  getGuardianBalance,
+  selectArrearsTotal,
+  selectGuardianBalance,
+  selectRevenue,
+} from './reports/totals';
 
-export const billingFeature: Feature = { routes: [] };
+export const billingFeature: Feature = { routes: billingRoutes, jobs: [mailPaymentReminderJob] };

@@ -1,3 +1,7 @@
 import type { Feature } from '../../core/feature';
+import { automaticBillingSweep } from './automaticBilling';
+import { tuitionRoutes } from './routes';
 
-export const tuitionFeature: Feature = { routes: [] };
+export { runMonthlyBilling } from './monthlyBilling';
+
+export const tuitionFeature: Feature = { routes: tuitionRoutes, sweeps: [automaticBillingSweep] };

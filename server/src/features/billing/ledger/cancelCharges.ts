@@ -1,10 +1,11 @@
-import { getMonth, type WithdrawalCharges } from '@attendance/contract';
+import { getMonth, type ChargeTotals, type WithdrawalCharges } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
 import { applyCredit, releaseAllocations } from './allocations';
-import { unpaidAmount } from './expressions';
+import { sumAmounts, unpaidAmount } from './expressions';
+import { sumCharges } from './issueCharges';
 import { lockLedger } from './lockLedger';
 
 interface Withdrawal {
@@ -18,24 +19,24 @@ async function cancelMatchingCharges(
   scope: SchoolScope,
   condition: RawBuilder<boolean>,
   { isCancelledByWithdrawal }: { isCancelledByWithdrawal: boolean },
-): Promise<number> {
+): Promise<ChargeTotals> {
   await lockLedger(scope);
   const charges = await scope.db
     .updateTable('charges')
     .set({ cancelledAt: scope.now, isCancelledByWithdrawal })
     .where(condition)
     .where('cancelledAt', 'is', null)
-    .returning(['id', 'childId'])
+    .returning(['id', 'childId', 'amount'])
     .execute();
   const chargeIds = charges.map(({ id }) => id);
   await releaseAllocations(scope, 'chargeId', chargeIds);
   await applyCredit(scope);
   await publishChange(scope, 'billing', { childIds: charges.map(({ childId }) => childId) });
-  return chargeIds.length;
+  return sumCharges(charges);
 }
 
-/** Returns the number of charges cancelled. What was paid for them becomes the payers' credit. */
-export function cancelCharges(scope: SchoolScope, chargeIds: readonly string[]): Promise<number> {
+/** What was paid for the charges becomes the payers' credit. */
+export function cancelCharges(scope: SchoolScope, chargeIds: readonly string[]): Promise<ChargeTotals> {
   return cancelMatchingCharges(scope, isAnyId('id', chargeIds), { isCancelledByWithdrawal: false });
 }
 
@@ -72,9 +73,9 @@ export function previewWithdrawalCharges(
   return scope.db
     .selectFrom(charges.as('charges'))
     .select([
-      sql<number>`coalesce(sum(${unpaidAmount}) filter (where not is_later), 0)`.as('remainingAmount'),
-      sql<number>`coalesce(sum(amount) filter (where is_later), 0)`.as('cancelledAmount'),
-      sql<number>`coalesce(sum(paid_amount) filter (where is_later), 0)`.as('releasedAmount'),
+      sumAmounts(unpaidAmount, sql`not is_later`).as('remainingAmount'),
+      sumAmounts(sql`amount`, sql`is_later`).as('cancelledAmount'),
+      sumAmounts(sql`paid_amount`, sql`is_later`).as('releasedAmount'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -1,4 +1,4 @@
-import { addDays } from '@attendance/contract';
+import { addDays, type ChargeTotals } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import type { ChargeKind } from '../../../core/db/schema.generated';
@@ -6,7 +6,6 @@ import { publishChange } from '../../notifications';
 import { applyCredit } from './allocations';
 import { lockLedger } from './lockLedger';
 
-const DUE_DAY = 10;
 const MIN_DAYS_UNTIL_DUE = 7;
 
 interface ChargeDraft {
@@ -30,15 +29,17 @@ export interface MonthlyChargeDraft {
   amount: number;
 }
 
-export interface IssuedCharges {
-  chargeCount: number;
-  totalAmount: number;
+export function sumCharges(charges: readonly { amount: number }[]): ChargeTotals {
+  return {
+    chargeCount: charges.length,
+    totalAmount: charges.reduce((total, { amount }) => total + amount, 0),
+  };
 }
 
 export async function issueCharges(
   scope: SchoolScope,
   drafts: readonly ChargeDraft[],
-): Promise<IssuedCharges> {
+): Promise<ChargeTotals> {
   await lockLedger(scope);
   const { rows } = await sql<{ childId: string; amount: number }>`
     insert into charges (child_id, group_id, kind, month, description, amount, due_date, created_at)
@@ -52,10 +53,10 @@ export async function issueCharges(
     returning child_id, amount`.execute(scope.db);
   await applyCredit(scope);
   await publishChange(scope, 'billing', { childIds: rows.map(({ childId }) => childId) });
-  return { chargeCount: rows.length, totalAmount: rows.reduce((total, { amount }) => total + amount, 0) };
+  return sumCharges(rows);
 }
 
-function calculateDueDate(month: string, dueDay: number, today: string): string {
+export function calculateDueDate(month: string, dueDay: number, today: string): string {
   const regularDate = addDays(`${month}-01`, dueDay - 1);
   const earliestDate = addDays(today, MIN_DAYS_UNTIL_DUE);
   return regularDate > earliestDate ? regularDate : earliestDate;
@@ -65,7 +66,8 @@ function calculateDueDate(month: string, dueDay: number, today: string): string 
 export async function issueMonthlyCharges(
   scope: SchoolScope,
   drafts: readonly MonthlyChargeDraft[],
-): Promise<IssuedCharges> {
+): Promise<ChargeTotals> {
+  const { dueDay } = await scope.db.selectFrom('schools').select('dueDay').executeTakeFirstOrThrow();
   return issueCharges(
     scope,
     drafts.map(({ childId, groupId, month, amount }) => {
@@ -75,7 +77,7 @@ export async function issueMonthlyCharges(
         groupId,
         month,
         amount,
-        dueDate: calculateDueDate(month, DUE_DAY, scope.today),
+        dueDate: calculateDueDate(month, dueDay, scope.today),
       };
     }),
   );

@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { recordAuditEvent } from '../../../core/audit';
 import { isAnyId } from '../../../core/db/queryHelpers';
-import { ApiError, requireFound } from '../../../core/errors';
+import { ApiError } from '../../../core/errors';
 import { publishChange } from '../../notifications';
+import { assertGuardianCharges, loadPayment } from '../access';
 import { applyCredit } from './allocations';
-import { isOpenCharge, unpaidAmount } from './expressions';
-import { assertGuardianCharges, selectGuardianCharges } from './guardianCharges';
+import { isGuardianCharge, isOpenCharge, sumAmounts, unpaidAmount } from './expressions';
 import { lockLedger } from './lockLedger';
 
 interface ChargeSelection {
@@ -19,6 +19,13 @@ interface ChargeSelection {
 interface OpenCharges {
   amount: number;
   chargeIds: string[];
+}
+
+interface OnlinePaymentDraft extends OpenCharges {
+  guardianId: string;
+  provider: PaymentProvider;
+  providerReference?: string | null;
+  isSandbox: boolean;
 }
 
 interface Settlement {
@@ -33,38 +40,47 @@ function sumOpenCharges(
   scope: SchoolScope,
   { guardianId, chargeIds }: ChargeSelection,
 ): Promise<OpenCharges> {
-  const query = selectGuardianCharges(scope, guardianId)
+  const query = scope.db
+    .selectFrom('charges')
     .select([
-      sql<number>`coalesce(sum(${unpaidAmount}), 0)`.as('amount'),
+      sumAmounts(unpaidAmount).as('amount'),
       sql<string[]>`coalesce(array_agg(charges.id), '{}')`.as('chargeIds'),
     ])
+    .where(isGuardianCharge(guardianId))
     .where(isOpenCharge);
   return (chargeIds ? query.where(isAnyId('charges.id', chargeIds)) : query).executeTakeFirstOrThrow();
 }
 
-/** Creates an online payment for the unpaid remainders of the selected charges. No charge changes. */
-export async function createPendingPayment(
-  scope: SchoolScope,
-  draft: ChargeSelection & { provider: PaymentProvider; isSandbox: boolean },
-): Promise<OpenCharges & { id: string }> {
-  const { guardianId, provider, isSandbox } = draft;
-  await assertGuardianCharges(scope, guardianId, draft.chargeIds ?? []);
-  const charges = await sumOpenCharges(scope, draft);
+/** Returns the selected charges that are still open, with the sum of their unpaid remainders. */
+export async function quoteOpenCharges(scope: SchoolScope, selection: ChargeSelection): Promise<OpenCharges> {
+  await assertGuardianCharges(scope, selection.guardianId, selection.chargeIds ?? []);
+  const charges = await sumOpenCharges(scope, selection);
   if (charges.amount === 0) {
     throw new ApiError('nothing_to_pay', 'None of the selected charges is open');
   }
-  return scope.db
+  return charges;
+}
+
+/** No charge changes until the payment is settled. */
+export function createPendingPayment(
+  { db, now }: SchoolScope,
+  draft: OnlinePaymentDraft,
+): Promise<{ id: string }> {
+  const { guardianId, amount, chargeIds, provider, providerReference, isSandbox } = draft;
+  return db
     .insertInto('payments')
     .values({
-      ...charges,
       guardianId,
+      amount,
+      chargeIds,
       provider,
+      providerReference,
       isSandbox,
       method: 'online',
       status: 'pending',
-      createdAt: scope.now,
+      createdAt: now,
     })
-    .returning(['id', 'amount', 'chargeIds'])
+    .returning('id')
     .executeTakeFirstOrThrow();
 }
 
@@ -75,8 +91,7 @@ export async function createPendingPayment(
 export async function settlePayment(scope: SchoolScope, settlement: Settlement): Promise<PaymentStatus> {
   const { paymentId, status, paidAt = scope.now, providerReference } = settlement;
   await lockLedger(scope);
-  const query = scope.db.selectFrom('payments').selectAll().where('id', '=', paymentId);
-  const payment = requireFound(await query.executeTakeFirst(), 'Payment');
+  const payment = await loadPayment(scope, paymentId);
   if (payment.status === 'succeeded' || payment.status === 'voided') {
     return payment.status;
   }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { ApiError } from '../../../core/errors';
+import { ApiError, requireFound } from '../../../core/errors';
 import { publishChange } from '../../notifications';
 import { applyCredit } from './allocations';
 import { issueCharges } from './issueCharges';
@@ -42,6 +42,11 @@ export async function recordPayments(scope: SchoolScope, drafts: readonly Paymen
   return paymentIds;
 }
 
+export async function recordPayment(scope: SchoolScope, draft: PaymentDraft): Promise<string> {
+  const [paymentId] = await recordPayments(scope, [draft]);
+  return requireFound(paymentId, 'Payment');
+}
+
 /** Pays `refund.amount` of the guardian's credit back, as a negative entry. */
 export async function recordRefund(
   scope: SchoolScope,
@@ -58,8 +63,7 @@ export async function recordRefund(
     const message = `Refund amount ${refund.amount} exceeds the guardian's credit of ${creditAmount}`;
     throw new ApiError('refund_exceeds_credit', message, { field: 'amount' });
   }
-  const [paymentId] = await recordPayments(scope, [{ ...refund, amount: -refund.amount }]);
-  return paymentId as string;
+  return recordPayment(scope, { ...refund, amount: -refund.amount });
 }
 
 /** Records balances carried over from earlier books. They are not revenue. */

@@ -1,0 +1,67 @@
+import { createIssue, type Infer, type manualPaymentInput, type refundInput } from '@attendance/contract';
+import { sql, type Selectable } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
+import type { Payments } from '../../core/db/schema.generated';
+import { ApiError, createValidationError } from '../../core/errors';
+import { toInstant } from '../../core/timeZone';
+import { assertGuardianCharges } from './access';
+import { lockLedger } from './ledger/lockLedger';
+import { recordPayment, recordRefund } from './ledger/recordPayments';
+import { voidPayments } from './ledger/voidPayments';
+
+function resolvePaymentTime({ now, today, school }: SchoolScope, date: string): Date {
+  if (date > today) {
+    throw createValidationError('date', createIssue('futureDate'));
+  }
+  return date === today ? now : toInstant(date, '12:00', school.timeZone);
+}
+
+export async function recordManualPayment(
+  scope: SchoolScope,
+  guardianId: string,
+  { date, ...payment }: Infer<typeof manualPaymentInput>,
+): Promise<{ id: string }> {
+  await assertGuardianCharges(scope, guardianId, payment.chargeIds);
+  const id = await recordPayment(scope, { ...payment, guardianId, paidAt: resolvePaymentTime(scope, date) });
+  await recordAuditEvent(scope, { action: 'payment_recorded', guardianId, amount: payment.amount });
+  return { id };
+}
+
+export async function recordManualRefund(
+  scope: SchoolScope,
+  guardianId: string,
+  { date, ...refund }: Infer<typeof refundInput>,
+): Promise<{ id: string }> {
+  const id = await recordRefund(scope, { ...refund, guardianId, paidAt: resolvePaymentTime(scope, date) });
+  await recordAuditEvent(scope, { action: 'refund_recorded', guardianId, amount: refund.amount });
+  return { id };
+}
+
+export async function voidManualPayment(
+  scope: SchoolScope,
+  payment: Selectable<Payments>,
+  reason: string,
+): Promise<void> {
+  if (payment.method === 'online' && !payment.isSandbox) {
+    throw new ApiError('online_payment_not_voidable', `Payment ${payment.id} is decided by its operator`);
+  }
+  const voidedCount = await voidPayments(scope, [payment.id], reason);
+  if (voidedCount > 0) {
+    await recordAuditEvent(scope, {
+      action: 'payment_voided',
+      guardianId: payment.guardianId,
+      amount: payment.amount,
+    });
+  }
+}
+
+export async function resolvePaymentFlag(scope: SchoolScope, payment: { id: string }): Promise<void> {
+  await lockLedger(scope);
+  await scope.db
+    .updateTable('payments')
+    .set({ flag: null, resolvedFlag: sql.ref('flag') })
+    .where('id', '=', payment.id)
+    .where('flag', 'is not', null)
+    .execute();
+}

@@ -1,0 +1,66 @@
+import type { ArrearsPage } from '@attendance/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SchoolScope } from '../../../core/access/schoolScope';
+import { fetchPage, matchesSearch } from '../../../core/db/queryHelpers';
+import type { DB } from '../../../core/db/schema.generated';
+import { isOverdueCharge, unpaidAmount } from '../ledger/expressions';
+
+interface ArrearsRow {
+  guardianId: string;
+  amount: number;
+  firstDueDate: string;
+}
+
+/** One row per family. A charge counts once, for the primary guardian of its child. */
+export function selectFamilyArrears({
+  db,
+  today,
+}: SchoolScope): SelectQueryBuilder<DB, 'charges' | 'children', ArrearsRow> {
+  return db
+    .selectFrom('charges')
+    .innerJoin('children', 'children.id', 'charges.childId')
+    .select([
+      'children.primaryGuardianId as guardianId',
+      sql<number>`sum(${unpaidAmount})`.as('amount'),
+      sql<string>`min(due_date)`.as('firstDueDate'),
+    ])
+    .where(isOverdueCharge(today))
+    .groupBy('children.primaryGuardianId');
+}
+
+export async function listArrears(
+  scope: SchoolScope,
+  { search, offset }: { search: string | null; offset: number },
+): Promise<ArrearsPage> {
+  let query = scope.db
+    .selectFrom(selectFamilyArrears(scope).as('arrears'))
+    .innerJoin('guardians', 'guardians.id', 'arrears.guardianId')
+    .select([
+      'arrears.guardianId',
+      'guardians.name as guardianName',
+      'guardians.phone',
+      'guardians.email',
+      'arrears.amount',
+      sql<number>`${scope.today}::date - first_due_date`.as('daysLate'),
+      sql<
+        string[]
+      >`array(select name from children where primary_guardian_id = guardians.id order by name)`.as(
+        'childNames',
+      ),
+      sql<string | null>`(select sent_date from payment_reminders where guardian_id = guardians.id)`.as(
+        'lastReminderDate',
+      ),
+      sql<number>`sum(arrears.amount) over ()`.as('totalAmount'),
+      sql<number>`count(*) over ()`.as('familyCount'),
+    ])
+    .orderBy('arrears.amount', 'desc')
+    .orderBy('guardians.name')
+    .orderBy('guardians.id');
+  if (search) {
+    query = query.where(sql<boolean>`${matchesSearch('guardians.searchText', search)} or guardians.id in (
+      select primary_guardian_id from children where ${matchesSearch('children.searchText', search)})`);
+  }
+  const page = await fetchPage(query, offset);
+  const { totalAmount = 0, familyCount = 0 } = page.items[0] ?? {};
+  return { ...page, totalAmount, familyCount };
+}
