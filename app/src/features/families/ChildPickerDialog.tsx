@@ -3,16 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../api/useApiQuery';
 import { joinDetails } from '../../i18n/useFormatters';
 import { PersonPickerDialog, type PickerDialogProps } from './PersonPickerDialog';
+import { PersonSearchList, type SearchListProps } from './PersonSearchList';
 
-export function ChildPickerDialog(props: PickerDialogProps<ChildSearchResult>): ReactElement {
+function ChildSearchList({ onSelect }: SearchListProps<ChildSearchResult>): ReactElement {
   const [search, setSearch] = useState('');
   const query = useApiPagedQuery('searchChildren', { search });
   return (
-    <PersonPickerDialog
-      {...props}
+    <PersonSearchList
       query={query}
       onSearch={setSearch}
+      onSelect={onSelect}
       getDescription={(child) => joinDetails(child.guardianName, ...child.groupNames)}
     />
   );
+}
+
+export function ChildPickerDialog(props: PickerDialogProps<ChildSearchResult>): ReactElement {
+  return <PersonPickerDialog {...props} SearchList={ChildSearchList} />;
 }

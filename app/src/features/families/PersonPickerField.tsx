@@ -2,7 +2,8 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FieldFrame, type FieldProps } from '../../ui/form/FieldFrame';
 import { SelectButton } from '../../ui/form/SelectField';
-import type { Person, PickerDialogProps } from './PersonPickerDialog';
+import type { PickerDialogProps } from './PersonPickerDialog';
+import type { Person } from './PersonSearchList';
 
 export interface PickerFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** The name of the person whose id is the field's default value. */

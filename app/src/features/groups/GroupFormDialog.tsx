@@ -2,6 +2,7 @@ import { DEFAULT_MAKEUP_WINDOW_DAYS, groupInput, type GroupSummary } from '@atte
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { DateField } from '../../ui/form/DateField';
 import { FormDialog } from '../../ui/form/FormDialog';
@@ -10,6 +11,7 @@ import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Columns } from '../../ui/layout/Columns';
+import { requestConfirmation } from '../../ui/overlay/overlayStore';
 import { useGroupsMessages } from './messages';
 
 interface GroupFormDialogProps {
@@ -21,12 +23,28 @@ interface GroupFormDialogProps {
 export function GroupFormDialog({ group, onCreated, onClose }: GroupFormDialogProps): ReactElement {
   const t = useGroupsMessages();
   const write = useApiWrite();
+  const { formatDate } = useFormatters();
   const today = useSchoolTime().date;
   const { data: teachers = [] } = useApiQuery('listTeachers', {});
+
+  async function confirmLastDate(lastDate: string | null): Promise<boolean> {
+    if (!group || lastDate === null || (group.lastDate !== null && lastDate >= group.lastDate)) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t('earlierEndTitle', { date: formatDate(lastDate) }),
+      message: t('earlierEndMessage'),
+      confirmLabel: t('earlierEndConfirmation'),
+    });
+  }
+
   const form = useSchemaForm({
     schema: groupInput,
     defaultValues: group ?? { firstDate: today, makeupWindowDays: DEFAULT_MAKEUP_WINDOW_DAYS },
     onSubmit: async (values) => {
+      if (!(await confirmLastDate(values.lastDate))) {
+        return;
+      }
       if (group) {
         await write('updateGroup', { groupId: group.id, ...values });
       } else {
@@ -45,7 +63,12 @@ export function GroupFormDialog({ group, onCreated, onClose }: GroupFormDialogPr
       <TextField form={form} name="name" label={t('name')} />
       <Columns minColumnWidth={130}>
         <IntegerField form={form} name="capacity" label={t('capacity')} />
-        <AmountField form={form} name="monthlyPrice" label={t('monthlyPrice')} />
+        <AmountField
+          form={form}
+          name="monthlyPrice"
+          label={t('monthlyPrice')}
+          hint={group && t('priceChangeHint')}
+        />
       </Columns>
       <SelectField form={form} name="teacherId" label={t('teacher')} options={teacherOptions} />
       <Columns minColumnWidth={200}>

@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { GuardianPreviewScreen } from './preview/GuardianPreviewScreen';
+import { PreviewBanner } from './preview/PreviewBanner';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -8,4 +10,14 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const overviewFeature: AppFeature = { screens: [] };
+export const overviewFeature: AppFeature = {
+  screens: [
+    {
+      name: 'GuardianPreview',
+      path: 'preview',
+      audiences: ['admin'],
+      getComponent: () => GuardianPreviewScreen,
+    },
+  ],
+  Banner: PreviewBanner,
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { overviewRoutes } from './routes';
 
-export const overviewFeature: Feature = { routes: [] };
+export const overviewFeature: Feature = { routes: overviewRoutes };

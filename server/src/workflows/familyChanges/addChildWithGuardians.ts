@@ -1,5 +1,6 @@
 import type { ChildWithGuardiansInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
 import { requireFound } from '../../core/errors';
 import { lockLedger } from '../../features/billing';
 import { enrolChildren } from '../../features/enrolment';
@@ -31,6 +32,7 @@ export async function addChildWithGuardians(
 
   if (groupId) {
     await enrolChildren(scope, [{ childId, groupId, firstCharge: issuesFirstCharge ? {} : null }]);
+    await recordAuditEvent(scope, { action: 'enrolment_created', childId, groupId });
   }
   if (sendsInvitations) {
     const newGuardianIds = guardianIds.filter((id) => !guardians.some((choice) => choice.id === id));

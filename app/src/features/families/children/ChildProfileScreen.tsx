@@ -1,0 +1,58 @@
+import type { ChildProfile } from '@attendance/contract';
+import Archive from 'lucide-react-native/icons/archive';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { useApiWrite } from '../../../api/useApiWrite';
+import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
+import { useScreenParams } from '../../../navigation/useScreenNavigation';
+import { useSchoolTime } from '../../../session/useSchoolTime';
+import { useAudience } from '../../../session/useSession';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/screen/Screen';
+import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
+import { ChildGuardiansSection } from '../guardians/ChildGuardiansSection';
+import { useFamiliesMessages } from '../messages';
+import { useAgeText } from '../useAgeText';
+import { ChildActions } from './ChildActions';
+
+function ChildContent({ child }: { child: ChildProfile }): ReactElement {
+  const t = useFamiliesMessages();
+  const write = useApiWrite();
+  const isAdmin = useAudience() === 'admin';
+  const restoreAction = { label: t('restore'), onPress: () => write('restoreChild', { childId: child.id }) };
+  return (
+    <>
+      {child.isArchived && (
+        <Notice
+          tone="neutral"
+          icon={Archive}
+          title={t('archivedChildNotice')}
+          action={isAdmin ? restoreAction : undefined}
+        />
+      )}
+      {child.safetyNote ? (
+        <Notice tone="warning" icon={HeartPulse} title={t('safetyNote')} message={child.safetyNote} />
+      ) : null}
+      {isAdmin && <ChildGuardiansSection child={child} />}
+    </>
+  );
+}
+
+export function ChildProfileScreen(): ReactElement {
+  const t = useFamiliesMessages();
+  const { formatDate } = useFormatters();
+  const getAgeText = useAgeText(useSchoolTime().date);
+  const { childId } = useScreenParams<'ChildProfile'>();
+  const query = useApiQuery('getChild', { childId }, { isPersisted: useAudience() === 'guardian' });
+  const child = getVisibleData(query);
+  return (
+    <Screen
+      title={child?.name ?? t('child')}
+      subtitle={child?.birthDate && joinDetails(getAgeText(child.birthDate), formatDate(child.birthDate))}
+      actions={child && <ChildActions child={child} />}
+    >
+      <QueryView query={query}>{(data) => <ChildContent child={data} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { useApiWrite } from '../../../api/useApiWrite';
+import { showToast } from '../../../ui/overlay/overlayStore';
+import { useGuardiansMessages } from './messages';
+
+/** Returns a function that invites `guardianIds` or, without them, everyone not yet invited. */
+export function useInviteGuardians(): (guardianIds?: string[]) => Promise<void> {
+  const t = useGuardiansMessages();
+  const write = useApiWrite();
+  return async (guardianIds) => {
+    const { invitedCount } = await write('inviteGuardians', { guardianIds });
+    showToast(invitedCount > 0 ? t('invitationsSent', { count: invitedCount }) : t('nobodyToInvite'));
+  };
+}

@@ -1,0 +1,56 @@
+import type { GroupDetail } from '@attendance/contract';
+import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
+import { useScreenNavigation } from '../../navigation/useScreenNavigation';
+import { IconButton } from '../../ui/Button';
+import { ActionMenu } from '../../ui/overlay/ActionMenu';
+import { requestConfirmation } from '../../ui/overlay/overlayStore';
+import { GroupFormDialog } from './GroupFormDialog';
+import { useGroupsMessages } from './messages';
+
+export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
+  const t = useGroupsMessages();
+  const common = useCommonMessages();
+  const write = useApiWrite();
+  const { goBack } = useScreenNavigation();
+  const [isEditing, setIsEditing] = useState(false);
+  const { id: groupId, name } = group;
+
+  async function confirmArchiving(): Promise<void> {
+    const confirmation = { title: t('archiveTitle', { name }), message: t('archiveMessage') };
+    if (await requestConfirmation({ ...confirmation, confirmLabel: t('archive'), isDestructive: true })) {
+      await write('archiveGroup', { groupId });
+    }
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const confirmation = { title: t('deleteTitle', { name }), message: t('deleteMessage') };
+    if (await requestConfirmation({ ...confirmation, confirmLabel: common('delete'), isDestructive: true })) {
+      await write('deleteGroup', { groupId });
+      goBack();
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon={Pencil} label={t('editGroup')} onPress={() => setIsEditing(true)} />
+      <ActionMenu
+        title={name}
+        actions={[
+          { label: t('archive'), icon: Archive, onPress: confirmArchiving },
+          group.isDeletable && {
+            label: common('delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
+        ]}
+      />
+      {isEditing && <GroupFormDialog group={group} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { GroupSummary } from '@attendance/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { joinDetails, useFormatters } from '../../i18n/useFormatters';
+import { useSchoolTime } from '../../session/useSchoolTime';
+import { Badge } from '../../ui/Badge';
+import { Stack } from '../../ui/layout/Stack';
+import { ListRow } from '../../ui/list/ListRow';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/theme/useLayout';
+import { GroupStripe } from './GroupStripe';
+import { useGroupsMessages } from './messages';
+import { useOccupancyText } from './useOccupancyText';
+import { useWeeklyTimesText } from './useWeeklyTimesText';
+
+function OccupancyMeter({ group }: { group: GroupSummary }): ReactElement {
+  const t = useGroupsMessages();
+  const getOccupancyText = useOccupancyText();
+  const { isWide } = useLayout();
+  return (
+    <Stack gap="xs" style={isWide ? styles.wideMeter : styles.meter}>
+      <Text
+        variant="caption"
+        isStrong
+        isTabular
+        align="right"
+        color={group.waitingCount > 0 ? 'warning' : 'text'}
+      >
+        {getOccupancyText(group)}
+      </Text>
+      <ProgressBar
+        label={t('placesTaken')}
+        value={group.enrolledCount}
+        max={group.capacity}
+        tone={group.enrolledCount >= group.capacity ? 'positive' : 'accent'}
+      />
+    </Stack>
+  );
+}
+
+export function GroupRow({ group, onPress }: { group: GroupSummary; onPress: () => void }): ReactElement {
+  const t = useGroupsMessages();
+  const { formatDate } = useFormatters();
+  const getWeeklyTimesText = useWeeklyTimesText();
+  const today = useSchoolTime().date;
+  const hasEnded = group.lastDate !== null && group.lastDate < today;
+  const startText = t('startsOn', { date: formatDate(group.firstDate) });
+  const subtitleLines = [
+    hasEnded ? startText : getWeeklyTimesText(group.weeklyTimes) || t('noWeeklyTimes'),
+    joinDetails(group.teacherName ?? t('noTeacher'), group.firstDate > today && startText),
+  ];
+  return (
+    <ListRow
+      leading={<GroupStripe groupId={group.id} />}
+      title={group.name}
+      subtitle={subtitleLines.join('\n')}
+      trailing={hasEnded ? <Badge label={t('ended')} /> : group.isActive && <OccupancyMeter group={group} />}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ meter: { width: 76 }, wideMeter: { width: 136 } });

@@ -1,0 +1,52 @@
+import type { GroupSummary } from '@attendance/contract';
+import type { ReactElement } from 'react';
+import { useFormatters } from '../../i18n/useFormatters';
+import { HeroCard } from '../../ui/layout/Card';
+import { Columns } from '../../ui/layout/Columns';
+import { Stack } from '../../ui/layout/Stack';
+import { Text } from '../../ui/Text';
+import { useGroupsMessages } from './messages';
+import { useOccupancyText } from './useOccupancyText';
+
+function LabelledValue({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Stack gap="none">
+      <Text variant="caption" color="onHeroMuted">
+        {label}
+      </Text>
+      <Text variant="secondary" isStrong color="onHero">
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactElement {
+  const t = useGroupsMessages();
+  const { formatAmount, formatDate } = useFormatters();
+  const getOccupancyText = useOccupancyText();
+  const firstDateText = formatDate(group.firstDate);
+  const datesText = group.lastDate
+    ? `${firstDateText} – ${formatDate(group.lastDate)}`
+    : t('startsOn', { date: firstDateText });
+  return (
+    <HeroCard>
+      <Stack gap="none">
+        <Text variant="secondary" color="onHeroMuted">
+          {t('placesTaken')}
+        </Text>
+        <Text variant="figure" color="onHero">
+          {getOccupancyText(group)}
+        </Text>
+      </Stack>
+      <Columns minColumnWidth={120}>
+        <LabelledValue label={t('teacher')} value={group.teacherName ?? t('noTeacher')} />
+        <LabelledValue label={t('monthlyPrice')} value={formatAmount(group.monthlyPrice)} />
+      </Columns>
+      <Columns minColumnWidth={120}>
+        <LabelledValue label={t('dates')} value={datesText} />
+        <LabelledValue label={t('makeupWindow')} value={t('dayCount', { count: group.makeupWindowDays })} />
+      </Columns>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,85 @@
+import { normalizeSearchText, type GroupSummary } from '@attendance/contract';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useState, type ReactElement } from 'react';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useCommonMessages } from '../../i18n/commonMessages';
+import { joinDetails } from '../../i18n/useFormatters';
+import { useScreenNavigation } from '../../navigation/useScreenNavigation';
+import { Button } from '../../ui/Button';
+import { Chips } from '../../ui/controls/Chips';
+import { SearchInput } from '../../ui/controls/SearchInput';
+import { Stack } from '../../ui/layout/Stack';
+import { VirtualList } from '../../ui/list/VirtualList';
+import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/state/EmptyState';
+import { QueryView } from '../../ui/state/QueryView';
+import { GroupFormDialog } from './GroupFormDialog';
+import { GroupRow } from './GroupRow';
+import { useGroupsMessages } from './messages';
+import { formatWeeklyRooms } from './useWeeklyTimesText';
+
+function matchesSearch({ name, category, teacherName, weeklyTimes }: GroupSummary, search: string): boolean {
+  const text = normalizeSearchText(joinDetails(name, category, teacherName, formatWeeklyRooms(weeklyTimes)));
+  return normalizeSearchText(search)
+    .split(' ')
+    .every((word) => text.includes(word));
+}
+
+export function GroupsScreen(): ReactElement {
+  const t = useGroupsMessages();
+  const common = useCommonMessages();
+  const { openScreen } = useScreenNavigation();
+  const [search, setSearch] = useState('');
+  const [isArchived, setIsArchived] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
+  const query = useApiQuery('listGroups', isArchived ? { isArchived } : {});
+  const openGroup = (groupId: string): void => openScreen('GroupDetail', { groupId });
+  const emptyState =
+    search || isArchived
+      ? { icon: SearchX, title: common('noResults') }
+      : { icon: Shapes, title: t('emptyTitle'), message: t('emptyMessage') };
+
+  return (
+    <Screen
+      title={t('title')}
+      width="wide"
+      scrolls={false}
+      primaryAction={{ label: t('addGroup'), icon: Plus, onPress: () => setIsAdding(true) }}
+      actions={
+        <Button
+          variant="plain"
+          icon={CalendarSync}
+          label={t('newSeason')}
+          onPress={() => openScreen('NewSeason')}
+        />
+      }
+      toolbar={<SearchInput label={t('search')} onSearch={setSearch} />}
+    >
+      <VirtualList
+        header={
+          <Chips
+            label={t('title')}
+            options={[
+              { value: false, label: t('current') },
+              { value: true, label: t('archived') },
+            ]}
+            value={isArchived}
+            onChange={setIsArchived}
+          />
+        }
+        items={query.data?.filter((group) => matchesSearch(group, search)) ?? []}
+        getKey={(group) => group.id}
+        renderRow={(group) => <GroupRow group={group} onPress={() => openGroup(group.id)} />}
+        emptyContent={
+          <Stack>
+            <QueryView query={query}>{() => <EmptyState {...emptyState} />}</QueryView>
+          </Stack>
+        }
+      />
+      {isAdding && <GroupFormDialog onCreated={openGroup} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Participant } from '@attendance/contract';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useApiQuery } from '../../api/useApiQuery';
+import { joinDetails } from '../../i18n/useFormatters';
+import { useScreenParams } from '../../navigation/useScreenNavigation';
+import { useSchoolTime } from '../../session/useSchoolTime';
+import { ContactButtons } from '../../ui/ContactButtons';
+import { Row, Stack } from '../../ui/layout/Stack';
+import { VirtualList } from '../../ui/list/VirtualList';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/screen/Screen';
+import { EmptyState } from '../../ui/state/EmptyState';
+import { getVisibleData, QueryView } from '../../ui/state/QueryView';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
+import { useContactText } from '../families/guardians/useContactText';
+import { useGroupsMessages } from './messages';
+import { ParticipantRow } from './ParticipantRow';
+
+function ParticipantContacts({ participant }: { participant: Participant }): ReactElement {
+  const getContactText = useContactText();
+  return (
+    <Stack gap="sm" style={styles.contacts}>
+      {participant.safetyNote ? (
+        <Notice tone="warning" icon={HeartPulse} title={participant.safetyNote} />
+      ) : null}
+      {participant.guardians.map((guardian) => (
+        <Row key={guardian.id} gap="none" style={styles.guardian}>
+          <Stack gap="none" fills>
+            <Text variant="secondary">{guardian.name}</Text>
+            <Text variant="caption" color="muted" selectable>
+              {getContactText(guardian)}
+            </Text>
+          </Stack>
+          <ContactButtons {...guardian} />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+export function ParticipantsScreen(): ReactElement {
+  const t = useGroupsMessages();
+  const { groupId } = useScreenParams<'Participants'>();
+  const today = useSchoolTime().date;
+  const query = useApiQuery('getParticipants', { groupId }, { isPersisted: true });
+  const data = getVisibleData(query);
+  return (
+    <Screen
+      title={t('participants')}
+      subtitle={data && joinDetails(data.groupName, t('childCount', { count: data.participants.length }))}
+      scrolls={false}
+    >
+      <VirtualList
+        items={data?.participants ?? []}
+        getKey={(participant) => participant.childId}
+        renderRow={(participant) => (
+          <>
+            <ParticipantRow participant={participant} today={today} />
+            <ParticipantContacts participant={participant} />
+          </>
+        )}
+        emptyContent={
+          <Stack>
+            <QueryView query={query}>
+              {() => <EmptyState icon={Users} title={t('noParticipants')} />}
+            </QueryView>
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  contacts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  guardian: { marginRight: -spacing.md },
+});
