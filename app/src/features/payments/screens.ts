@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { PaymentStatusScreen } from './PaymentStatusScreen';
+import { OperatorSettingsScreen } from './settings/OperatorSettingsScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -7,4 +9,20 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const paymentsFeature: AppFeature = { screens: [] };
+export const paymentsFeature: AppFeature = {
+  screens: [
+    // The server's return routes link to this path.
+    {
+      name: 'PaymentStatus',
+      path: 'payment-status/:paymentId',
+      audiences: ['guardian'],
+      getComponent: () => PaymentStatusScreen,
+    },
+    {
+      name: 'OperatorSettings',
+      path: 'settings/online-payments',
+      audiences: ['admin'],
+      getComponent: () => OperatorSettingsScreen,
+    },
+  ],
+};

@@ -1,0 +1,82 @@
+import { OPERATOR_NAMES, type AvailableOperator } from '@attendance/contract';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useCommonMessages } from '../../i18n/commonMessages';
+import { useErrorText } from '../../i18n/useErrorText';
+import { useFormatters } from '../../i18n/useFormatters';
+import { List } from '../../ui/list/List';
+import { ListRow } from '../../ui/list/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Dialog } from '../../ui/overlay/Dialog';
+import { QueryView } from '../../ui/state/QueryView';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/useTheme';
+import { TransferDetails } from '../billing/TransferDetails';
+import { usePaymentsMessages } from './messages';
+import { useStartPayment } from './useStartPayment';
+
+interface PayDialogProps {
+  amount: number;
+  chargeIds?: string[];
+  onClose: () => void;
+}
+
+function OperatorChoice({
+  operators,
+  chargeIds,
+  onClose,
+}: PayDialogProps & { operators: AvailableOperator[] }): ReactElement {
+  const t = usePaymentsMessages();
+  const common = useCommonMessages();
+  const getErrorText = useErrorText();
+  const { colors } = useTheme();
+  const { startPayment, pendingOperator, error } = useStartPayment(chargeIds, onClose);
+  return (
+    <>
+      <Text variant="secondary" color="muted">
+        {t('chooseOperator')}
+      </Text>
+      {operators.some(({ isSandbox }) => isSandbox) && (
+        <Notice tone="warning" title={t('sandboxTitle')} message={t('sandboxMessage')} />
+      )}
+      {error ? <Notice tone="negative" title={getErrorText(error)} /> : null}
+      <List>
+        {operators.map(({ operator }) => (
+          <ListRow
+            key={operator}
+            icon={CreditCard}
+            title={OPERATOR_NAMES[operator]}
+            subtitle={t('methods')}
+            trailing={
+              pendingOperator === operator && (
+                <ActivityIndicator aria-label={common('loading')} color={colors.accent} />
+              )
+            }
+            onPress={() => startPayment(operator)}
+          />
+        ))}
+      </List>
+    </>
+  );
+}
+
+export function PayDialog(props: PayDialogProps): ReactElement {
+  const t = usePaymentsMessages();
+  const { formatAmount } = useFormatters();
+  const query = useApiQuery('listAvailableOperators', {});
+  return (
+    <Dialog title={t('payAmount', { amount: formatAmount(props.amount) })} onClose={props.onClose}>
+      <QueryView query={query}>
+        {(operators) =>
+          operators.length > 0 ? (
+            <OperatorChoice {...props} operators={operators} />
+          ) : (
+            <TransferDetails amount={props.amount} />
+          )
+        }
+      </QueryView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,32 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../api/useApiQuery';
+import type { ButtonProps } from '../../ui/Button';
+import { usePaymentsMessages } from './messages';
+import { PayButton } from './PayButton';
+
+interface RetryPaymentButtonProps extends Pick<ButtonProps, 'variant'> {
+  paymentId: string;
+}
+
+/** Pays what is still open of a payment's charges. Renders nothing once they are all covered. */
+export function RetryPaymentButton({
+  paymentId,
+  variant = 'tinted',
+}: RetryPaymentButtonProps): ReactElement | null {
+  const t = usePaymentsMessages();
+  const { data: payment } = useApiQuery('getOnlinePayment', { paymentId });
+  const openCharges = payment?.charges.filter(({ unpaidAmount }) => unpaidAmount > 0) ?? [];
+  if (openCharges.length === 0) {
+    return null;
+  }
+  return (
+    <PayButton
+      label={t('retry')}
+      icon={RotateCw}
+      variant={variant}
+      amount={openCharges.reduce((sum, { unpaidAmount }) => sum + unpaidAmount, 0)}
+      chargeIds={openCharges.map(({ id }) => id)}
+    />
+  );
+}
