@@ -3,7 +3,7 @@ import { field } from '../core/field';
 import { defineRoute } from '../core/route';
 import { localInstantShape, shape, type Infer } from '../core/shape';
 import { createIssue } from '../core/validationIssue';
-import { PAYMENT_PROVIDERS, PAYMENT_STATUSES, type PaymentProvider } from './billing';
+import { chargeShape, PAYMENT_PROVIDERS, PAYMENT_STATUSES, type PaymentProvider } from './billing';
 
 // 424 rather than 502: the server itself works, and proxies replace the bodies of gateway errors.
 export const paymentsErrors = {
@@ -74,15 +74,7 @@ const onlinePaymentShape = shape.object({
   hasReturnError: shape.boolean,
   reference: shape.nullable(shape.string),
   createdAt: localInstantShape,
-  charges: shape.array(
-    shape.object({
-      id: shape.id,
-      childName: shape.string,
-      description: shape.string,
-      month: shape.nullable(shape.date),
-      unpaidAmount: shape.amount,
-    }),
-  ),
+  charges: shape.array(chargeShape),
 });
 export type OnlinePayment = Infer<typeof onlinePaymentShape>;
 

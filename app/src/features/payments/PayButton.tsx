@@ -1,28 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { usePaymentsMessages } from './messages';
-import { PayDialog } from './PayDialog';
+import { openPayDialog, type PaymentSelection } from './payDialogStore';
 
-interface PayButtonProps extends Partial<Omit<ButtonProps, 'onPress'>> {
-  /** Only displayed. The server computes the amount from the charges. */
-  amount: number;
-  /** Defaults to every open charge. */
-  chargeIds?: string[];
-}
+type PayButtonProps = PaymentSelection & Partial<Omit<ButtonProps, 'onPress'>>;
 
-export function PayButton({
-  amount,
-  chargeIds,
-  label,
-  variant = 'filled',
-  ...buttonProps
-}: PayButtonProps): ReactElement {
+export function PayButton({ amount, chargeIds, label, variant = 'filled', ...buttonProps }: PayButtonProps): ReactElement {
   const t = usePaymentsMessages();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button {...buttonProps} variant={variant} label={label ?? t('pay')} onPress={() => setIsOpen(true)} />
-      {isOpen && <PayDialog amount={amount} chargeIds={chargeIds} onClose={() => setIsOpen(false)} />}
-    </>
-  );
+  return <Button {...buttonProps} variant={variant} label={label ?? t('pay')} onPress={() => openPayDialog({ amount, chargeIds })} />;
 }

@@ -1,6 +1,6 @@
 import { OPERATOR_NAMES, type AvailableOperator } from '@attendance/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useCommonMessages } from '../../i18n/commonMessages';
@@ -15,24 +15,20 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/useTheme';
 import { TransferDetails } from '../billing/TransferDetails';
 import { usePaymentsMessages } from './messages';
+import { closePayDialog, usePayDialogStore, type PaymentSelection } from './payDialogStore';
 import { useStartPayment } from './useStartPayment';
 
-interface PayDialogProps {
-  amount: number;
-  chargeIds?: string[];
-  onClose: () => void;
+interface OperatorChoiceProps {
+  selection: PaymentSelection;
+  operators: AvailableOperator[];
 }
 
-function OperatorChoice({
-  operators,
-  chargeIds,
-  onClose,
-}: PayDialogProps & { operators: AvailableOperator[] }): ReactElement {
+function OperatorChoice({ selection, operators }: OperatorChoiceProps): ReactElement {
   const t = usePaymentsMessages();
   const common = useCommonMessages();
   const getErrorText = useErrorText();
   const { colors } = useTheme();
-  const { startPayment, pendingOperator, error } = useStartPayment(chargeIds, onClose);
+  const { startPayment, pendingOperator, error } = useStartPayment(selection);
   return (
     <>
       <Text variant="secondary" color="muted">
@@ -62,21 +58,31 @@ function OperatorChoice({
   );
 }
 
-export function PayDialog(props: PayDialogProps): ReactElement {
+function PayDialog({ selection }: { selection: PaymentSelection }): ReactElement {
   const t = usePaymentsMessages();
   const { formatAmount } = useFormatters();
   const query = useApiQuery('listAvailableOperators', {});
   return (
-    <Dialog title={t('payAmount', { amount: formatAmount(props.amount) })} onClose={props.onClose}>
+    <Dialog title={t('payAmount', { amount: formatAmount(selection.amount) })} onClose={closePayDialog}>
       <QueryView query={query}>
         {(operators) =>
           operators.length > 0 ? (
-            <OperatorChoice {...props} operators={operators} />
+            <OperatorChoice selection={selection} operators={operators} />
           ) : (
-            <TransferDetails amount={props.amount} />
+            <TransferDetails amount={selection.amount} />
           )
         }
       </QueryView>
     </Dialog>
   );
+}
+
+/**
+ * Renders the dialog above the screens, because starting a payment can unmount the button that opened
+ * it, and on iOS unmounting a dialog also dismisses the in-app browser presented over it.
+ */
+export function PayDialogHost(): ReactElement | null {
+  const selection = usePayDialogStore((state) => state.selection);
+  useEffect(() => closePayDialog, []);
+  return selection && <PayDialog selection={selection} />;
 }

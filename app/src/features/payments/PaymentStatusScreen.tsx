@@ -1,6 +1,7 @@
-import { OPERATOR_NAMES, type OnlinePayment } from '@attendance/contract';
+import { formatChargeTitle, OPERATOR_NAMES, type OnlinePayment } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useLanguage } from '../../i18n/defineMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { Button } from '../../ui/Button';
@@ -19,6 +20,7 @@ const POLL_INTERVAL_MS = 3000;
 
 function PaymentDetails({ payment }: { payment: OnlinePayment }): ReactElement {
   const t = usePaymentsMessages();
+  const language = useLanguage();
   const { formatDateTime } = useFormatters();
   return (
     <>
@@ -31,7 +33,7 @@ function PaymentDetails({ payment }: { payment: OnlinePayment }): ReactElement {
         <Section title={t('charges')}>
           <List>
             {payment.charges.map((charge) => (
-              <ListRow key={charge.id} title={charge.description} subtitle={charge.childName} />
+              <ListRow key={charge.id} title={formatChargeTitle(charge, language)} subtitle={charge.childName} />
             ))}
           </List>
         </Section>

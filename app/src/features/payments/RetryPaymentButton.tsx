@@ -1,3 +1,4 @@
+import { sumUnpaidAmounts } from '@attendance/contract';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
@@ -16,7 +17,7 @@ export function RetryPaymentButton({
 }: RetryPaymentButtonProps): ReactElement | null {
   const t = usePaymentsMessages();
   const { data: payment } = useApiQuery('getOnlinePayment', { paymentId });
-  const openCharges = payment?.charges.filter(({ unpaidAmount }) => unpaidAmount > 0) ?? [];
+  const openCharges = payment?.charges.filter(({ status }) => status === 'open') ?? [];
   if (openCharges.length === 0) {
     return null;
   }
@@ -25,7 +26,7 @@ export function RetryPaymentButton({
       label={t('retry')}
       icon={RotateCw}
       variant={variant}
-      amount={openCharges.reduce((sum, { unpaidAmount }) => sum + unpaidAmount, 0)}
+      amount={sumUnpaidAmounts(openCharges)}
       chargeIds={openCharges.map(({ id }) => id)}
     />
   );

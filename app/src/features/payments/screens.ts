@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { PayDialogHost } from './PayDialog';
 import { PaymentStatusScreen } from './PaymentStatusScreen';
 import { OperatorSettingsScreen } from './settings/OperatorSettingsScreen';
 
@@ -10,6 +11,7 @@ declare module '../../navigation/screenDefinition' {
 }
 
 export const paymentsFeature: AppFeature = {
+  Background: PayDialogHost,
   screens: [
     // The server's return routes link to this path.
     {

@@ -1,9 +1,9 @@
 import type { PaymentProvider } from '@attendance/contract';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
-import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useServices } from '../../services';
+import { closePayDialog, usePayDialogStore, type PaymentSelection } from './payDialogStore';
 
 interface PaymentStarter {
   /** Never rejects: a failure is reported in `error`. */
@@ -12,36 +12,30 @@ interface PaymentStarter {
   error: unknown;
 }
 
-export function useStartPayment(chargeIds: string[] | undefined, onFinished: () => void): PaymentStarter {
+export function useStartPayment(selection: PaymentSelection): PaymentStarter {
   const { externalPages } = useServices().platform;
   const write = useApiWrite();
   const navigation = useNavigation();
-  const route = useRoute();
-  const { openScreen, setParams } = useScreenNavigation();
   const [pendingOperator, setPendingOperator] = useState<PaymentProvider | null>(null);
   const [error, setError] = useState<unknown>(null);
   const isStarting = useRef(false);
 
-  function showStatus(paymentId: string): void {
-    if (route.name === 'PaymentStatus') {
-      setParams({ paymentId });
-    } else if (navigation.isFocused()) {
-      // Otherwise the return link has already opened the status screen, as it does on Android.
-      openScreen('PaymentStatus', { paymentId });
-    }
-  }
-
   async function openOperatorPage(operator: PaymentProvider): Promise<void> {
+    const { chargeIds } = selection;
     const returnTarget = externalPages.paymentReturnTarget;
     const { paymentId, redirectUrl } = await write('startPayment', { operator, chargeIds, returnTarget });
+    const isDismissed = usePayDialogStore.getState().selection !== selection;
+    if (isDismissed) {
+      return;
+    }
     if (redirectUrl) {
-      // The dialog stays open meanwhile: on iOS, closing it would also dismiss the browser above it.
       await externalPages.openPaymentPage(redirectUrl);
     }
-    onFinished();
+    closePayDialog();
     const isLeavingApp = redirectUrl !== null && returnTarget === 'web';
     if (!isLeavingApp) {
-      showStatus(paymentId);
+      // Unlike a push, this reuses a status screen that is in front after a retry or a return link.
+      navigation.dispatch(CommonActions.navigate('PaymentStatus', { paymentId }));
     }
   }
 

@@ -5,20 +5,10 @@ import { requireGuardianId, type MemberScope } from '../../core/access/memberSco
 import { canAccessChild } from '../../core/access/objectRules';
 import { requireFound } from '../../core/errors';
 import { toLocalInstant } from '../../core/timeZone';
+import { selectCharges } from '../billing';
 
 export async function loadOwnOnlinePayment(scope: MemberScope, paymentId: string): Promise<OnlinePayment> {
-  const charges = scope.db
-    .selectFrom('charges')
-    .innerJoin('children', 'children.id', 'charges.childId')
-    .select([
-      'charges.id',
-      'children.name as childName',
-      'charges.description',
-      'charges.month',
-      sql<number>`case charges.status when 'open' then charges.amount - charges.paid_amount else 0 end`.as(
-        'unpaidAmount',
-      ),
-    ])
+  const charges = selectCharges(scope)
     .where(sql<boolean>`charges.id = any(payments.charge_ids)`)
     .where(canAccessChild(scope))
     .orderBy('charges.dueDate')
