@@ -5,7 +5,20 @@ import { openPayDialog, type PaymentSelection } from './payDialogStore';
 
 type PayButtonProps = PaymentSelection & Partial<Omit<ButtonProps, 'onPress'>>;
 
-export function PayButton({ amount, chargeIds, label, variant = 'filled', ...buttonProps }: PayButtonProps): ReactElement {
+export function PayButton({
+  amount,
+  chargeIds,
+  label,
+  variant = 'filled',
+  ...buttonProps
+}: PayButtonProps): ReactElement {
   const t = usePaymentsMessages();
-  return <Button {...buttonProps} variant={variant} label={label ?? t('pay')} onPress={() => openPayDialog({ amount, chargeIds })} />;
+  return (
+    <Button
+      {...buttonProps}
+      variant={variant}
+      label={label ?? t('pay')}
+      onPress={() => openPayDialog({ amount, chargeIds })}
+    />
+  );
 }

@@ -33,7 +33,11 @@ function PaymentDetails({ payment }: { payment: OnlinePayment }): ReactElement {
         <Section title={t('charges')}>
           <List>
             {payment.charges.map((charge) => (
-              <ListRow key={charge.id} title={formatChargeTitle(charge, language)} subtitle={charge.childName} />
+              <ListRow
+                key={charge.id}
+                title={formatChargeTitle(charge, language)}
+                subtitle={charge.childName}
+              />
             ))}
           </List>
         </Section>

@@ -19,6 +19,7 @@ export {
   type PaymentDraft,
 } from './ledger/recordPayments';
 export { voidPayments } from './ledger/voidPayments';
+export { selectCharges } from './reports/chargeLists';
 export {
   getGuardianBalance,
   selectArrearsTotal,
