@@ -51,15 +51,26 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
+async function cloneDatabase(templateName: string): Promise<TemporaryDatabase> {
+  const name = `class_attendance_test_${randomBytes(6).toString('hex')}`;
+  await executeMaintenanceStatement(`create database ${name} template ${templateName} encoding 'UTF8'`);
+  return {
+    name,
+    url: getDatabaseUrl(name),
+    drop: () => executeMaintenanceStatement(`drop database ${name} with (force)`),
+  };
+}
+
+export function createEmptyDatabase(): Promise<TemporaryDatabase> {
+  return cloneDatabase('template0');
+}
+
 /** Creates a migrated database with a random name. Cloning `templateName` is faster than migrating. */
 export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
-  const name = `class_attendance_test_${randomBytes(6).toString('hex')}`;
-  const url = getDatabaseUrl(name);
-  await executeMaintenanceStatement(
-    `create database ${name} template ${templateName ?? 'template0'} encoding 'UTF8'`,
-  );
-  if (!templateName) {
-    await migrateDatabase(url, MIGRATIONS_DIRECTORY);
+  if (templateName) {
+    return cloneDatabase(templateName);
   }
-  return { name, url, drop: () => executeMaintenanceStatement(`drop database ${name} with (force)`) };
+  const database = await createEmptyDatabase();
+  await migrateDatabase(database.url, MIGRATIONS_DIRECTORY);
+  return database;
 }

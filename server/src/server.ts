@@ -7,6 +7,8 @@ import { closeServices, createServices, type Services } from './core/services';
 import type { Settings } from './core/settings/settings';
 import { features, jobs, sweeps } from './featureList';
 
+const IDLE_CONNECTION_CHECK_MS = 100;
+
 interface ServerOptions {
   settings: Settings;
   clock: Clock;
@@ -36,7 +38,9 @@ export async function createServer({ settings, clock, webDirectory }: ServerOpti
       await app.listen({ host: settings.host, port: settings.port });
     },
     async close(): Promise<void> {
-      await Promise.all([app.close(), worker?.stop()]);
+      // A keep-alive connection that was busy when closing began would otherwise stay open.
+      const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_MS);
+      await Promise.all([app.close(), worker?.stop()]).finally(() => clearInterval(timer));
       await closeServices(services);
     },
   };

@@ -9,22 +9,11 @@ import { randomUUID } from 'node:crypto';
 import type { DemoSchool } from '../../../dev/demo/demoSchool';
 import { seedDemoSchool } from '../../../dev/demo/seedDemoSchool';
 import { SchoolFixture } from '../../../dev/fixtures/SchoolFixture';
-import type { StandIns } from '../../../dev/stand-ins/startStandIns';
-import { systemClock } from '../../../server/src/core/clock';
-import { closeServices, createServices, type Services } from '../../../server/src/core/services';
-import { readSettings } from '../../../server/src/core/settings/settings';
-import { createTestEnvironment } from '../../support/testEnvironment';
 import { signIn } from './actions';
-import { startServerProcess } from './serverProcess';
+import { startBackend, type Backend } from './backend';
 
 export const PHONE = { viewport: { width: 360, height: 740 } };
 export const LAPTOP = { viewport: { width: 1366, height: 800 } };
-
-interface Backend {
-  url: string;
-  services: Services;
-  standIns: StandIns;
-}
 
 interface TestFixtures {
   /** A new school with an admin and one room. */
@@ -38,13 +27,9 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, { backend: Backend }>({
   backend: [
     async ({}, provide) => {
-      const environment = await createTestEnvironment();
-      const serverProcess = await startServerProcess(environment.variables);
-      const services = createServices(readSettings(environment.variables), systemClock);
-      await provide({ url: environment.url, services, standIns: environment.standIns });
-      await closeServices(services);
-      await serverProcess.stop();
-      await environment.close();
+      const backend = await startBackend();
+      await provide(backend);
+      await backend.close();
     },
     { scope: 'worker', timeout: 90_000 },
   ],

@@ -3,12 +3,19 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Starts the production build of the server and resolves once it is healthy. */
-export async function startServerProcess(variables: Record<string, string>) {
+export async function startServerProcess(
+  variables: Record<string, string>,
+  onOutput: (output: string) => void = console.log,
+) {
   const child = spawn(process.execPath, ['server/dist/main.js'], {
     env: { ...process.env, ...variables },
-    stdio: 'inherit',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  child.stdout.setEncoding('utf8').on('data', onOutput);
+  const killChild = () => child.kill('SIGKILL');
+  process.once('exit', killChild);
+  const closed = once(child, 'close').finally(() => process.off('exit', killChild));
+
   while (!(await fetch(`http://127.0.0.1:${variables.PORT}/health`).catch(() => null))?.ok) {
     if (child.exitCode !== null) {
       throw new Error(`The server exited with code ${child.exitCode}. Has "npm run build" been run?`);
@@ -17,9 +24,11 @@ export async function startServerProcess(variables: Record<string, string>) {
   }
   return {
     pid: child.pid,
+    /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      await exit;
+      await closed;
+      return child.exitCode;
     },
   };
 }
