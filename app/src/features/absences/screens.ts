@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { ClassDetailScreen } from './ClassDetailScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,13 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const absencesFeature: AppFeature = { screens: [] };
+export const absencesFeature: AppFeature = {
+  screens: [
+    {
+      name: 'ClassDetail',
+      path: 'classes/:classId/details',
+      audiences: ['guardian', 'admin'],
+      getComponent: () => ClassDetailScreen,
+    },
+  ],
+};

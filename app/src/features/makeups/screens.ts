@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { BookMakeupScreen } from './BookMakeupScreen';
+import { MakeupSettingsScreen } from './MakeupSettingsScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -7,4 +9,19 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const makeupsFeature: AppFeature = { screens: [] };
+export const makeupsFeature: AppFeature = {
+  screens: [
+    {
+      name: 'BookMakeup',
+      path: 'makeups/:makeupId',
+      audiences: ['guardian', 'admin'],
+      getComponent: () => BookMakeupScreen,
+    },
+    {
+      name: 'MakeupSettings',
+      path: 'settings/makeups',
+      audiences: ['admin'],
+      getComponent: () => MakeupSettingsScreen,
+    },
+  ],
+};

@@ -1,0 +1,95 @@
+import type { ClassParticipation, FamilyClass } from '@attendance/contract';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Repeat from 'lucide-react-native/icons/repeat';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../api/useApiQuery';
+import { capitalizeText, useFormatters } from '../../i18n/useFormatters';
+import { useScreenParams } from '../../navigation/useScreenNavigation';
+import { useAudience } from '../../session/useSession';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout/Stack';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/screen/Screen';
+import { getVisibleData, QueryView } from '../../ui/state/QueryView';
+import { Text } from '../../ui/Text';
+import { ClassHero } from '../attendance/ClassHero';
+import { StatusBadge } from '../attendance/StatusBadge';
+import { BookingCard } from '../makeups/BookingCard';
+import { MakeupPanel } from '../makeups/MakeupPanel';
+import { useMakeupsMessages } from '../makeups/messages';
+import { useGrantMakeups } from '../makeups/useGrantMakeups';
+import { useAbsencesMessages } from './messages';
+import { ReportPanel } from './ReportPanel';
+
+interface ParticipationProps {
+  familyClass: FamilyClass;
+  participation: ClassParticipation;
+}
+
+function Participation({ familyClass, participation }: ParticipationProps): ReactElement {
+  const t = useAbsencesMessages();
+  const makeupText = useMakeupsMessages();
+  const isAdmin = useAudience() === 'admin';
+  const grantMakeups = useGrantMakeups();
+  const { childId, childName, status, isReported, makeup, booking } = participation;
+  const isHeld = familyClass.status !== 'cancelled';
+  const hasValidMakeup = makeup !== null && makeup.status !== 'cancelled' && makeup.status !== 'expired';
+  return (
+    <Stack>
+      <Row wraps justify="space-between">
+        <Row gap="md" style={{ flexShrink: 1 }}>
+          <Avatar name={childName} />
+          <Text isStrong headingLevel={2}>
+            {childName}
+          </Text>
+        </Row>
+        {isHeld && status !== null && <StatusBadge status={status} />}
+      </Row>
+      {booking?.targetClass && <BookingCard makeup={booking} targetClass={booking.targetClass} actions={['change']} />}
+      {isHeld && <ReportPanel familyClass={familyClass} participation={participation} />}
+      {makeup && (hasValidMakeup || isReported) && <MakeupPanel makeup={makeup} />}
+      {isHeld && isReported && !makeup && !booking && (
+        <Notice tone="neutral" title={makeupText('none')} message={t('lateReport')} />
+      )}
+      {isAdmin && !hasValidMakeup && !booking && (
+        <Button icon={Repeat} label={t('grant')} onPress={() => grantMakeups(familyClass.id, childId)} />
+      )}
+    </Stack>
+  );
+}
+
+function ClassDetail({ familyClass }: { familyClass: FamilyClass }): ReactElement {
+  const t = useAbsencesMessages();
+  const { formatDate } = useFormatters();
+  return (
+    <>
+      <ClassHero
+        item={familyClass}
+        caption={capitalizeText(formatDate(familyClass.date, 'weekdayLong'))}
+        details={[
+          { icon: Navigation, text: familyClass.address },
+          { icon: UserRound, text: familyClass.teacherName },
+        ]}
+      />
+      {familyClass.status === 'cancelled' && (
+        <Notice tone="negative" title={t('cancelled')} message={familyClass.cancellationReason} />
+      )}
+      {familyClass.participations.map((participation) => (
+        <Participation key={participation.childId} familyClass={familyClass} participation={participation} />
+      ))}
+    </>
+  );
+}
+
+export function ClassDetailScreen(): ReactElement {
+  const t = useAbsencesMessages();
+  const { classId, childId } = useScreenParams<'ClassDetail'>();
+  const query = useApiQuery('getFamilyClass', { classId, childId });
+  return (
+    <Screen title={getVisibleData(query)?.groupName ?? t('title')}>
+      <QueryView query={query}>{(familyClass) => <ClassDetail familyClass={familyClass} />}</QueryView>
+    </Screen>
+  );
+}

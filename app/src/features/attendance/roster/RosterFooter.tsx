@@ -1,0 +1,95 @@
+import type { Mark, Roster } from '@attendance/contract';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useCommonMessages } from '../../../i18n/commonMessages';
+import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
+import { useMembership } from '../../../session/useSession';
+import { Button } from '../../../ui/Button';
+import { Columns } from '../../../ui/layout/Columns';
+import { Row } from '../../../ui/layout/Stack';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { useStatusMessages } from '../attendanceStatus';
+import { findChange, type RosterRow } from '../rosterRows';
+import { useSyncMessages } from '../sync/messages';
+import { SaveStateBadge } from '../sync/SaveStateBadge';
+import { useLocalSaveState } from '../sync/useLocalSaveState';
+import { useRosterMessages } from './messages';
+
+interface RosterFooterProps {
+  roster: Roster;
+  rows: RosterRow[];
+}
+
+/** Returns the draft marks that change a row, and discards the others. */
+function useChangedMarks(classId: string, rows: RosterRow[]): Mark[] {
+  const { drafts } = useUserStores();
+  const draftMarks = useDraftState((state) => state[classId]);
+  const changedMarks = useMemo(() => rows.flatMap((row) => findChange(row, draftMarks) ?? []), [rows, draftMarks]);
+  useEffect(() => {
+    const obsoleteMarks = draftMarks?.filter((mark) => !changedMarks.includes(mark)) ?? [];
+    if (obsoleteMarks.length > 0) {
+      drafts.removeMarks(classId, obsoleteMarks);
+    }
+  }, [drafts, classId, draftMarks, changedMarks]);
+  return changedMarks;
+}
+
+function SaveStatus({ roster }: { roster: Roster }): ReactElement {
+  const t = useStatusMessages();
+  const hasStaffMark = roster.entries.some(
+    ({ status, isReported }) => status !== null && !(isReported && status === 'excused'),
+  );
+  const state = useLocalSaveState(roster.id) ?? (hasStaffMark ? 'sent' : null);
+  return (
+    <Row fills role="status" aria-live="polite">
+      {state ? (
+        <SaveStateBadge state={state} />
+      ) : (
+        <Text variant="secondary" color="muted">
+          {t('unmarked')}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement {
+  const t = useRosterMessages();
+  const common = useCommonMessages();
+  const sync = useSyncMessages();
+  const membership = useMembership();
+  const { queue, drafts } = useUserStores();
+  const marks = useChangedMarks(roster.id, rows);
+  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+
+  async function saveMarks(): Promise<void> {
+    const childNames = Object.fromEntries(rows.map(({ child }) => [child.id, child.name]));
+    try {
+      await queue.saveBatch({ membershipId: membership.id, markedClass: roster, marks, childNames });
+    } catch {
+      setHasStorageFailed(true);
+      return;
+    }
+    setHasStorageFailed(false);
+    drafts.removeMarks(roster.id, marks);
+    AccessibilityInfo.announceForAccessibility(sync('unsent'));
+  }
+
+  return (
+    <>
+      {hasStorageFailed && marks.length > 0 && (
+        <Notice tone="negative" title={t('storageFailed')} message={t('storageFailedHint')} />
+      )}
+      <Columns minColumnWidth={130} gap="sm">
+        <SaveStatus roster={roster} />
+        <Button
+          variant="filled"
+          label={marks.length > 0 ? t('saveCount', { count: marks.length }) : common('save')}
+          isDisabled={marks.length === 0}
+          onPress={saveMarks}
+        />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { MarkStatus } from '@attendance/contract';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
+import { useServices } from '../../../services';
+import { Badge } from '../../../ui/Badge';
+import { Icon } from '../../../ui/Icon';
+import { Row, Stack } from '../../../ui/layout/Stack';
+import { Text } from '../../../ui/Text';
+import { size, spacing } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { STATUS_APPEARANCES } from '../attendanceStatus';
+import { createMark, getDisplayedStatus, type RosterRow } from '../rosterRows';
+import { StatusBadge } from '../StatusBadge';
+import { useRosterMessages } from './messages';
+import { StatusSegments } from './StatusSegments';
+import { useMarkAuthorText } from './useMarkAuthorText';
+
+const MIN_NAME_WIDTH = 120;
+
+interface RosterRowViewProps {
+  row: RosterRow;
+  isEditable: boolean;
+  showsAuthor: boolean;
+  onOpenChild: (childId: string) => void;
+}
+
+function RowNotes({ row, showsAuthor }: Pick<RosterRowViewProps, 'row' | 'showsAuthor'>): ReactElement {
+  const t = useRosterMessages();
+  const authorText = useMarkAuthorText(row);
+  const { isGuest, isReported } = row.entry;
+  return (
+    <>
+      {(isGuest || isReported) && (
+        <Row wraps gap="xs">
+          {isGuest && <Badge {...STATUS_APPEARANCES.makeup} label={t('guest')} />}
+          {isReported && <StatusBadge status="reported" />}
+        </Row>
+      )}
+      {row.child.safetyNote ? (
+        <Row gap="xs">
+          <Icon source={HeartPulse} color="negative" size={16} />
+          <Text variant="caption" color="negative" numberOfLines={2}>
+            {row.child.safetyNote}
+          </Text>
+        </Row>
+      ) : null}
+      {showsAuthor && authorText !== null && (
+        <Text variant="caption" color="muted">
+          {authorText}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Each row subscribes to its own draft, so a tap re-renders one row however long the roster is. */
+export const RosterRowView = memo(function RosterRowView({
+  row,
+  isEditable,
+  showsAuthor,
+  onOpenChild,
+}: RosterRowViewProps): ReactElement {
+  const t = useRosterMessages();
+  const { clock, platform } = useServices();
+  const { drafts } = useUserStores();
+  const { fontScale } = useWindowDimensions();
+  const status = useDraftState((state) => getDisplayedStatus(row, state[row.classId]));
+  const { id, name } = row.child;
+
+  function selectStatus(selectedStatus: MarkStatus): void {
+    platform.playSelectionFeedback();
+    drafts.addMarks(row.classId, [createMark(row, selectedStatus, clock.now())]);
+  }
+
+  return (
+    <Stack gap="xs" style={styles.row}>
+      <Row wraps>
+        <Touchable
+          aria-label={t('openChild', { name })}
+          onPress={() => onOpenChild(id)}
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+        >
+          <Text isStrong>{name}</Text>
+        </Touchable>
+        {isEditable && <StatusSegments childName={name} status={status} onSelect={selectStatus} />}
+      </Row>
+      <RowNotes row={row} showsAuthor={showsAuthor} />
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.sm, paddingLeft: spacing.lg },
+  name: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: size.target },
+});

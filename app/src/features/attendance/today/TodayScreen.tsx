@@ -1,0 +1,68 @@
+import type { LocalInstant, Schedule, TeacherClass } from '@attendance/contract';
+import Coffee from 'lucide-react-native/icons/coffee';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
+import { useSchoolTime } from '../../../session/useSchoolTime';
+import { Section } from '../../../ui/layout/Section';
+import { List } from '../../../ui/list/List';
+import { Screen } from '../../../ui/screen/Screen';
+import { EmptyState } from '../../../ui/state/EmptyState';
+import { QueryView } from '../../../ui/state/QueryView';
+import { CurrentClassCard } from './CurrentClassCard';
+import { useTodayMessages } from './messages';
+import { OfflineReadiness } from './OfflineReadiness';
+import { planDay } from './planDay';
+import { TeacherClassRow } from './TeacherClassRow';
+
+interface ClassSectionProps {
+  title: string;
+  classes: TeacherClass[];
+  today: string;
+}
+
+function ClassSection({ title, classes, today }: ClassSectionProps): ReactElement | null {
+  if (classes.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <List>
+        {classes.map((item) => (
+          <TeacherClassRow key={item.id} item={item} today={today} showsDate={item.date !== today} />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+function DayContent({ schedule, now }: { schedule: Schedule<TeacherClass>; now: LocalInstant }): ReactElement {
+  const t = useTodayMessages();
+  const { currentClass, todayClasses, overdueClasses } = planDay(schedule.classes, now);
+  const dayOff = schedule.daysOff.find(({ firstDate, lastDate }) => firstDate <= now.date && lastDate >= now.date);
+  return (
+    <>
+      {todayClasses.length === 0 && <EmptyState icon={Coffee} title={t('emptyTitle')} message={dayOff?.name} />}
+      {currentClass && <CurrentClassCard item={currentClass} now={now} />}
+      <ClassSection
+        title={t(currentClass?.date === now.date ? 'otherClasses' : 'todayClasses')}
+        classes={todayClasses.filter((item) => item !== currentClass)}
+        today={now.date}
+      />
+      <ClassSection title={t('overdue')} classes={overdueClasses} today={now.date} />
+      <OfflineReadiness today={now.date} />
+    </>
+  );
+}
+
+export function TodayScreen(): ReactElement {
+  const t = useTodayMessages();
+  const { formatDate } = useFormatters();
+  const now = useSchoolTime();
+  const query = useApiQuery('getTeacherSchedule', {}, { isPersisted: true });
+  return (
+    <Screen title={t('title')} subtitle={capitalizeText(formatDate(now.date, 'weekdayLong'))}>
+      <QueryView query={query}>{(schedule) => <DayContent schedule={schedule} now={now} />}</QueryView>
+    </Screen>
+  );
+}
