@@ -27,7 +27,10 @@ async function reportFirstChild(scope: MemberScope, groupId: string): Promise<st
     .where('groupId', '=', groupId)
     .orderBy('children.name')
     .executeTakeFirstOrThrow();
-  await reportAbsence(scope, { childId, classId: await findClassId(scope, groupId, addDays(scope.today, 1)) });
+  await reportAbsence(scope, {
+    childId,
+    classId: await findClassId(scope, groupId, addDays(scope.today, 1)),
+  });
   return childId;
 }
 
@@ -36,11 +39,19 @@ export async function seedMakeups({ school, admin, groupIds, childIds }: DemoSch
   await school.runInScope(async (schoolScope) => {
     const scope: MemberScope = {
       ...schoolScope,
-      member: { id: admin.membershipId, userId: admin.userId, role: 'admin', guardianId: null, isPreview: false },
+      member: {
+        id: admin.membershipId,
+        userId: admin.userId,
+        role: 'admin',
+        guardianId: null,
+        isPreview: false,
+      },
     };
     await reportFirstChild(scope, groupIds.ballet);
     const guestId = await reportFirstChild(scope, groupIds.secondBallet);
-    const makeup = await selectMakeups(scope).where('makeups.childId', '=', guestId).executeTakeFirstOrThrow();
+    const makeup = await selectMakeups(scope)
+      .where('makeups.childId', '=', guestId)
+      .executeTakeFirstOrThrow();
     await bookMakeup(scope, makeup, await findClassId(scope, groupIds.ballet, addDays(scope.today, 1)));
 
     const missedClassId = await findClassId(scope, groupIds.ballet, addDays(scope.today, -7));

@@ -68,7 +68,9 @@ function AbsencesSection({ childId, attendance }: SectionProps): ReactElement {
           <RecordRow key={record.id} childId={childId} record={record} isUpcoming />
         ))}
       </List>
-      {isReporting && <AbsenceRangeDialog childId={childId} defaultDate={today} onClose={() => setIsReporting(false)} />}
+      {isReporting && (
+        <AbsenceRangeDialog childId={childId} defaultDate={today} onClose={() => setIsReporting(false)} />
+      )}
     </Section>
   );
 }
@@ -87,7 +89,9 @@ function SummarySection({ childId, attendance }: SectionProps): ReactElement {
               {formatPercent(percent)}
             </Text>
             <Text variant="secondary" color="muted">
-              {markedCount > 0 ? t('attendedCount', { attended: attendedCount, total: markedCount }) : t('noRecords')}
+              {markedCount > 0
+                ? t('attendedCount', { attended: attendedCount, total: markedCount })
+                : t('noRecords')}
             </Text>
           </Row>
           {markedCount > 0 && (

@@ -47,7 +47,9 @@ function Participation({ familyClass, participation }: ParticipationProps): Reac
         </Row>
         {isHeld && status !== null && <StatusBadge status={status} />}
       </Row>
-      {booking?.targetClass && <BookingCard makeup={booking} targetClass={booking.targetClass} actions={['change']} />}
+      {booking?.targetClass && (
+        <BookingCard makeup={booking} targetClass={booking.targetClass} actions={['change']} />
+      )}
       {isHeld && <ReportPanel familyClass={familyClass} participation={participation} />}
       {makeup && (hasValidMakeup || isReported) && <MakeupPanel makeup={makeup} />}
       {isHeld && isReported && !makeup && !booking && (

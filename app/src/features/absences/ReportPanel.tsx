@@ -31,7 +31,10 @@ function DeadlineNotice({ familyClass }: { familyClass: FamilyClass }): ReactEle
   const { formatDate } = useFormatters();
   const { date: today } = useSchoolTime();
   const { date, time } = familyClass.makeupDeadline;
-  const title = t(date === today ? 'reportByTime' : 'reportByDate', { time, date: formatDate(date, 'short') });
+  const title = t(date === today ? 'reportByTime' : 'reportByDate', {
+    time,
+    date: formatDate(date, 'short'),
+  });
   return <Notice icon={Clock} title={title} />;
 }
 
@@ -43,14 +46,22 @@ function ReportedNotice({ familyClass, participation }: ReportPanelProps): React
   async function undoReport(): Promise<void> {
     const isConfirmed =
       participation.makeup?.status !== 'booked' ||
-      (await requestConfirmation({ title: t('undoTitle'), message: t('undoMessage'), confirmLabel: t('undo') }));
+      (await requestConfirmation({
+        title: t('undoTitle'),
+        message: t('undoMessage'),
+        confirmLabel: t('undo'),
+      }));
     if (isConfirmed) {
       await write('undoAbsence', { classId: familyClass.id, childId: participation.childId });
     }
   }
 
   return (
-    <Notice tone="positive" title={t('reported')} action={canUndo ? { label: t('undo'), onPress: undoReport } : undefined} />
+    <Notice
+      tone="positive"
+      title={t('reported')}
+      action={canUndo ? { label: t('undo'), onPress: undoReport } : undefined}
+    />
   );
 }
 
@@ -87,9 +98,15 @@ export function ReportPanel({ familyClass, participation }: ReportPanelProps): R
         isDisabled={period === 'started'}
         onPress={() => write('reportAbsence', { classId: familyClass.id, childId })}
       />
-      {period !== 'started' && <Button variant="plain" label={t('reportRange')} onPress={() => setIsRangeOpen(true)} />}
+      {period !== 'started' && (
+        <Button variant="plain" label={t('reportRange')} onPress={() => setIsRangeOpen(true)} />
+      )}
       {isRangeOpen && (
-        <AbsenceRangeDialog childId={childId} defaultDate={familyClass.date} onClose={() => setIsRangeOpen(false)} />
+        <AbsenceRangeDialog
+          childId={childId}
+          defaultDate={familyClass.date}
+          onClose={() => setIsRangeOpen(false)}
+        />
       )}
     </>
   );

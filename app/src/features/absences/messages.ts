@@ -4,7 +4,10 @@ export const useAbsencesMessages = defineMessages('absences', {
   title: { en: 'Class', pl: 'Zajęcia' },
   cancelled: { en: 'This class is cancelled', pl: 'Te zajęcia są odwołane' },
   report: { en: 'Report absence', pl: 'Zgłoś nieobecność' },
-  reportByTime: { en: 'Report by {{time}} to keep a make-up', pl: 'Zgłoś do {{time}}, aby móc odrobić zajęcia' },
+  reportByTime: {
+    en: 'Report by {{time}} to keep a make-up',
+    pl: 'Zgłoś do {{time}}, aby móc odrobić zajęcia',
+  },
   reportByDate: {
     en: 'Report by {{time}} on {{date}} to keep a make-up',
     pl: 'Zgłoś do {{date}}, godz. {{time}}, aby móc odrobić zajęcia',
@@ -44,7 +47,10 @@ export const useAbsencesMessages = defineMessages('absences', {
     },
   },
   attendance: { en: 'Attendance', pl: 'Frekwencja' },
-  attendedCount: { en: 'Classes attended: {{attended}} of {{total}}', pl: 'Obecności: {{attended}} z {{total}}' },
+  attendedCount: {
+    en: 'Classes attended: {{attended}} of {{total}}',
+    pl: 'Obecności: {{attended}} z {{total}}',
+  },
   noRecords: { en: 'No attendance has been taken yet', pl: 'Nie sprawdzano jeszcze obecności' },
   absencesAndMakeups: { en: 'Absences and make-ups', pl: 'Nieobecności i odrabianie' },
 });

@@ -12,7 +12,9 @@ export function ChildClassBadges({ item }: { item: ChildClass }): ReactElement {
   return (
     <>
       {isGuest && attendanceStatus !== 'makeup' && <StatusBadge status="makeup" />}
-      {attendanceStatus !== null && <StatusBadge status={isAbsenceReported ? 'reported' : attendanceStatus} />}
+      {attendanceStatus !== null && (
+        <StatusBadge status={isAbsenceReported ? 'reported' : attendanceStatus} />
+      )}
     </>
   );
 }

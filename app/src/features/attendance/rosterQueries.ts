@@ -21,5 +21,10 @@ export function useRosterQuery(classId: string): RosterQuery {
     const roster = prefetched?.rosters.find(({ id }) => id === classId);
     return prefetched && roster && { roster, children: prefetched.children };
   }, [prefetched, classId]);
-  return { data: prefetchedData && prefetchedAt > dataUpdatedAt ? prefetchedData : data, error, isPaused, refetch };
+  return {
+    data: prefetchedData && prefetchedAt > dataUpdatedAt ? prefetchedData : data,
+    error,
+    isPaused,
+    refetch,
+  };
 }

@@ -1,4 +1,11 @@
-import type { AttendanceStatus, Mark, MarkStatus, Roster, RosterChild, RosterEntry } from '@attendance/contract';
+import type {
+  AttendanceStatus,
+  Mark,
+  MarkStatus,
+  Roster,
+  RosterChild,
+  RosterEntry,
+} from '@attendance/contract';
 
 /** A roster entry as it will be once the journal has been sent. */
 export interface RosterRow {

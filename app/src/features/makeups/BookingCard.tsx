@@ -49,7 +49,9 @@ function BookingActions({ makeup, actions }: Omit<BookingCardProps, 'targetClass
           onPress={() => replaceScreen('BookMakeup', { makeupId })}
         />
       )}
-      {actions.includes('cancel') && <Button variant="plain" label={t('cancelBooking')} onPress={cancelBooking} />}
+      {actions.includes('cancel') && (
+        <Button variant="plain" label={t('cancelBooking')} onPress={cancelBooking} />
+      )}
     </Columns>
   );
 }
@@ -63,7 +65,11 @@ export function BookingCard({ makeup, targetClass, actions }: BookingCardProps):
   return (
     <Card>
       <Row>
-        <Badge tone={isUsed ? 'neutral' : 'positive'} icon={CalendarCheck} label={t(isUsed ? 'used' : 'booked')} />
+        <Badge
+          tone={isUsed ? 'neutral' : 'positive'}
+          icon={CalendarCheck}
+          label={t(isUsed ? 'used' : 'booked')}
+        />
       </Row>
       <Stack gap="none">
         <Text variant="heading" isTabular>

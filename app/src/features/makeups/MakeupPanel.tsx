@@ -22,7 +22,13 @@ interface NoMakeupNoticeProps {
 function NoMakeupNotice({ makeup, reason }: NoMakeupNoticeProps): ReactElement {
   const t = useMakeupsMessages();
   const { formatDate } = useFormatters();
-  return <Notice tone="neutral" title={t('none')} message={t(reason, { date: formatDate(makeup.lastDate, 'short') })} />;
+  return (
+    <Notice
+      tone="neutral"
+      title={t('none')}
+      message={t(reason, { date: formatDate(makeup.lastDate, 'short') })}
+    />
+  );
 }
 
 function NearestSlots({ makeup }: { makeup: Makeup }): ReactElement {
@@ -44,7 +50,11 @@ function NearestSlots({ makeup }: { makeup: Makeup }): ReactElement {
             ))}
           </List>
           {items.length > INLINE_SLOT_COUNT && (
-            <Button variant="plain" label={t('allSlots')} onPress={() => openScreen('BookMakeup', { makeupId })} />
+            <Button
+              variant="plain"
+              label={t('allSlots')}
+              onPress={() => openScreen('BookMakeup', { makeupId })}
+            />
           )}
         </Section>
       )}

@@ -11,7 +11,13 @@ import { useMakeupsMessages } from './messages';
 import { useMissedClassText } from './useMissedClassText';
 
 /** An available or booked make-up, as a row of a List. */
-export function MakeupRow({ makeup, showsChildName }: { makeup: Makeup; showsChildName?: boolean }): ReactElement {
+export function MakeupRow({
+  makeup,
+  showsChildName,
+}: {
+  makeup: Makeup;
+  showsChildName?: boolean;
+}): ReactElement {
   const t = useMakeupsMessages();
   const { formatDate, formatDateTime } = useFormatters();
   const { openScreen } = useScreenNavigation();
@@ -22,7 +28,10 @@ export function MakeupRow({ makeup, showsChildName }: { makeup: Makeup; showsChi
       icon={Repeat}
       title={
         targetClass
-          ? joinDetails(formatDateTime({ date: targetClass.date, time: targetClass.startTime }), targetClass.groupName)
+          ? joinDetails(
+              formatDateTime({ date: targetClass.date, time: targetClass.startTime }),
+              targetClass.groupName,
+            )
           : t('toBook')
       }
       subtitle={[showsChildName && makeup.childName, getMissedClassText(makeup)].filter(Boolean).join('\n')}
@@ -31,7 +40,11 @@ export function MakeupRow({ makeup, showsChildName }: { makeup: Makeup; showsChi
       {targetClass ? (
         <Badge tone="positive" icon={CalendarCheck} label={t('bookedBadge')} />
       ) : (
-        <Badge tone="warning" icon={Hourglass} label={t('useBy', { date: formatDate(makeup.lastDate, 'short') })} />
+        <Badge
+          tone="warning"
+          icon={Hourglass}
+          label={t('useBy', { date: formatDate(makeup.lastDate, 'short') })}
+        />
       )}
     </ListRow>
   );

@@ -28,5 +28,12 @@ export function SlotRow({ makeupId, slot }: { makeupId: string; slot: MakeupSlot
     }
   }
 
-  return <ClassRow item={slot} showsDate details={t('freeSeats', { count: slot.freeSeatCount })} onPress={bookSlot} />;
+  return (
+    <ClassRow
+      item={slot}
+      showsDate
+      details={t('freeSeats', { count: slot.freeSeatCount })}
+      onPress={bookSlot}
+    />
+  );
 }

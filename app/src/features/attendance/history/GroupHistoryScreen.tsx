@@ -97,7 +97,9 @@ export function GroupHistoryScreen(): ReactElement {
       subtitle={history?.groupName}
       width="wide"
       scrolls={false}
-      toolbar={history && <HistoryToolbar history={history} pageIndex={pageIndex} onPageChange={setPageIndex} />}
+      toolbar={
+        history && <HistoryToolbar history={history} pageIndex={pageIndex} onPageChange={setPageIndex} />
+      }
     >
       <QueryView query={query}>
         {({ participants, classes }) => (

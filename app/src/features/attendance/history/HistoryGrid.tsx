@@ -16,7 +16,13 @@ export const DATE_COLUMN_WIDTH = size.target;
 
 type HistoryClasses = GroupHistory['classes'];
 
-function StatusCell({ status, dateText }: { status: AttendanceStatus | null; dateText: string }): ReactElement {
+function StatusCell({
+  status,
+  dateText,
+}: {
+  status: AttendanceStatus | null;
+  dateText: string;
+}): ReactElement {
   const t = useStatusMessages();
   const { colors } = useTheme();
   const appearance = status && STATUS_APPEARANCES[status];
@@ -83,7 +89,11 @@ export function HistoryRow({ participant, classes }: HistoryRowProps): ReactElem
         </Text>
       </Stack>
       {classes.map(({ id, date }, index) => (
-        <StatusCell key={id} status={participant.statuses[index] ?? null} dateText={formatDate(date, 'short')} />
+        <StatusCell
+          key={id}
+          status={participant.statuses[index] ?? null}
+          dateText={formatDate(date, 'short')}
+        />
       ))}
     </Row>
   );
@@ -92,6 +102,11 @@ export function HistoryRow({ participant, classes }: HistoryRowProps): ReactElem
 const styles = StyleSheet.create({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   row: { paddingVertical: spacing.xs },
-  column: { width: DATE_COLUMN_WIDTH, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
+  column: {
+    width: DATE_COLUMN_WIDTH,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   mark: { padding: spacing.sm, borderRadius: radius.field },
 });

@@ -57,7 +57,12 @@ const RosterList = memo(function RosterList({ roster, rows, isEditable }: Roster
         header={!isEditable && <ReadOnlyNotice roster={roster} />}
         emptyContent={<EmptyState icon={Users} title={t('emptyTitle')} message={t('emptyMessage')} />}
         renderRow={(row) => (
-          <RosterRowView row={row} isEditable={isEditable} showsAuthor={isAdmin} onOpenChild={setOpenChildId} />
+          <RosterRowView
+            row={row}
+            isEditable={isEditable}
+            showsAuthor={isAdmin}
+            onOpenChild={setOpenChildId}
+          />
         )}
       />
       {openRow && <RosterChildDialog row={openRow} onClose={() => setOpenChildId(null)} />}

@@ -25,7 +25,10 @@ interface RosterFooterProps {
 function useChangedMarks(classId: string, rows: RosterRow[]): Mark[] {
   const { drafts } = useUserStores();
   const draftMarks = useDraftState((state) => state[classId]);
-  const changedMarks = useMemo(() => rows.flatMap((row) => findChange(row, draftMarks) ?? []), [rows, draftMarks]);
+  const changedMarks = useMemo(
+    () => rows.flatMap((row) => findChange(row, draftMarks) ?? []),
+    [rows, draftMarks],
+  );
   useEffect(() => {
     const obsoleteMarks = draftMarks?.filter((mark) => !changedMarks.includes(mark)) ?? [];
     if (obsoleteMarks.length > 0) {

@@ -19,7 +19,11 @@ export function StatusSegments({ childName, status, onSelect }: StatusSegmentsPr
   const t = useRosterMessages();
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={childName} style={[styles.track, { backgroundColor: colors.background }]}>
+    <View
+      role="radiogroup"
+      aria-label={childName}
+      style={[styles.track, { backgroundColor: colors.background }]}
+    >
       {MARK_STATUSES.map((option) => {
         const { icon, tone } = STATUS_APPEARANCES[option];
         const isSelected = option === status;

@@ -16,7 +16,12 @@ function OfflineNotice({ unsentCount }: { unsentCount: number }): ReactElement {
   const t = useSyncMessages();
   const connectionText = joinDetails(t('noConnection'), useCacheAgeText());
   return unsentCount > 0 ? (
-    <Notice tone="warning" icon={CloudOff} title={t('unsentCount', { count: unsentCount })} message={connectionText} />
+    <Notice
+      tone="warning"
+      icon={CloudOff}
+      title={t('unsentCount', { count: unsentCount })}
+      message={connectionText}
+    />
   ) : (
     <Notice tone="neutral" icon={CloudOff} title={connectionText} />
   );
@@ -30,7 +35,12 @@ function SendingNotice({ unsentCount }: { unsentCount: number }): ReactElement |
     return () => clearTimeout(timer);
   }, []);
   return isVisible ? (
-    <Notice tone="warning" icon={CloudUpload} title={t('unsentCount', { count: unsentCount })} message={t('retrying')} />
+    <Notice
+      tone="warning"
+      icon={CloudUpload}
+      title={t('unsentCount', { count: unsentCount })}
+      message={t('retrying')}
+    />
   ) : null;
 }
 
@@ -53,7 +63,9 @@ function RefusedNotice({ refusedCount }: { refusedCount: number }): ReactElement
 export function SyncBanner(): ReactElement {
   const isOnline = useIsOnline();
   const unsentCount = useUnsentMarkCount();
-  const refusedCount = useQueueState(({ records }) => records.flatMap(({ refusedMarks }) => refusedMarks).length);
+  const refusedCount = useQueueState(
+    ({ records }) => records.flatMap(({ refusedMarks }) => refusedMarks).length,
+  );
   return (
     <>
       {!isOnline && <OfflineNotice unsentCount={unsentCount} />}

@@ -28,7 +28,11 @@ export const useSyncMessages = defineMessages('attendanceSync', {
   ageHours: { en: 'updated {{count}} h ago', pl: 'dane sprzed {{count}} godz.' },
   ageDays: {
     en: { one: 'updated {{count}} day ago', other: 'updated {{count}} days ago' },
-    pl: { one: 'dane sprzed {{count}} dnia', few: 'dane sprzed {{count}} dni', many: 'dane sprzed {{count}} dni' },
+    pl: {
+      one: 'dane sprzed {{count}} dnia',
+      few: 'dane sprzed {{count}} dni',
+      many: 'dane sprzed {{count}} dni',
+    },
   },
   show: { en: 'Show', pl: 'Pokaż' },
   refusedTitle: { en: 'Marks not saved', pl: 'Niezapisane wpisy' },

@@ -22,7 +22,10 @@ export function CurrentClassCard({ item, now }: { item: TeacherClass; now: Local
   return (
     <ClassHero
       item={item}
-      caption={joinDetails(t(hasStarted ? 'inProgress' : 'next'), !isToday && formatDate(item.date, 'weekdayShort'))}
+      caption={joinDetails(
+        t(hasStarted ? 'inProgress' : 'next'),
+        !isToday && formatDate(item.date, 'weekdayShort'),
+      )}
       title={item.groupName}
       details={[{ icon: Users, text: headcountText }]}
       badge={hasMarks && <MarkingBadge item={item} />}

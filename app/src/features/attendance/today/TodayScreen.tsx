@@ -36,13 +36,23 @@ function ClassSection({ title, classes, today }: ClassSectionProps): ReactElemen
   );
 }
 
-function DayContent({ schedule, now }: { schedule: Schedule<TeacherClass>; now: LocalInstant }): ReactElement {
+function DayContent({
+  schedule,
+  now,
+}: {
+  schedule: Schedule<TeacherClass>;
+  now: LocalInstant;
+}): ReactElement {
   const t = useTodayMessages();
   const { currentClass, todayClasses, overdueClasses } = planDay(schedule.classes, now);
-  const dayOff = schedule.daysOff.find(({ firstDate, lastDate }) => firstDate <= now.date && lastDate >= now.date);
+  const dayOff = schedule.daysOff.find(
+    ({ firstDate, lastDate }) => firstDate <= now.date && lastDate >= now.date,
+  );
   return (
     <>
-      {todayClasses.length === 0 && <EmptyState icon={Coffee} title={t('emptyTitle')} message={dayOff?.name} />}
+      {todayClasses.length === 0 && (
+        <EmptyState icon={Coffee} title={t('emptyTitle')} message={dayOff?.name} />
+      )}
       {currentClass && <CurrentClassCard item={currentClass} now={now} />}
       <ClassSection
         title={t(currentClass?.date === now.date ? 'otherClasses' : 'todayClasses')}

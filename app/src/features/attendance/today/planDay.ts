@@ -10,7 +10,9 @@ export interface DayPlan {
 }
 
 export function hasUnmarkedChildren(item: TeacherClass): boolean {
-  return item.status !== 'cancelled' && item.markedCount + item.awayCount < item.enrolledCount + item.guestCount;
+  return (
+    item.status !== 'cancelled' && item.markedCount + item.awayCount < item.enrolledCount + item.guestCount
+  );
 }
 
 /** `classes` are in the order of their start. */
