@@ -77,3 +77,13 @@ create index on classes (room_id, date);
 create index on classes (substitute_teacher_id, date) where substitute_teacher_id is not null;
 create index on classes (day_off_id) where day_off_id is not null;
 call enable_school_isolation('classes');
+
+create function increment_class_revision() returns trigger
+language plpgsql as $$
+begin
+  new.revision := old.revision + 1;
+  return new;
+end $$;
+
+create trigger increment_class_revision before update on classes
+  for each row when (new is distinct from old) execute function increment_class_revision();

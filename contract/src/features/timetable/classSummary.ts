@@ -28,3 +28,14 @@ export const classSummaryFields = {
 
 export const classSummaryShape = shape.object(classSummaryFields);
 export type ClassSummary = Infer<typeof classSummaryShape>;
+
+export const headcountFields = {
+  enrolledCount: shape.integer,
+  /** Children with a reported absence. */
+  awayCount: shape.integer,
+  guestCount: shape.integer,
+  /** Children whom staff have marked. */
+  markedCount: shape.integer,
+};
+
+export const classCountShape = shape.object({ classCount: shape.integer });

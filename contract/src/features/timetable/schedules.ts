@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { createDateRangeRule, field } from '../../core/field';
 import { defineRoute } from '../../core/route';
 import { shape, type Infer, type Shape } from '../../core/shape';
-import { classSummaryFields, classSummaryShape } from './classSummary';
+import { headcountFields, classSummaryFields, classSummaryShape } from './classSummary';
 import { dayOffShape, type DayOff } from './daysOff';
 
 /** Both dates are inclusive. */
@@ -39,12 +39,7 @@ export type ChildClass = Infer<typeof childClassShape>;
 
 const teacherClassShape = shape.object({
   ...classSummaryFields,
-  enrolledCount: shape.integer,
-  /** Children with a reported absence. */
-  awayCount: shape.integer,
-  guestCount: shape.integer,
-  /** Children whom staff have marked. */
-  markedCount: shape.integer,
+  ...headcountFields,
 });
 export type TeacherClass = Infer<typeof teacherClassShape>;
 

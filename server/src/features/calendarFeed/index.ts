@@ -1,5 +1,6 @@
 import type { Feature } from '../../core/feature';
+import { calendarFeedRoutes } from './routes';
 
-export { revokeCalendarFeeds } from './revokeCalendarFeeds';
+export { revokeCalendarFeeds } from './feedAddresses';
 
-export const calendarFeedFeature: Feature = { routes: [] };
+export const calendarFeedFeature: Feature = { routes: calendarFeedRoutes };

@@ -13,6 +13,17 @@ export const CLASS_TEACHER_ID = sql<
   string | null
 >`coalesce(classes.substitute_teacher_id, groups.teacher_id)`;
 
+const ROSTER_COUNT = sql`select count(*) from class_rosters r where r.class_id = classes.id`;
+const RECORD_COUNT = sql`select count(*) from attendance a where a.class_id = classes.id`;
+const IS_REPORTED_ABSENCE = sql`a.status = 'excused' and a.reported_at is not null`;
+
+export const HEADCOUNT_COLUMNS = [
+  sql<number>`(${ROSTER_COUNT} and not r.is_guest)`.as('enrolledCount'),
+  sql<number>`(${ROSTER_COUNT} and r.is_guest)`.as('guestCount'),
+  sql<number>`(${RECORD_COUNT} and ${IS_REPORTED_ABSENCE})`.as('awayCount'),
+  sql<number>`(${RECORD_COUNT} and a.source = 'teacher')`.as('markedCount'),
+];
+
 export function isClassInRange({ firstDate, lastDate }: ScheduleRange): RawBuilder<boolean> {
   return sql`classes.date between ${firstDate} and ${lastDate}`;
 }
@@ -74,7 +85,7 @@ export function selectChildClasses(
       'children.name as childName',
       sql<boolean>`class_rosters.is_guest`.as('isGuest'),
       sql<ChildClass['attendanceStatus']>`(select a.status from ${attendanceRecord})`.as('attendanceStatus'),
-      sql<boolean>`exists (select from ${attendanceRecord} and a.status = 'excused' and a.reported_at is not null)`.as(
+      sql<boolean>`exists (select from ${attendanceRecord} and ${IS_REPORTED_ABSENCE})`.as(
         'isAbsenceReported',
       ),
     ])

@@ -1,6 +1,8 @@
 import type { Feature } from '../../core/feature';
 import { timetableRoutes } from './routes';
 
+export { cancelClasses, restoreClasses } from './cancelClasses';
+export { assertClassesCanBeHeld, assertNoClashes } from './classChecks';
 export {
   isClassInRange,
   selectChildClasses,
@@ -9,6 +11,14 @@ export {
   type ChildClassRow,
   type ClassSummaryRow,
 } from './classSummaries';
-export { insertSeries } from './insertClasses';
+export { insertDaysOff, removeDayOff } from './daysOff';
+export { insertClasses, insertSeries } from './insertClasses';
+export { lockClass, lockClasses, lockDayOff, lockSeries } from './locks';
+export { moveSingleClass } from './moveClasses';
+export { lockSeriesTail, moveSeriesTail } from './moveSeries';
+export { assertClassDeletable, assertSeriesDeletable, deleteOrCancelClasses } from './removeClasses';
+export { getIds, type ClassRow, type DayOffRow, type SeriesRow } from './rows';
+export { assertValidSeriesEnd, extendSeries, truncateSeries } from './seriesDates';
+export { assignSubstitute, lockCoveredClasses, lockTeacher, unassignSubstituteTeachers } from './substitutes';
 
 export const timetableFeature: Feature = { routes: timetableRoutes };

@@ -1,9 +1,10 @@
 import { addDays, getWeekday } from '@attendance/contract';
-import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import type { ClassSeries } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
 import { toInstant } from '../../core/timeZone';
+import { lockTimetable } from './locks';
+import { getIds, type SeriesRow } from './rows';
 
 /** When and where a class is held, by the school's wall clock. */
 export interface ClassSlot {
@@ -13,7 +14,6 @@ export interface ClassSlot {
   roomId: string;
 }
 
-export type SeriesRow = Selectable<ClassSeries>;
 type SeriesDraft = Omit<SeriesRow, 'id' | 'schoolId'>;
 type ClassDraft = ClassSlot & { groupId: string; seriesId: string | null };
 
@@ -44,13 +44,14 @@ export const SLOT_COLUMNS = sql`
 
 /** Inserts classes and returns their ids. A class of a series is skipped on a day off. */
 export async function insertClasses(scope: SchoolScope, drafts: ClassDraft[]): Promise<string[]> {
+  await lockTimetable(scope);
   const { rows } = await sql<{ id: string }>`
     insert into classes (group_id, series_id, date, start_time, end_time, room_id, starts_at, ends_at)
     select * from json_to_recordset(${serializeSlots(scope, drafts)})
       as draft("groupId" uuid, "seriesId" uuid, ${SLOT_COLUMNS})
     where draft."seriesId" is null or not exists (select from find_days_off(draft."roomId", draft.date))
     returning id`.execute(scope.db);
-  return rows.map(({ id }) => id);
+  return getIds(rows);
 }
 
 export function listOccurrences(series: SeriesRow): ClassDraft[] {

@@ -6,6 +6,7 @@ import { isAnyId } from '../../core/db/queryHelpers';
 import type { Serializable } from '../../core/http/implementRoute';
 import {
   CLASS_TEACHER_ID,
+  HEADCOUNT_COLUMNS,
   isClassInRange,
   selectChildClasses,
   selectClassSummaries,
@@ -69,15 +70,8 @@ export async function getTeacherSchedule(
   teacherId: string,
   range: ScheduleRange,
 ): Promise<Serializable<Schedule<TeacherClass>>> {
-  const rosterCount = sql`select count(*) from class_rosters r where r.class_id = classes.id`;
-  const recordCount = sql`select count(*) from attendance a where a.class_id = classes.id`;
   const classes = await selectTeacherClasses(scope, teacherId)
-    .select([
-      sql<number>`(${rosterCount} and not r.is_guest)`.as('enrolledCount'),
-      sql<number>`(${rosterCount} and r.is_guest)`.as('guestCount'),
-      sql<number>`(${recordCount} and a.status = 'excused' and a.reported_at is not null)`.as('awayCount'),
-      sql<number>`(${recordCount} and a.source = 'teacher')`.as('markedCount'),
-    ])
+    .select(HEADCOUNT_COLUMNS)
     .where(isClassInRange(range))
     .orderBy('classes.startsAt')
     .orderBy('groups.name')

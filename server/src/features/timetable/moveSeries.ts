@@ -1,0 +1,94 @@
+import { addDays } from '@attendance/contract';
+import { sql } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
+import { ApiError, requireFound } from '../../core/errors';
+import { cancelClasses, cancelClassesOnDaysOff } from './cancelClasses';
+import { lockClasses, lockSeries } from './locks';
+import {
+  getSeriesWeekStart,
+  isUpcomingSlot,
+  moveClasses,
+  planMoveToWeeklySlot,
+  type WeeklySlot,
+} from './moveClasses';
+import { getIds, type ClassRow, type SeriesRow } from './rows';
+
+export interface SeriesTail {
+  series: SeriesRow;
+  firstClass: ClassRow;
+  /** `firstClass` and every later class of the series, cancelled ones included. */
+  classes: ClassRow[];
+}
+
+export async function lockSeriesTail(scope: SchoolScope, firstClass: ClassRow): Promise<SeriesTail> {
+  if (firstClass.status === 'cancelled' || firstClass.startsAt <= scope.now) {
+    throw new ApiError('class_not_editable', `Class ${firstClass.id} is cancelled or has started`);
+  }
+  const series = await lockSeries(scope, requireFound(firstClass.seriesId, 'Series'));
+  const classes = await lockClasses(
+    scope,
+    sql`series_id = ${series.id} and coalesce(original_date, date) >= ${getSeriesWeekStart(firstClass)}`,
+  );
+  return { series, firstClass, classes };
+}
+
+/** Gives the tail a series of its own with `values`, unless the tail is the whole series. */
+async function splitSeries(
+  { db }: SchoolScope,
+  { series, firstClass, classes }: SeriesTail,
+  values: WeeklySlot & Pick<SeriesRow, 'firstDate' | 'lastDate'>,
+): Promise<void> {
+  const previousDate = addDays(planMoveToWeeklySlot(firstClass, series).slot.date, -7);
+  if (previousDate < series.firstDate) {
+    await db.updateTable('classSeries').set(values).where('id', '=', series.id).execute();
+    return;
+  }
+  await db.updateTable('classSeries').set({ lastDate: previousDate }).where('id', '=', series.id).execute();
+  const { id: seriesId } = await db
+    .insertInto('classSeries')
+    .values({ ...values, groupId: series.groupId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db.updateTable('classes').set({ seriesId }).where(isAnyId('id', getIds(classes))).execute();
+}
+
+/** A class that would land on a day off, or after the group's last date, is cancelled. */
+export async function moveSeriesTail(
+  scope: SchoolScope,
+  tail: SeriesTail,
+  weeklySlot: WeeklySlot,
+): Promise<{ movedIds: string[]; cancelledIds: string[] }> {
+  const { series, firstClass, classes } = tail;
+  const firstMove = planMoveToWeeklySlot(firstClass, weeklySlot);
+  if (!isUpcomingSlot(scope, firstMove.slot)) {
+    throw new ApiError('class_time_in_past', `The new start of class ${firstClass.id} has passed`);
+  }
+  const group = await scope.db
+    .selectFrom('groups')
+    .select('lastDate')
+    .where('id', '=', series.groupId)
+    .executeTakeFirstOrThrow();
+  const laterMoves = classes
+    .filter(({ id, startsAt }) => id !== firstClass.id && startsAt > scope.now)
+    .filter(({ status, isIndividuallyEdited }) => status !== 'cancelled' && !isIndividuallyEdited)
+    .map((current) => planMoveToWeeklySlot(current, weeklySlot));
+  const movesAfterGroupEnd = laterMoves.filter(({ slot }) => group.lastDate && slot.date > group.lastDate);
+  const moves = [firstMove, ...laterMoves.filter((move) => !movesAfterGroupEnd.includes(move))];
+
+  const changedIds = await moveClasses(scope, moves, { isIndividualEdit: false });
+  if (changedIds.length > 0) {
+    const lastDate = moves.reduce((latest, { slot }) => (slot.date > latest ? slot.date : latest), series.lastDate);
+    await splitSeries(scope, tail, { ...weeklySlot, firstDate: firstMove.slot.date, lastDate });
+  }
+  const closedIds = await cancelClassesOnDaysOff(scope, changedIds);
+  const endedIds = await cancelClasses(
+    scope,
+    movesAfterGroupEnd.map(({ current }) => current.id),
+    { isCancelledBySeriesEnd: true },
+  );
+  return {
+    movedIds: changedIds.filter((id) => !closedIds.includes(id)),
+    cancelledIds: [...closedIds, ...endedIds],
+  };
+}

@@ -1,0 +1,51 @@
+import type { FollowingClassesInput, SeriesEndInput, SeriesInput } from '@attendance/contract';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { ApiError } from '../../core/errors';
+import { reconcileMovedClasses, returnMakeupsOfCancelledClasses } from '../../features/attendance';
+import * as timetable from '../../features/timetable';
+import { announceChange } from './announceChange';
+import { completeRestoration, loadClassSummary } from './changeClass';
+import { createSeriesMovedTemplate, SERIES_ADDED } from './noticeTemplates';
+import { listRecipients } from './recipients';
+import { endSeries } from './removeClasses';
+
+export async function createSeries(scope: SchoolScope, input: SeriesInput): Promise<{ classCount: number }> {
+  const drafts = [...new Set(input.weekdays)].map((weekday) => ({ ...input, weekday }));
+  const classIds = await timetable.insertSeries(scope, drafts);
+  if (classIds.length === 0) {
+    throw new ApiError('series_empty', 'No open day between firstDate and lastDate is one of weekdays');
+  }
+  await timetable.assertClassesCanBeHeld(scope, classIds, input);
+  await announceChange(scope, classIds, SERIES_ADDED);
+  return { classCount: classIds.length };
+}
+
+export async function updateFollowingClasses(
+  scope: SchoolScope,
+  firstClass: timetable.ClassRow,
+  { allowsClashes, ...weeklySlot }: FollowingClassesInput,
+): Promise<void> {
+  const tail = await timetable.lockSeriesTail(scope, firstClass);
+  const previous = await loadClassSummary(scope, firstClass.id);
+  const previousRecipients = await listRecipients(scope, timetable.getIds(tail.classes));
+  const { movedIds, cancelledIds } = await timetable.moveSeriesTail(scope, tail, weeklySlot);
+  await timetable.assertClassesCanBeHeld(scope, movedIds, { allowsClashes });
+  const template = createSeriesMovedTemplate(previous, await loadClassSummary(scope, firstClass.id));
+  await announceChange(scope, [...movedIds, ...cancelledIds], template, previousRecipients);
+  await returnMakeupsOfCancelledClasses(scope, cancelledIds);
+  await reconcileMovedClasses(scope, movedIds);
+}
+
+export async function setSeriesEnd(
+  scope: SchoolScope,
+  series: timetable.SeriesRow,
+  input: SeriesEndInput,
+): Promise<void> {
+  timetable.assertValidSeriesEnd(scope, series, input.lastDate);
+  if (input.lastDate < series.lastDate) {
+    await endSeries(scope, series, input.lastDate);
+  } else if (input.lastDate > series.lastDate) {
+    const classIds = await timetable.extendSeries(scope, series, input.lastDate);
+    await completeRestoration(scope, classIds, SERIES_ADDED, input);
+  }
+}
