@@ -17,7 +17,13 @@ export function seedTimetableChanges({ school, groupIds }: DemoSchool): Promise<
   return school.runInScope(async (scope) => {
     const ballet = await loadDemoClass(scope, groupIds.ballet, 4);
     const { date, roomId } = ballet;
-    await updateClass(scope, ballet, { date, roomId, startTime: '17:30', endTime: '18:30', allowsClashes: false });
+    await updateClass(scope, ballet, {
+      date,
+      roomId,
+      startTime: '17:30',
+      endTime: '18:30',
+      allowsClashes: false,
+    });
 
     const modern = await loadDemoClass(scope, groupIds.modern, 5);
     await cancelClass(scope, modern.id, 'Wyjazd na zawody');

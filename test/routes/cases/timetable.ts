@@ -21,7 +21,12 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
   getTimetableWeek: { target: 'caller', buildArgs: ({ school }) => ({ date: school.today }) },
   createClass: {
     target: 'object',
-    buildArgs: ({ school, group }) => ({ groupId: group.id, roomId: school.roomId, date: range.firstDate, ...times }),
+    buildArgs: ({ school, group }) => ({
+      groupId: group.id,
+      roomId: school.roomId,
+      date: range.firstDate,
+      ...times,
+    }),
   },
   getManagedClass: { target: 'object', buildArgs: ({ futureClass }) => ({ classId: futureClass.id }) },
   updateClass: {
@@ -58,11 +63,20 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
   listGroupSeries: { target: 'object', buildArgs: ({ group }) => ({ groupId: group.id }) },
   createSeries: {
     target: 'object',
-    buildArgs: ({ school, group }) => ({ groupId: group.id, roomId: school.roomId, weekdays: [1, 3], ...times, ...range }),
+    buildArgs: ({ school, group }) => ({
+      groupId: group.id,
+      roomId: school.roomId,
+      weekdays: [1, 3],
+      ...times,
+      ...range,
+    }),
   },
   setSeriesEnd: {
     target: 'object',
-    buildArgs: async (scenario) => ({ seriesId: (await addSeries(scenario)).seriesId, lastDate: '2027-03-31' }),
+    buildArgs: async (scenario) => ({
+      seriesId: (await addSeries(scenario)).seriesId,
+      lastDate: '2027-03-31',
+    }),
   },
   deleteSeries: {
     target: 'object',
@@ -80,6 +94,9 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
     target: 'object',
     buildArgs: ({ school }) => ({ daysOff: [{ name: 'Ferie', locationId: school.locationId, ...range }] }),
   },
-  deleteDayOff: { target: 'object', buildArgs: async (scenario) => ({ dayOffId: (await addDayOff(scenario)).id }) },
+  deleteDayOff: {
+    target: 'object',
+    buildArgs: async (scenario) => ({ dayOffId: (await addDayOff(scenario)).id }),
+  },
   listPublicHolidays: { target: 'caller', buildArgs: () => ({ language: 'pl' }) },
 };

@@ -10,6 +10,7 @@ export const classTimesInput = object({
   endTime: field.time.test(
     'endAfterStart',
     createIssue('endAfterStart'),
-    (endTime, { parent }) => !endTime || !field.time.isValidSync(parent.startTime) || endTime > parent.startTime,
+    (endTime, { parent }) =>
+      !endTime || !field.time.isValidSync(parent.startTime) || endTime > parent.startTime,
   ),
 }).concat(clashOverrideInput);

@@ -18,7 +18,8 @@ function buildEvent(entry: FeedEntry, language: Language, now: Date): ICalEventD
   const isCancelled = entry.status === 'cancelled';
   const name = entry.childName ? `${entry.groupName} (${entry.childName})` : entry.groupName;
   const teacherLine =
-    entry.teacherName && `${entry.hasSubstitute ? phrases.substitute : phrases.teacher}: ${entry.teacherName}`;
+    entry.teacherName &&
+    `${entry.hasSubstitute ? phrases.substitute : phrases.teacher}: ${entry.teacherName}`;
   return {
     id: entry.childId ? `${entry.id}.${entry.childId}` : entry.id,
     sequence: entry.revision,
@@ -33,7 +34,11 @@ function buildEvent(entry: FeedEntry, language: Language, now: Date): ICalEventD
   };
 }
 
-export function buildCalendar({ school, now }: SchoolScope, entries: FeedEntry[], language: Language): string {
+export function buildCalendar(
+  { school, now }: SchoolScope,
+  entries: FeedEntry[],
+  language: Language,
+): string {
   return new ICalCalendar({
     name: school.name,
     prodId: { company: 'Class Attendance Management', product: 'Classes', language: language.toUpperCase() },

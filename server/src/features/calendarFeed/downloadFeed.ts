@@ -28,7 +28,11 @@ async function listEntries(scope: SchoolScope, owner: FeedOwner): Promise<FeedEn
       .orderBy('classes.startsAt')
       .execute();
   }
-  const guardian = await db.selectFrom('guardians').select('id').where('userId', '=', owner.userId).executeTakeFirst();
+  const guardian = await db
+    .selectFrom('guardians')
+    .select('id')
+    .where('userId', '=', owner.userId)
+    .executeTakeFirst();
   if (!guardian) {
     return [];
   }
@@ -44,7 +48,14 @@ export async function downloadFeed(services: Services, token: string): Promise<F
     .selectFrom('calendarFeeds')
     .innerJoin('memberships', 'memberships.id', 'calendarFeeds.membershipId')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['calendarFeeds.id', 'calendarFeeds.schoolId', 'membershipId', 'userId', 'role', 'users.language'])
+    .select([
+      'calendarFeeds.id',
+      'calendarFeeds.schoolId',
+      'membershipId',
+      'userId',
+      'role',
+      'users.language',
+    ])
     .where('tokenHash', '=', hashToken(token))
     .where('memberships.endedAt', 'is', null)
     .executeTakeFirst();

@@ -11,7 +11,11 @@ function deriveToken({ secretKey }: Settings, feedId: string): string {
 }
 
 export async function getFeedUrl({ db, member, settings }: MemberScope): Promise<string | null> {
-  const feed = await db.selectFrom('calendarFeeds').selectAll().where('membershipId', '=', member.id).executeTakeFirst();
+  const feed = await db
+    .selectFrom('calendarFeeds')
+    .selectAll()
+    .where('membershipId', '=', member.id)
+    .executeTakeFirst();
   if (!feed) {
     return null;
   }

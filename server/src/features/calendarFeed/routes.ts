@@ -14,5 +14,7 @@ export const calendarFeedRoutes = [
 
   implementMemberRoute(routes.revokeCalendarFeed, { authorize: allowRole, handle: revokeFeed }),
 
-  implementPublicRoute(routes.downloadCalendarFeed, ({ params }, services) => downloadFeed(services, params.token)),
+  implementPublicRoute(routes.downloadCalendarFeed, ({ params }, services) =>
+    downloadFeed(services, params.token),
+  ),
 ];

@@ -21,7 +21,10 @@ export async function cancelClasses(
 }
 
 /** Cancels those of `classIds` that fall on a day off, and returns their ids. */
-export async function cancelClassesOnDaysOff({ db }: SchoolScope, classIds: readonly string[]): Promise<string[]> {
+export async function cancelClassesOnDaysOff(
+  { db }: SchoolScope,
+  classIds: readonly string[],
+): Promise<string[]> {
   const daysOff = sql`find_days_off(classes.room_id, classes.date)`;
   const { rows } = await sql<{ id: string }>`
     update classes set status = 'cancelled',

@@ -73,7 +73,10 @@ export async function assertClassesCanBeHeld(
       throw new ApiError('class_room_archived', `Room ${roomId} is archived`);
     }
     if (!isWithinGroupDates) {
-      throw new ApiError('class_outside_group_dates', `Date ${date} is outside the dates of group ${groupId}`);
+      throw new ApiError(
+        'class_outside_group_dates',
+        `Date ${date} is outside the dates of group ${groupId}`,
+      );
     }
   }
   if (!allowsClashes) {

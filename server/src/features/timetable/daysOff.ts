@@ -53,7 +53,10 @@ async function restoreClassesOfDayOff(scope: SchoolScope, dayOffId: string): Pro
     .where(IS_WITHIN_GROUP_DATES)
     .execute();
   const reopenedIds = new Set(getIds(reopenedClasses));
-  await restoreClasses(scope, classes.filter(({ id }) => reopenedIds.has(id)));
+  await restoreClasses(
+    scope,
+    classes.filter(({ id }) => reopenedIds.has(id)),
+  );
   return [...reopenedIds];
 }
 

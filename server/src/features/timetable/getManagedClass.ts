@@ -5,7 +5,10 @@ import type { Serializable } from '../../core/http/implementRoute';
 import { HEADCOUNT_COLUMNS, selectClassSummaries } from './classSummaries';
 import { isClassDeletable } from './removeClasses';
 
-export async function getManagedClass(scope: SchoolScope, classId: string): Promise<Serializable<ManagedClass>> {
+export async function getManagedClass(
+  scope: SchoolScope,
+  classId: string,
+): Promise<Serializable<ManagedClass>> {
   const managedClass = await selectClassSummaries(scope)
     .leftJoin('classSeries', 'classSeries.id', 'classes.seriesId')
     .select(HEADCOUNT_COLUMNS)

@@ -33,7 +33,10 @@ function isEffectiveMove({ current, slot }: ClassMove): boolean {
 }
 
 /** A second move of one class keeps the regular start, which is the one that families remember. */
-function getOriginalStart({ current, slot }: ClassMove): Pick<ClassRow, 'originalDate' | 'originalStartTime'> {
+function getOriginalStart({
+  current,
+  slot,
+}: ClassMove): Pick<ClassRow, 'originalDate' | 'originalStartTime'> {
   const isStartUnchanged = current.date === slot.date && current.startTime === slot.startTime;
   const keepsOriginal = isStartUnchanged || (current.isIndividuallyEdited && current.originalDate !== null);
   const originalDate = keepsOriginal ? current.originalDate : current.date;

@@ -50,7 +50,11 @@ async function splitSeries(
     .values({ ...values, groupId: series.groupId })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await db.updateTable('classes').set({ seriesId }).where(isAnyId('id', getIds(classes))).execute();
+  await db
+    .updateTable('classes')
+    .set({ seriesId })
+    .where(isAnyId('id', getIds(classes)))
+    .execute();
 }
 
 /** A class that would land on a day off, or after the group's last date, is cancelled. */
@@ -78,7 +82,10 @@ export async function moveSeriesTail(
 
   const changedIds = await moveClasses(scope, moves, { isIndividualEdit: false });
   if (changedIds.length > 0) {
-    const lastDate = moves.reduce((latest, { slot }) => (slot.date > latest ? slot.date : latest), series.lastDate);
+    const lastDate = moves.reduce(
+      (latest, { slot }) => (slot.date > latest ? slot.date : latest),
+      series.lastDate,
+    );
     await splitSeries(scope, tail, { ...weeklySlot, firstDate: firstMove.slot.date, lastDate });
   }
   const closedIds = await cancelClassesOnDaysOff(scope, changedIds);

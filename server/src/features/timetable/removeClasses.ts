@@ -44,7 +44,11 @@ export async function deleteOrCancelClasses(
   const { db, now } = scope;
   const isRetained = sql`${isAnyId('id', retainedIds)} or ${HAS_HISTORY}
     or (status = 'cancelled' and ${isExpectedByFamilies(now)})`;
-  await db.deleteFrom('classes').where(isAnyId('id', classIds)).where(sql<boolean>`not (${isRetained})`).execute();
+  await db
+    .deleteFrom('classes')
+    .where(isAnyId('id', classIds))
+    .where(sql<boolean>`not (${isRetained})`)
+    .execute();
   // Deleting a day off later must not restore the retained classes.
   await db.updateTable('classes').set({ dayOffId: null }).where(isAnyId('id', classIds)).execute();
   return cancelClasses(scope, classIds, { isCancelledBySeriesEnd: true });

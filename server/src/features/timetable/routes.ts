@@ -40,7 +40,8 @@ export const timetableRoutes = [
 
   implementMemberRoute(routes.listDaysOff, {
     authorize: allowRole,
-    handle: (context) => fetchPage(selectDaysOff(context).where('lastDate', '>=', context.today), context.input.offset),
+    handle: (context) =>
+      fetchPage(selectDaysOff(context).where('lastDate', '>=', context.today), context.input.offset),
   }),
 
   implementMemberRoute(routes.previewDayOff, {

@@ -20,8 +20,10 @@ export async function insertMissingOccurrences(
     .selectFrom('classes')
     .select(['seriesId', 'date', 'originalDate'])
     .where(isAnyId('seriesId', getIds(seriesList)))
-    .where(sql<boolean>`coalesce(original_date, date)
-      between ${getWeekStart(range.firstDate)} and ${addDays(range.lastDate, 6)}`)
+    .where(
+      sql<boolean>`coalesce(original_date, date)
+      between ${getWeekStart(range.firstDate)} and ${addDays(range.lastDate, 6)}`,
+    )
     .execute();
   const plannedWeeks = new Set(existingClasses.map((row) => `${row.seriesId} ${getSeriesWeekStart(row)}`));
   const missingOccurrences = seriesList
@@ -45,7 +47,11 @@ export function assertValidSeriesEnd({ today }: SchoolScope, series: SeriesRow, 
 }
 
 /** Returns the ids of the added classes, with those that an earlier end had cancelled. */
-export async function extendSeries(scope: SchoolScope, series: SeriesRow, lastDate: string): Promise<string[]> {
+export async function extendSeries(
+  scope: SchoolScope,
+  series: SeriesRow,
+  lastDate: string,
+): Promise<string[]> {
   await scope.db.updateTable('classSeries').set({ lastDate }).where('id', '=', series.id).execute();
   const endedClasses = await lockClasses(
     scope,
@@ -59,7 +65,11 @@ export async function extendSeries(scope: SchoolScope, series: SeriesRow, lastDa
 }
 
 /** Ends series on `lastDate` at the latest, and deletes those that would start after it. */
-export async function truncateSeries({ db }: SchoolScope, seriesList: SeriesRow[], lastDate: string): Promise<void> {
+export async function truncateSeries(
+  { db }: SchoolScope,
+  seriesList: SeriesRow[],
+  lastDate: string,
+): Promise<void> {
   const emptyIds = getIds(seriesList.filter(({ firstDate }) => firstDate > lastDate));
   await db.updateTable('classes').set({ seriesId: null }).where(isAnyId('seriesId', emptyIds)).execute();
   await db.deleteFrom('classSeries').where(isAnyId('id', emptyIds)).execute();

@@ -19,7 +19,11 @@ export async function createClass(scope: SchoolScope, input: NewClassInput): Pro
   return { id: requireFound(classIds[0], 'Class') };
 }
 
-export async function updateClass(scope: SchoolScope, current: timetable.ClassRow, input: ClassInput): Promise<void> {
+export async function updateClass(
+  scope: SchoolScope,
+  current: timetable.ClassRow,
+  input: ClassInput,
+): Promise<void> {
   const previous = await loadClassSummary(scope, current.id);
   const previousRecipients = await listRecipients(scope, [current.id]);
   const movedIds = await timetable.moveSingleClass(scope, { current, slot: input });

@@ -9,7 +9,10 @@ import { DAY_OFF_REMOVED, DAYS_OFF_ADDED } from './noticeTemplates';
 
 // Schedules also show days off that cancel none of their classes, so the whole school is refreshed.
 
-export async function createDaysOff(scope: SchoolScope, daysOff: DayOffInput[]): Promise<{ classCount: number }> {
+export async function createDaysOff(
+  scope: SchoolScope,
+  daysOff: DayOffInput[],
+): Promise<{ classCount: number }> {
   const cancelledIds = await insertDaysOff(scope, daysOff);
   await announceChange(scope, cancelledIds, DAYS_OFF_ADDED);
   await returnMakeupsOfCancelledClasses(scope, cancelledIds);
@@ -17,7 +20,11 @@ export async function createDaysOff(scope: SchoolScope, daysOff: DayOffInput[]):
   return { classCount: cancelledIds.length };
 }
 
-export async function deleteDayOff(scope: SchoolScope, dayOff: DayOffRow, override: ClashOverride): Promise<void> {
+export async function deleteDayOff(
+  scope: SchoolScope,
+  dayOff: DayOffRow,
+  override: ClashOverride,
+): Promise<void> {
   await completeRestoration(scope, await removeDayOff(scope, dayOff), DAY_OFF_REMOVED, override);
   await publishChange(scope, 'classes');
 }

@@ -72,7 +72,11 @@ export function formatSlot(
 }
 
 /** Names the most important difference: the new start, else the new room, else the new end. */
-export function formatMoveTarget(previous: ClassSummaryRow, current: ClassSummaryRow, language: Language): string {
+export function formatMoveTarget(
+  previous: ClassSummaryRow,
+  current: ClassSummaryRow,
+  language: Language,
+): string {
   if (current.date !== previous.date) {
     return `${formatDate(current.date, 'weekdayShort', language)}, ${current.startTime}`;
   }

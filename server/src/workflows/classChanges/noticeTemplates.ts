@@ -90,9 +90,16 @@ export function createClassMovedTemplate(previous: ClassSummaryRow): NoticeTempl
 }
 
 /** `previous` and `current` are the first class of the edit, before and after it. */
-export function createSeriesMovedTemplate(previous: ClassSummaryRow, current: ClassSummaryRow): NoticeTemplate {
+export function createSeriesMovedTemplate(
+  previous: ClassSummaryRow,
+  current: ClassSummaryRow,
+): NoticeTemplate {
   return defineTemplate('class_changed', (classes, phrases, language) => {
-    const firstDate = formatDate(previous.date < current.date ? previous.date : current.date, 'short', language);
+    const firstDate = formatDate(
+      previous.date < current.date ? previous.date : current.date,
+      'short',
+      language,
+    );
     const cancelledClasses = classes.filter(({ status }) => status === 'cancelled');
     return {
       title: `${phrases.seriesChanged}: ${current.groupName}, ${phrases.from} ${firstDate}`,

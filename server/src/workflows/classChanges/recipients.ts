@@ -17,7 +17,10 @@ export interface Audience {
 }
 
 /** Lists the teachers, substitutes and guardians, guests' too, of the classes that have not ended. */
-export async function listRecipients({ db, now }: SchoolScope, classIds: readonly string[]): Promise<Recipient[]> {
+export async function listRecipients(
+  { db, now }: SchoolScope,
+  classIds: readonly string[],
+): Promise<Recipient[]> {
   const { rows } = await sql<Recipient>`
     select person.role, person.id, array_agg(c.id order by c.starts_at) as class_ids
     from (

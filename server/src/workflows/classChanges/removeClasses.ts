@@ -33,7 +33,11 @@ export async function deleteSeries(scope: SchoolScope, series: timetable.SeriesR
   await timetable.truncateSeries(scope, [series], addDays(series.firstDate, -1));
 }
 
-export async function endSeries(scope: SchoolScope, series: timetable.SeriesRow, lastDate: string): Promise<void> {
+export async function endSeries(
+  scope: SchoolScope,
+  series: timetable.SeriesRow,
+  lastDate: string,
+): Promise<void> {
   const classes = await timetable.lockClasses(
     scope,
     sql`series_id = ${series.id} and date > ${lastDate} and starts_at > ${scope.now}`,
@@ -49,6 +53,10 @@ export async function endGroupClasses(scope: SchoolScope, groupId: string, lastD
     sql`group_id = ${groupId} and date > ${lastDate} and starts_at > ${scope.now}`,
   );
   await removeClasses(scope, classes, CLASSES_ENDED);
-  const seriesList = await scope.db.selectFrom('classSeries').selectAll().where('groupId', '=', groupId).execute();
+  const seriesList = await scope.db
+    .selectFrom('classSeries')
+    .selectAll()
+    .where('groupId', '=', groupId)
+    .execute();
   await timetable.truncateSeries(scope, seriesList, lastDate);
 }
