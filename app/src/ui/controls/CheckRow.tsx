@@ -5,7 +5,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
-import { Stack } from '../layout/Stack';
+import { Row, Stack } from '../layout/Stack';
 import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
 import { Touchable } from '../Touchable';
@@ -20,6 +20,8 @@ interface CheckRowProps {
   label: string;
   description?: string | null;
   trailing?: ReactNode;
+  /** Extra content under the description, such as badges. */
+  children?: ReactNode;
   isChecked: boolean;
   isDisabled?: boolean;
   onChange: (isChecked: boolean) => void;
@@ -31,6 +33,7 @@ export function CheckRow({
   label,
   description,
   trailing,
+  children,
   isChecked,
   isDisabled,
   onChange,
@@ -55,6 +58,11 @@ export function CheckRow({
             {description}
           </Text>
         ) : null}
+        {children ? (
+          <Row wraps gap="xs" style={styles.extra}>
+            {children}
+          </Row>
+        ) : null}
       </Stack>
       {trailing}
     </Touchable>
@@ -62,6 +70,7 @@ export function CheckRow({
 }
 
 const styles = StyleSheet.create({
+  extra: { marginTop: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
