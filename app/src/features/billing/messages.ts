@@ -15,7 +15,7 @@ export const useBillingMessages = defineMessages('billing', {
   overdueAmount: { en: '{{amount}} overdue', pl: '{{amount}} po terminie' },
   pendingAmount: { en: '{{amount}} pending', pl: '{{amount}} w toku' },
   dueOn: { en: 'due {{date}}', pl: 'termin {{date}}' },
-  creditHint: { en: 'It will cover the next charges.', pl: 'Pokryje kolejne należności.' },
+  creditHint: { en: 'covers the next charges', pl: 'na kolejne należności' },
 
   noCharges: { en: 'No charges', pl: 'Brak należności' },
   noChargesHint: {
@@ -32,8 +32,9 @@ export const useBillingMessages = defineMessages('billing', {
     en: 'Untick what you want to pay later.',
     pl: 'Odznacz to, co chcesz zapłacić później.',
   },
-  recentPayments: { en: 'Recent payments', pl: 'Ostatnie płatności' },
-  ofAmount: { en: 'of {{amount}}', pl: 'z {{amount}}' },
+  unsettledPayments: { en: 'Unfinished payments', pl: 'Niezakończone płatności' },
+  payAmount: { en: 'Pay {{amount}}', pl: 'Zapłać {{amount}}' },
+  paidAmount: { en: '{{amount}} paid', pl: 'wpłacono {{amount}}' },
   remainingAmount: { en: '{{amount}} left', pl: 'zostało {{amount}}' },
 
   open: { en: 'Due {{date}}', pl: 'Termin {{date}}' },
@@ -44,7 +45,7 @@ export const useBillingMessages = defineMessages('billing', {
   succeeded: { en: 'Succeeded', pl: 'Zaksięgowana' },
   failed: { en: 'Failed', pl: 'Nieudana' },
   voided: { en: 'Voided', pl: 'Unieważniono' },
-  sandbox: { en: 'Sandbox', pl: 'Testowa' },
+  sandbox: { en: 'Test payment', pl: 'Testowa' },
 
   online: { en: 'Online', pl: 'Online' },
   cash: { en: 'Cash', pl: 'Gotówka' },

@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { MonthlyBillingScreen } from './MonthlyBillingScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,13 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const tuitionFeature: AppFeature = { screens: [] };
+export const tuitionFeature: AppFeature = {
+  screens: [
+    {
+      name: 'MonthlyBilling',
+      path: 'billing/monthly',
+      audiences: ['admin'],
+      getComponent: () => MonthlyBillingScreen,
+    },
+  ],
+};

@@ -1,6 +1,6 @@
 export * from './bankTransfer';
-export * from './charges';
 export * from './discount';
+export * from './entries';
 export * from './inputs';
 export * from './routes';
 export * from './shapes';

@@ -108,6 +108,7 @@ export const guardianBillingShape = shape.object({
 export type GuardianBilling = Infer<typeof guardianBillingShape>;
 
 export const statementEntryShape = shape.object({
+  id: shape.id,
   /** Exactly one of `charge` and `payment` is set. */
   charge: shape.nullable(chargeShape),
   payment: shape.nullable(paymentShape),

@@ -1,4 +1,10 @@
-import { createIssue, type Infer, type manualPaymentInput, type refundInput } from '@attendance/contract';
+import {
+  createIssue,
+  isPaymentVoidable,
+  type Infer,
+  type manualPaymentInput,
+  type refundInput,
+} from '@attendance/contract';
 import { sql, type Selectable } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
@@ -43,7 +49,7 @@ export async function voidManualPayment(
   payment: Selectable<Payments>,
   reason: string,
 ): Promise<void> {
-  if (payment.method === 'online' && !payment.isSandbox) {
+  if (!isPaymentVoidable(payment)) {
     throw new ApiError('online_payment_not_voidable', `Payment ${payment.id} is decided by its operator`);
   }
   const voidedCount = await voidPayments(scope, [payment.id], reason);

@@ -44,7 +44,7 @@ export const automaticBillingSweep = defineSweep('runAutomaticBilling', async (s
   for (const { id: schoolId } of schools) {
     // A failure in one school must not stop the others. The next sweep retries it.
     await runInSchool(services, schoolId, billCurrentMonthIfDue).catch((error: unknown) => {
-      services.logger.error({ err: error, schoolId }, 'Automatic billing failed');
+      services.errorReporter.reportError(error, 'runAutomaticBilling');
     });
   }
 });

@@ -49,6 +49,7 @@ export function listStatementEntries(
   const query = scope.db
     .selectFrom(selectBalanceChanges(scope, guardianId).as('entries'))
     .select([
+      sql<string>`coalesce(charge_id, payment_id)`.as('id'),
       selectChargeObject(scope, 'entries.chargeId').as('charge'),
       selectPaymentObject(scope, 'entries.paymentId').as('payment'),
       'date',

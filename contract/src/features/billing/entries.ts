@@ -1,6 +1,6 @@
 import { formatDate } from '../../core/formatDate';
 import type { Language } from '../../core/language';
-import type { Charge } from './shapes';
+import type { Charge, Payment } from './shapes';
 
 export const OPENING_BALANCE_TITLES: Record<Language, string> = {
   pl: 'Saldo początkowe',
@@ -23,4 +23,9 @@ export function formatChargeTitle(
 
 export function sumUnpaidAmounts(openCharges: readonly Pick<Charge, 'amount' | 'paidAmount'>[]): number {
   return openCharges.reduce((total, { amount, paidAmount }) => total + amount - paidAmount, 0);
+}
+
+/** Real money that an operator handles is corrected by a refund, never by voiding. */
+export function isPaymentVoidable({ method, isSandbox }: Pick<Payment, 'method' | 'isSandbox'>): boolean {
+  return method !== 'online' || isSandbox;
 }
