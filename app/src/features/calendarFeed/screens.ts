@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { CalendarFeedScreen } from './CalendarFeedScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,13 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const calendarFeedFeature: AppFeature = { screens: [] };
+export const calendarFeedFeature: AppFeature = {
+  screens: [
+    {
+      name: 'CalendarFeed',
+      path: 'calendar-feed',
+      audiences: ['guardian', 'teacher'],
+      getComponent: () => CalendarFeedScreen,
+    },
+  ],
+};

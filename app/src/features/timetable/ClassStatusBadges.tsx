@@ -10,6 +10,7 @@ import { Badge } from '../../ui/Badge';
 export const useClassStatusMessages = defineMessages('classStatus', {
   cancelled: { en: 'Cancelled', pl: 'Odwołane' },
   changed: { en: 'Changed', pl: 'Zmiana' },
+  covered: { en: 'Substitute', pl: 'Zastępstwo' },
   movedFrom: { en: 'Moved from {{start}}', pl: 'Przeniesione z {{start}}' },
   substitute: { en: 'Substitute: {{name}}', pl: 'Zastępstwo: {{name}}' },
 });

@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { addDays, getWeekStart } from '../../core/dates';
 import { createDateRangeRule, field } from '../../core/field';
 import { defineRoute } from '../../core/route';
 import { shape, type Infer, type Shape } from '../../core/shape';
@@ -9,6 +10,11 @@ import { dayOffShape, type DayOff } from './daysOff';
 export interface ScheduleRange {
   firstDate: string;
   lastDate: string;
+}
+
+export function getWeekRange(date: string): ScheduleRange {
+  const firstDate = getWeekStart(date);
+  return { firstDate, lastDate: addDays(firstDate, 6) };
 }
 
 export interface Schedule<Item> extends ScheduleRange {

@@ -29,11 +29,13 @@ const seriesSummaryShape = shape.object({
   endTime: shape.time,
   firstDate: shape.date,
   lastDate: shape.date,
+  roomId: shape.id,
   roomName: shape.string,
   locationName: shape.string,
   upcomingClassCount: shape.integer,
   /** The earliest upcoming class that follows the series. */
   nextClassId: shape.nullable(shape.id),
+  nextClassDate: shape.nullable(shape.date),
   canDelete: shape.boolean,
 });
 export type SeriesSummary = Infer<typeof seriesSummaryShape>;

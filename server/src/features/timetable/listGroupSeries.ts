@@ -6,6 +6,7 @@ import { HAS_HISTORY } from './removeClasses';
 export function listGroupSeries({ db, now, today }: SchoolScope, groupId: string): Promise<SeriesSummary[]> {
   const seriesClasses = sql`classes where series_id = class_series.id`;
   const upcomingClasses = sql`${seriesClasses} and starts_at > ${now} and status <> 'cancelled'`;
+  const nextClass = sql`${upcomingClasses} and not is_individually_edited order by starts_at limit 1`;
   return db
     .selectFrom('classSeries')
     .innerJoin('rooms', 'rooms.id', 'classSeries.roomId')
@@ -17,12 +18,12 @@ export function listGroupSeries({ db, now, today }: SchoolScope, groupId: string
       'endTime',
       'firstDate',
       'lastDate',
+      'roomId',
       'rooms.name as roomName',
       'locations.name as locationName',
       sql<number>`(select count(*) from ${upcomingClasses})`.as('upcomingClassCount'),
-      sql<string | null>`(
-        select id from ${upcomingClasses} and not is_individually_edited order by starts_at limit 1
-      )`.as('nextClassId'),
+      sql<string | null>`(select id from ${nextClass})`.as('nextClassId'),
+      sql<string | null>`(select date from ${nextClass})`.as('nextClassDate'),
       sql<boolean>`not exists (select from ${seriesClasses} and ${HAS_HISTORY})`.as('canDelete'),
     ])
     .where('groupId', '=', groupId)

@@ -1,4 +1,4 @@
-import { addDays, getWeekStart } from '@attendance/contract';
+import { addDays, getWeekRange } from '@attendance/contract';
 import type { ApiArgs, DayOff, Schedule, ScheduleRange, TeacherClass } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
@@ -26,10 +26,10 @@ export function resolveScheduleRange(
   if (firstDate && lastDate) {
     return { firstDate, lastDate };
   }
-  const weekStart = getWeekStart(today);
+  const week = getWeekRange(today);
   return {
-    firstDate: addDays(weekStart, -7 * DEFAULT_PAST_WEEKS),
-    lastDate: addDays(weekStart, 7 * DEFAULT_FUTURE_WEEKS + 6),
+    firstDate: addDays(week.firstDate, -7 * DEFAULT_PAST_WEEKS),
+    lastDate: addDays(week.lastDate, 7 * DEFAULT_FUTURE_WEEKS),
   };
 }
 
@@ -84,7 +84,7 @@ export async function getTimetableWeek(
   scope: SchoolScope,
   { date, locationId, roomId, teacherId, groupId }: ApiArgs<'getTimetableWeek'>,
 ): Promise<Schedule<ClassSummaryRow>> {
-  const range = { firstDate: getWeekStart(date), lastDate: addDays(getWeekStart(date), 6) };
+  const range = getWeekRange(date);
   let classes = selectClassSummaries(scope).where(isClassInRange(range));
   let locationIds = scope.db.selectFrom('rooms').select('locationId');
   if (locationId) {

@@ -1,0 +1,68 @@
+import { addDays, getWeekRange, getWeekStart } from '@attendance/contract';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useSchoolTime } from '../../session/useSchoolTime';
+import { Button, IconButton } from '../../ui/Button';
+import { Row } from '../../ui/layout/Stack';
+import { Text } from '../../ui/Text';
+import { size } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useScheduleMessages } from './messages';
+
+const CalendarDialog = lazy(() => import('../../ui/controls/CalendarDialog'));
+
+interface WeekNavigatorProps {
+  /** Any date of the displayed week. */
+  date: string;
+  /** Undefined selects the current week, which then follows the clock. */
+  onChange: (date: string | undefined) => void;
+}
+
+export function WeekNavigator({ date, onChange }: WeekNavigatorProps): ReactElement {
+  const t = useScheduleMessages();
+  const { formatDate } = useFormatters();
+  const today = useSchoolTime().date;
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const { firstDate, lastDate } = getWeekRange(date);
+  const weekText = `${formatDate(firstDate, 'short')} – ${formatDate(lastDate)}`;
+  return (
+    <Row gap="none">
+      <Touchable
+        aria-label={`${t('chooseWeek')}: ${weekText}`}
+        onPress={() => setIsCalendarOpen(true)}
+        style={styles.week}
+      >
+        <Text isStrong>{weekText}</Text>
+      </Touchable>
+      {firstDate !== getWeekStart(today) && (
+        <Button
+          variant="plain"
+          label={t('today')}
+          accessibilityLabel={t('thisWeek')}
+          onPress={() => onChange(undefined)}
+        />
+      )}
+      <IconButton
+        icon={ChevronLeft}
+        label={t('previousWeek')}
+        onPress={() => onChange(addDays(firstDate, -7))}
+      />
+      <IconButton icon={ChevronRight} label={t('nextWeek')} onPress={() => onChange(addDays(firstDate, 7))} />
+      {isCalendarOpen && (
+        <Suspense>
+          <CalendarDialog
+            title={t('chooseWeek')}
+            date={date}
+            onSelect={onChange}
+            onClose={() => setIsCalendarOpen(false)}
+          />
+        </Suspense>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ week: { flex: 1, justifyContent: 'center', minHeight: size.target } });

@@ -1,0 +1,91 @@
+import type { ClassSummary } from '@attendance/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
+import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout/Stack';
+import { Text } from '../../../ui/Text';
+import { radius, spacing, typography } from '../../../ui/theme/tokens';
+import { useIdentityColors, useTheme } from '../../../ui/theme/useTheme';
+import { Touchable } from '../../../ui/Touchable';
+import { useClassStatusMessages } from '../ClassStatusBadges';
+import { formatTimeRange } from '../times';
+
+const STATUS_ICONS = { cancelled: CalendarX, changed: CalendarClock, covered: UserRound };
+const DEFAULT_LINE_COUNT = 3;
+
+function getStatusKey({ status, hasSubstitute }: ClassSummary): keyof typeof STATUS_ICONS | null {
+  if (status !== 'scheduled') {
+    return status;
+  }
+  return hasSubstitute ? 'covered' : null;
+}
+
+/** A class in the week grid. With `height`, it shows as many lines as fit. */
+export function ClassBlock({ item, height }: { item: ClassSummary; height?: number }): ReactElement {
+  const t = useClassStatusMessages();
+  const { formatDate } = useFormatters();
+  const { openScreen } = useScreenNavigation();
+  const { colors } = useTheme();
+  const groupColors = useIdentityColors(item.groupId);
+  const isCancelled = item.status === 'cancelled';
+  const { foreground, background } = isCancelled
+    ? { foreground: colors.outline, background: colors.neutralTint }
+    : groupColors;
+  const statusKey = getStatusKey(item);
+  const statusText = statusKey && t(statusKey);
+  const textColor = isCancelled ? 'muted' : 'text';
+  const statusColor = isCancelled ? 'negative' : 'text';
+  const lineCount = height
+    ? Math.floor((height - spacing.sm) / typography.caption.lineHeight)
+    : DEFAULT_LINE_COUNT;
+  const dateText = formatDate(item.date, 'weekdayLong');
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        item.groupName,
+        dateText,
+        formatTimeRange(item),
+        item.roomName,
+        item.teacherName,
+        statusText,
+      )}
+      onPress={() => openScreen('ManageClass', { classId: item.id })}
+      style={[styles.block, { height, backgroundColor: background, borderLeftColor: foreground }]}
+    >
+      <Row gap="xs" justify="space-between">
+        <Text variant="caption" color={textColor} isStruckThrough={isCancelled} numberOfLines={1}>
+          {formatTimeRange(item)}
+        </Text>
+        {statusKey && <Icon source={STATUS_ICONS[statusKey]} color={statusColor} size={14} />}
+      </Row>
+      <Text
+        variant="caption"
+        color={textColor}
+        isStrong
+        isStruckThrough={isCancelled}
+        numberOfLines={lineCount > 3 ? 2 : 1}
+      >
+        {item.groupName}
+      </Text>
+      {lineCount > 2 && (
+        <Text variant="caption" color={statusColor} isStrong={statusKey !== null} numberOfLines={1}>
+          {statusText ?? item.roomName}
+        </Text>
+      )}
+      {lineCount > 4 && (
+        <Text variant="caption" color={textColor} numberOfLines={1}>
+          {item.teacherName}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { padding: spacing.xs, borderLeftWidth: 3, borderRadius: radius.field, overflow: 'hidden' },
+});

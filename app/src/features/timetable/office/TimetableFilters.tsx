@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { FilterSelect } from '../../../ui/controls/FilterSelect';
+import { spacing } from '../../../ui/theme/tokens';
+import { useGroupOptions } from '../../groups/useGroupOptions';
+import { useScheduleMessages } from '../messages';
+import { listRoomOptions } from '../roomOptions';
+
+export type TimetableFilter = Partial<Record<'locationId' | 'roomId' | 'teacherId' | 'groupId', string>>;
+
+interface TimetableFiltersProps {
+  filter: TimetableFilter;
+  /** Receives the changed keys only. */
+  onChange: (change: TimetableFilter) => void;
+}
+
+export function TimetableFilters({ filter, onChange }: TimetableFiltersProps): ReactElement {
+  const t = useScheduleMessages();
+  const { data: locations = [] } = useApiQuery('listLocations', {});
+  const { data: teachers = [] } = useApiQuery('listTeachers', {});
+  const groupOptions = useGroupOptions();
+  const { locationId = null, roomId = null, teacherId = null, groupId = null } = filter;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: spacing.sm }}>
+      <FilterSelect
+        label={t('group')}
+        options={groupOptions}
+        value={groupId}
+        onChange={(id) => onChange({ groupId: id ?? undefined })}
+      />
+      <FilterSelect
+        label={t('teacher')}
+        options={teachers.map(({ id, name }) => ({ value: id, label: name }))}
+        value={teacherId}
+        onChange={(id) => onChange({ teacherId: id ?? undefined })}
+      />
+      <FilterSelect
+        label={t('location')}
+        options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+        value={locationId}
+        onChange={(id) => onChange({ locationId: id ?? undefined, roomId: undefined })}
+      />
+      <FilterSelect
+        label={t('room')}
+        options={listRoomOptions(locations.filter(({ id }) => !locationId || id === locationId))}
+        value={roomId}
+        onChange={(id) => onChange({ roomId: id ?? undefined })}
+      />
+    </ScrollView>
+  );
+}
