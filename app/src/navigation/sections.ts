@@ -1,5 +1,4 @@
-import type { Audience } from '../session/useSession';
-import { useAudience } from '../session/useSession';
+import { useAudience, useSessionState, type Audience } from '../session/useSession';
 import type { SectionName } from './sectionLabels';
 
 interface Sections {
@@ -39,6 +38,16 @@ const SECTIONS: Record<Audience, Sections> = {
   },
 };
 
+// In a preview, the profile would be the admin's own.
+const PREVIEW_SECTIONS: Sections = {
+  tabs: SECTIONS.guardian.tabs,
+  sidebarGroups: SECTIONS.guardian.sidebarGroups.map((group) =>
+    group.filter((section) => section !== 'Profile'),
+  ),
+};
+
 export function useSections(): Sections {
-  return SECTIONS[useAudience()];
+  const audience = useAudience();
+  const isPreview = useSessionState((state) => state.preview !== null);
+  return isPreview ? PREVIEW_SECTIONS : SECTIONS[audience];
 }

@@ -44,11 +44,15 @@ interface MemberHandlers<Route extends RouteDefinition, Subject, Result> {
   handle: (context: MemberContext<Route>, subject: Subject) => Result;
 }
 
+function assertPreviewIsReadOnly({ method }: RouteDefinition, isPreview: boolean): void {
+  if (isPreview && method !== 'GET') {
+    throw new ApiError('preview_read_only', `Method ${method} is not allowed in a preview`);
+  }
+}
+
 function assertRouteAllowed(route: MemberRoute, { member, school }: MemberScope): void {
   const isWrite = route.method !== 'GET';
-  if (isWrite && member.isPreview) {
-    throw new ApiError('preview_read_only', `Method ${route.method} is not allowed in a preview`);
-  }
+  assertPreviewIsReadOnly(route, member.isPreview);
   if (!route.access.includes(member.role)) {
     throw new ApiError('forbidden', `Role ${member.role} cannot call this route`);
   }
@@ -114,7 +118,9 @@ export function implementUserRoute<Route extends RouteDefinition & { access: 'us
     route,
     execute: async ({ unscopedDb, clock, settings }, request, reply) => {
       const now = clock.now();
-      const user = await authenticateUser(unscopedDb, readCredentials(request).accessToken, now);
+      const { accessToken, previewGuardianId } = readCredentials(request);
+      const user = await authenticateUser(unscopedDb, accessToken, now);
+      assertPreviewIsReadOnly(route, previewGuardianId !== null);
       const parsedRequest = parseRequest(route, request, reply);
       return unscopedDb.transaction().execute((transaction) => {
         const context = { ...parsedRequest, unscopedDb: transaction, user, now, settings };
