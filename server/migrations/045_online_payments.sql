@@ -8,6 +8,7 @@ create table operator_accounts (
   is_sandbox boolean not null,
   merchant_id text not null,
   encrypted_keys text not null,
+  is_last_order_refused boolean not null default false,
   created_at timestamptz not null,
   retired_at timestamptz,
   unique (school_id, id)

@@ -83,6 +83,7 @@ const operatorSetupShape = shape.object({
   mode: shape.enum(['disabled', 'sharedSandbox', 'sandbox', 'production']),
   /** The POS id or service id of the school's own keys. */
   merchantId: shape.nullable(shape.string),
+  isLastOrderRefused: shape.boolean,
   notificationUrl: shape.string,
   returnUrl: shape.string,
 });

@@ -79,7 +79,7 @@ export function PaymentStatusScreen(): ReactElement {
           )}
           <Button
             variant={isFailed ? 'plain' : 'filled'}
-            label={t('goToPayments')}
+            label={t('seeBalance')}
             onPress={() => openScreen('Payments')}
           />
         </>

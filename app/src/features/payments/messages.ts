@@ -44,5 +44,5 @@ export const usePaymentsMessages = defineMessages('payments', {
   },
   charges: { en: 'What it is for', pl: 'Za co' },
   reference: { en: 'Transaction number', pl: 'Numer transakcji' },
-  goToPayments: { en: 'Go to payments', pl: 'Przejdź do płatności' },
+  seeBalance: { en: 'See balance', pl: 'Zobacz saldo' },
 });

@@ -16,34 +16,38 @@ export type OperatorCredentials =
 export type OperatorAccount = OperatorCredentials & {
   /** Null for the server's shared sandbox keys. */
   id: string | null;
+  schoolId: string;
   isSandbox: boolean;
+  isLastOrderRefused: boolean;
 };
 
 export function getMerchantId({ operator, keys }: OperatorCredentials): string {
   return operator === 'payu' ? keys.posId : keys.serviceId;
 }
 
-function listSharedAccounts({ settings }: SchoolScope): OperatorAccount[] {
+function listSharedAccounts({ settings, school }: SchoolScope): OperatorAccount[] {
+  const properties = { id: null, schoolId: school.id, isSandbox: true, isLastOrderRefused: false };
   return PAYMENT_PROVIDERS.flatMap((operator) => {
     const keys = settings.operators[operator].sharedSandboxKeys;
-    return keys ? ({ id: null, operator, keys, isSandbox: true } as OperatorAccount) : [];
+    return keys ? ({ ...properties, operator, keys } as OperatorAccount) : [];
   });
 }
 
 /** Omits keys that were encrypted under another SECRET_KEY. The admin has to enter those again. */
 function decryptAccounts(scope: SchoolScope, rows: Selectable<OperatorAccounts>[]): OperatorAccount[] {
-  return rows.flatMap(({ id, operator, isSandbox, encryptedKeys }) => {
+  return rows.flatMap(({ encryptedKeys, ...row }) => {
     const keysJson = decryptText(scope, encryptedKeys);
-    return keysJson ? { id, operator, isSandbox, keys: JSON.parse(keysJson) } : [];
+    return keysJson ? { ...row, keys: JSON.parse(keysJson) } : [];
   });
 }
 
+/** Each operator's rows are ordered from newest to oldest. */
 function listAccountRows({ db }: SchoolScope): Promise<Selectable<OperatorAccounts>[]> {
   return db
     .selectFrom('operatorAccounts')
     .selectAll()
     .orderBy('operator')
-    .orderBy('createdAt', 'desc')
+    .orderBy('retiredAt', (order) => order.desc().nullsFirst())
     .execute();
 }
 
@@ -72,7 +76,7 @@ export async function requireActiveAccount(
 }
 
 /**
- * The keys that are valid for an order: those it was created with, and any saved later for the same
+ * The keys that are valid for an order: those it was created with, and the newest ones for the same
  * merchant, because an operator signs with the new key once the old one is rotated.
  */
 export async function listOrderAccounts(
@@ -84,12 +88,14 @@ export async function listOrderAccounts(
   if (!originalRow) {
     return listSharedAccounts(scope).filter((account) => account.operator === order.operator);
   }
-  const merchantRows = rows.filter(
+  const newestRow = rows.find(
     (row) =>
       row.operator === originalRow.operator &&
       row.merchantId === originalRow.merchantId &&
-      row.isSandbox === originalRow.isSandbox &&
-      row.createdAt >= originalRow.createdAt,
+      row.isSandbox === originalRow.isSandbox,
   );
-  return decryptAccounts(scope, merchantRows);
+  return decryptAccounts(
+    scope,
+    rows.filter((row) => row === newestRow || row === originalRow),
+  );
 }

@@ -139,6 +139,17 @@ describe.each(PAYMENT_PROVIDERS)('%s', (operator) => {
   });
 });
 
+test("a guardian's refused order is shown in the settings", async () => {
+  const { school, saveKeys, startPayment } = await createPaymentScenario(server, 'payu');
+  await saveKeys('production', { secret: 'mistyped-secret' });
+
+  await expect(startPayment()).rejects.toMatchObject({ code: 'operator_unavailable' });
+
+  expect(await server.call(school.admin, 'getOperatorSettings')).toMatchObject({
+    operators: [{ isLastOrderRefused: true }, { isLastOrderRefused: false }],
+  });
+});
+
 test('a new school offers both operators through the shared sandbox', async () => {
   const { guardian } = await createPaymentScenario(server, 'payu');
 

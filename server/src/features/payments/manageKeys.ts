@@ -43,7 +43,13 @@ export async function getOperatorSettings(scope: SchoolScope): Promise<SchoolOpe
   const operators = PAYMENT_PROVIDERS.map((operator) => {
     const account = accounts.find((candidate) => candidate.operator === operator);
     const merchantId = account?.id ? getMerchantId(account) : null;
-    return { operator, mode: getMode(account), merchantId, ...buildCallbackUrls(scope.settings, operator) };
+    return {
+      operator,
+      mode: getMode(account),
+      merchantId,
+      isLastOrderRefused: account?.isLastOrderRefused ?? false,
+      ...buildCallbackUrls(scope.settings, operator),
+    };
   });
   return { operators, isSandboxAllowed: await isSandboxAllowed(scope) };
 }

@@ -1,7 +1,7 @@
 import { routes, type PaymentProvider } from '@attendance/contract';
 import type { FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
-import type { SchoolScope } from '../../core/access/schoolScope';
+import { runInSchool, type SchoolScope } from '../../core/access/schoolScope';
 import { ApiError } from '../../core/errors';
 import type { Services } from '../../core/services';
 import type { Settings } from '../../core/settings/settings';
@@ -51,6 +51,19 @@ export function createOperatorClient(
     : new AutopayClient({ ...connection, keys: account.keys });
 }
 
+/** A guardian sees only that the operator is unavailable, so the settings screen shows the refusal. */
+async function recordRefusalState(
+  services: Services,
+  account: OperatorAccount,
+  isLastOrderRefused: boolean,
+): Promise<void> {
+  if (account.id !== null && account.isLastOrderRefused !== isLastOrderRefused) {
+    await runInSchool(services, account.schoolId, ({ db }) =>
+      db.updateTable('operatorAccounts').set({ isLastOrderRefused }).where('id', '=', account.id).execute(),
+    );
+  }
+}
+
 /** Each call uses a new order id. `refusalCode` is the API error for a request that the operator refuses. */
 export async function createOperatorOrder(
   services: Services,
@@ -62,13 +75,18 @@ export async function createOperatorOrder(
   const orderId = randomBytes(16).toString('hex');
   try {
     const request = { ...details, ...buildCallbackUrls(services.settings, operator), orderId };
-    return { id: orderId, ...(await createOperatorClient(services, account).createOrder(request)) };
+    const order = await createOperatorClient(services, account).createOrder(request);
+    await recordRefusalState(services, account, false);
+    return { ...order, id: orderId };
   } catch (error) {
     if (!(error instanceof OperatorError)) {
       throw error;
     }
     services.logger.warn({ reason: error.message, operator, accountId: account.id }, 'Order creation failed');
-    const code = error instanceof OperatorRefusalError ? refusalCode : 'operator_unavailable';
-    throw new ApiError(code, `Operator ${operator} did not create the order`);
+    if (error instanceof OperatorRefusalError) {
+      await recordRefusalState(services, account, true);
+      throw new ApiError(refusalCode, `Operator ${operator} refused the order`);
+    }
+    throw new ApiError('operator_unavailable', `Operator ${operator} gave no valid response`);
   }
 }

@@ -1,4 +1,5 @@
 import { OPERATOR_NAMES, type OperatorSetup } from '@attendance/contract';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,13 +13,12 @@ import { Section } from '../../../ui/layout/Section';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { ActionMenu } from '../../../ui/overlay/ActionMenu';
-import { requestConfirmation, showToast } from '../../../ui/overlay/overlayStore';
-import { useErrorText } from '../../../i18n/useErrorText';
-import { Notice } from '../../../ui/Notice';
+import { requestConfirmation, showErrorToast, showToast } from '../../../ui/overlay/overlayStore';
 import { AutopayKeysDialog, PayuKeysDialog } from './KeysDialogs';
 import { useOperatorSettingsMessages } from './messages';
 
-const MODE_ICONS = {
+const STATUS_ICONS = {
+  refused: { source: CircleAlert, color: 'negative' },
   disabled: { source: Unplug, color: 'muted' },
   sharedSandbox: { source: FlaskConical, color: 'warning' },
   sandbox: { source: FlaskConical, color: 'warning' },
@@ -34,23 +34,17 @@ interface OperatorSectionProps {
 
 export function OperatorSection({ setup, isSandboxAllowed }: OperatorSectionProps): ReactElement {
   const t = useOperatorSettingsMessages();
-  const getErrorText = useErrorText();
   const write = useApiWrite();
   const [isEditing, setIsEditing] = useState(false);
-  const [checkError, setCheckError] = useState<unknown>(null);
-  const { operator, mode, merchantId } = setup;
+  const { operator, merchantId } = setup;
+  const status = setup.isLastOrderRefused ? 'refused' : setup.mode;
   const name = OPERATOR_NAMES[operator];
   const hasOwnKeys = merchantId !== null;
   const KeysDialog = KEYS_DIALOGS[operator];
 
   async function checkKeys(): Promise<void> {
-    setCheckError(null);
-    try {
-      await write('checkOperatorKeys', { operator });
-      showToast(t('keysAccepted', { operator: name }));
-    } catch (error) {
-      setCheckError(error);
-    }
+    await write('checkOperatorKeys', { operator });
+    showToast(t('keysAccepted', { operator: name }));
   }
 
   async function confirmRemoval(): Promise<void> {
@@ -62,18 +56,16 @@ export function OperatorSection({ setup, isSandboxAllowed }: OperatorSectionProp
     });
     if (isConfirmed) {
       await write('removeOperatorKeys', { operator });
-      setCheckError(null);
     }
   }
 
   return (
     <Section title={name} description={t(`${operator}Description`)}>
-      {checkError ? <Notice tone="negative" title={getErrorText(checkError)} /> : null}
       <List>
         <ListRow
-          leading={<Icon {...MODE_ICONS[mode]} />}
-          title={t(`${mode}Title`)}
-          subtitle={t(`${mode}Message`, { merchant: `${t(`${operator}MerchantId`)}: ${merchantId}` })}
+          leading={<Icon {...STATUS_ICONS[status]} />}
+          title={t(`${status}Title`)}
+          subtitle={t(`${status}Message`, { merchant: `${t(`${operator}MerchantId`)}: ${merchantId}` })}
           actions={
             hasOwnKeys && (
               <ActionMenu
@@ -103,7 +95,7 @@ export function OperatorSection({ setup, isSandboxAllowed }: OperatorSectionProp
       {isEditing && (
         <KeysDialog
           isSandboxAllowed={isSandboxAllowed}
-          onSaved={() => void checkKeys()}
+          onSaved={() => void checkKeys().catch(showErrorToast)}
           onClose={() => setIsEditing(false)}
         />
       )}

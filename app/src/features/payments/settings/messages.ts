@@ -20,6 +20,11 @@ export const useOperatorSettingsMessages = defineMessages('operatorSettings', {
   },
   productionTitle: { en: 'Real payments', pl: 'Prawdziwe płatności' },
   productionMessage: { en: '{{merchant}}. The keys are saved.', pl: '{{merchant}}. Klucze są zapisane.' },
+  refusedTitle: { en: 'The operator refused the last order', pl: 'Operator odrzucił ostatnie zamówienie' },
+  refusedMessage: {
+    en: '{{merchant}}. Check the keys and their environment.',
+    pl: '{{merchant}}. Sprawdź klucze i wybrane środowisko.',
+  },
   enterKeys: { en: 'Enter {{operator}} keys', pl: 'Wpisz klucze {{operator}}' },
   replaceKeys: { en: 'Replace {{operator}} keys', pl: 'Zmień klucze {{operator}}' },
   checkKeys: { en: 'Check connection', pl: 'Sprawdź połączenie' },
@@ -60,5 +65,5 @@ export const useOperatorSettingsMessages = defineMessages('operatorSettings', {
     en: 'All test payments will be voided, and the charges they covered will be open again. Test mode ends for both operators and cannot be turned back on.',
     pl: 'Wszystkie płatności testowe zostaną unieważnione, a pokryte nimi opłaty wrócą do zapłaty. Tryb testowy skończy się u obu operatorów i nie da się do niego wrócić.',
   },
-  switchConfirm: { en: 'Turn on real payments', pl: 'Włącz prawdziwe płatności' },
+  switchConfirm: { en: 'Turn on', pl: 'Włącz' },
 });
