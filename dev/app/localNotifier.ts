@@ -8,10 +8,10 @@ const STORAGE_KEY = 'localNotifications';
 export function withLocalNotifier(platform: Platform): Platform {
   const { storage, notifier } = platform;
 
-  async function notify(notification: DeviceNotification): Promise<void> {
+  async function notify(notification: DeviceNotification): Promise<boolean> {
     const notifications = (await readJson<DeviceNotification[]>(storage, STORAGE_KEY)) ?? [];
     await writeJson(storage, STORAGE_KEY, [...notifications, notification]);
-    await notifier.notify(notification);
+    return notifier.notify(notification);
   }
 
   return { ...platform, notifier: { ...notifier, notify } };

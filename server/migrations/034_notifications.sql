@@ -43,18 +43,19 @@ create index on notifications (guardian_id) where guardian_id is not null;
 create index on notifications (membership_id) where membership_id is not null;
 call enable_school_isolation('notifications');
 
--- The notifications that a login can read now, each with the current membership that reads it.
-create view member_notifications with (security_invoker) as
-  select n.id, n.message_id, n.delivered_at, n.seen_at, m.id as membership_id, m.user_id
+-- Who each notification reaches now: a current member, the address of a guardian without a login,
+-- or, after a membership has ended, nobody.
+create view notification_recipients with (security_invoker) as
+  select n.id as notification_id, n.message_id,
+    coalesce(staff.id, guardian_member.id) as membership_id,
+    coalesce(staff.user_id, guardian_member.user_id) as user_id,
+    case when g.user_id is null and g.archived_at is null then g.email end as record_email
   from notifications n
-  join memberships m on m.id = n.membership_id and m.ended_at is null
-  union all
-  select n.id, n.message_id, n.delivered_at, n.seen_at, m.id, m.user_id
-  from notifications n
-  join guardians g on g.id = n.guardian_id
-  join memberships m on m.user_id = g.user_id and m.school_id = g.school_id
-    and m.role = 'guardian' and m.ended_at is null;
-grant select on member_notifications to pg_database_owner;
+  left join memberships staff on staff.id = n.membership_id and staff.ended_at is null
+  left join guardians g on g.id = n.guardian_id
+  left join memberships guardian_member on guardian_member.user_id = g.user_id
+    and guardian_member.school_id = g.school_id
+    and guardian_member.role = 'guardian' and guardian_member.ended_at is null;
 
 -- Triggers, so that no code path can end a session or a membership and leave its sockets open.
 create function publish_access_ended() returns trigger

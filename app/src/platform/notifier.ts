@@ -8,7 +8,11 @@ export interface DeviceNotification {
 }
 
 export interface Notifier {
-  requestPermission(): Promise<boolean>;
-  notify(notification: DeviceNotification): Promise<void>;
+  /** True while permission is missing and the system would still show its prompt. */
+  canRequestPermission(): Promise<boolean>;
+  requestPermission(): Promise<void>;
+  /** Resolves to true if the system shows it over the open app, which makes a banner redundant. */
+  notify(notification: DeviceNotification): Promise<boolean>;
+  /** Also reports, once, a tap that launched the app. */
   subscribeToTaps(listener: (notificationId: string) => void): () => void;
 }

@@ -1,4 +1,7 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { IdCardScreen } from './IdCardScreen';
+import { ScanIdScreen } from './ScanIdScreen';
+import { IdCardPrefetcher } from './useIdCard';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -7,4 +10,10 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const idCardFeature: AppFeature = { screens: [] };
+export const idCardFeature: AppFeature = {
+  screens: [
+    { name: 'IdCard', path: 'id-card', audiences: ['guardian', 'teacher'], getComponent: () => IdCardScreen },
+    { name: 'ScanId', path: 'scan-id', audiences: ['admin'], getComponent: () => ScanIdScreen },
+  ],
+  Background: IdCardPrefetcher,
+};

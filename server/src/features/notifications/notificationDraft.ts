@@ -1,11 +1,14 @@
 import type { Language, NotificationEvent } from '@attendance/contract';
 
+/** The app gets the beginning of a long body. E-mail carries all of it. */
+export const MAX_DISPLAYED_BODY_LENGTH = 600;
+
 export interface NotificationText {
   title: string;
   body: string;
 }
 
-export interface NotificationRecipients {
+interface NotificationRecipients {
   /** With or without a login. */
   guardianIds?: readonly string[];
   /** Teachers and admins. */

@@ -1,10 +1,9 @@
 import type { Language, NotificationEvent } from '@attendance/contract';
-import { sql } from 'kysely';
-import { runInSchool, type SchoolScope } from '../../core/access/schoolScope';
-import { defineJob } from '../../core/jobs/job';
-import { enqueueMail } from '../../core/mail/enqueueMail';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../core/db/database';
+import { defineJob, enqueueJobs } from '../../core/jobs/job';
 import type { MailMessage } from '../../core/mail/mailer';
-import type { NotificationText } from './notificationDraft';
+import type { NotificationDraft, NotificationText } from './notificationDraft';
 
 const MAIL_TEXTS: Record<Language, { openLink: string; postMailHint: string }> = {
   pl: {
@@ -17,14 +16,25 @@ const MAIL_TEXTS: Record<Language, { openLink: string; postMailHint: string }> =
   },
 };
 
-interface MailRecipient {
+interface MailRecipient extends Pick<NotificationDraft, 'text'> {
   notificationId: string;
   event: NotificationEvent;
+  schoolName: string;
   email: string;
   language: Language;
   hasLogin: boolean;
-  text: NotificationText;
 }
+
+const MAIL_RECIPIENTS: RawBuilder<MailRecipient> = sql`(
+  select r.notification_id, m.batch_id, m.sequence_number, m.event, m.text, s.name as school_name,
+    coalesce(u.email, r.record_email) as email,
+    coalesce(u.language, s.language) as language,
+    u.id is not null as has_login
+  from notification_recipients r
+  join notification_messages m on m.id = r.message_id
+  join schools s on s.id = m.school_id
+  left join users u on u.id = r.user_id and (u.is_post_mail_enabled or m.event <> 'post_published')
+  where coalesce(u.email, r.record_email) is not null)`;
 
 export function buildNotificationMail(
   email: string,
@@ -34,29 +44,6 @@ export function buildNotificationMail(
 ): MailMessage {
   const paragraphs = [title, body, ...linkParagraphs, schoolName];
   return { to: email, subject: `${title} – ${schoolName}`, text: paragraphs.filter(Boolean).join('\n\n') };
-}
-
-/** Returns one row per message and address, so a person with two roles gets one e-mail. */
-async function listMailRecipients({ db }: SchoolScope, batchId: string): Promise<MailRecipient[]> {
-  const { rows } = await sql<MailRecipient>`
-    select distinct on (message.sequence_number, recipient.email)
-      recipient.*, message.event, message.text -> recipient.language::text as text
-    from notification_messages message
-    cross join lateral (
-      select n.id as notification_id, u.email, u.language, true as has_login
-      from member_notifications n
-      join users u on u.id = n.user_id
-      where n.message_id = message.id and (u.is_post_mail_enabled or message.event <> 'post_published')
-      union all
-      select n.id, g.email, s.language, false
-      from notifications n
-      join guardians g on g.id = n.guardian_id
-      join schools s on s.id = g.school_id
-      where n.message_id = message.id and g.user_id is null and g.email is not null and g.archived_at is null
-    ) recipient
-    where message.batch_id = ${batchId}
-    order by message.sequence_number, recipient.email, recipient.has_login desc`.execute(db);
-  return rows;
 }
 
 function buildLinkParagraphs(appUrl: string, recipient: MailRecipient): string[] {
@@ -70,21 +57,34 @@ function buildLinkParagraphs(appUrl: string, recipient: MailRecipient): string[]
     : [subjectLink];
 }
 
-/** Expands a batch into one mail job per recipient, outside the request that caused it. */
-export const mailNotificationsJob = defineJob<{ schoolId: string; batchId: string }>(
-  'mailNotifications',
-  ({ schoolId, batchId }, services) =>
-    runInSchool(services, schoolId, async (scope) => {
-      const { db, school, settings } = scope;
-      const recipients = await listMailRecipients(scope, batchId);
-      const messages = recipients.map((recipient) =>
-        buildNotificationMail(
-          recipient.email,
-          school.name,
-          recipient.text,
-          buildLinkParagraphs(settings.appUrl, recipient),
-        ),
-      );
-      await enqueueMail(db, messages);
-    }),
+async function findMailRecipient(db: Database, notificationId: string): Promise<MailRecipient | undefined> {
+  const { rows } = await sql<MailRecipient>`
+    select * from ${MAIL_RECIPIENTS} recipient where notification_id = ${notificationId}`.execute(db);
+  return rows[0];
+}
+
+/** Reads the recipient at send time, so a retry skips a withdrawn post or an ended membership. */
+export const mailNotificationJob = defineJob<{ notificationId: string }>(
+  'mailNotification',
+  async ({ notificationId }, { unscopedDb, mailer, settings }) => {
+    const recipient = await findMailRecipient(unscopedDb, notificationId);
+    if (recipient) {
+      const { email, schoolName, text, language } = recipient;
+      const linkParagraphs = buildLinkParagraphs(settings.appUrl, recipient);
+      await mailer.send(buildNotificationMail(email, schoolName, text[language], linkParagraphs));
+    }
+  },
+);
+
+/** Expands a batch into one job per message and address, outside the request that caused it. */
+export const mailNotificationBatchJob = defineJob<{ batchId: string }>(
+  'mailNotificationBatch',
+  async ({ batchId }, { unscopedDb }) => {
+    const { rows } = await sql<{ notificationId: string }>`
+      select distinct on (sequence_number, email) notification_id
+      from ${MAIL_RECIPIENTS} recipient
+      where batch_id = ${batchId}
+      order by sequence_number, email, has_login desc`.execute(unscopedDb);
+    await enqueueJobs(unscopedDb, mailNotificationJob, rows);
+  },
 );

@@ -5,7 +5,7 @@ import { enqueueJobs } from '../../core/jobs/job';
 import { enqueueMail } from '../../core/mail/enqueueMail';
 import { publishLiveEvent } from './liveEvents';
 import type { NotificationDraft } from './notificationDraft';
-import { buildNotificationMail, mailNotificationsJob } from './notificationMail';
+import { buildNotificationMail, mailNotificationBatchJob } from './notificationMail';
 
 function hasMemberRecipients({ recipients }: NotificationDraft): boolean {
   const { guardianIds = [], membershipIds = [] } = recipients;
@@ -56,7 +56,7 @@ export async function sendNotifications(
   if (memberDrafts.length > 0) {
     const batchId = randomUUID();
     await storeNotifications(scope, batchId, memberDrafts);
-    await enqueueJobs(db, mailNotificationsJob, [{ schoolId: school.id, batchId }]);
+    await enqueueJobs(db, mailNotificationBatchJob, [{ batchId }]);
     await publishLiveEvent(db, { type: 'notifications', batchId });
   }
 }

@@ -1,0 +1,44 @@
+import type { LiveNotification } from '@attendance/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useLanguage } from '../../i18n/defineMessages';
+import { useServices } from '../../services';
+import { useCaller } from '../../session/useSession';
+import { openLiveSocket } from './liveSocket';
+
+// A random delay merges a burst of signals into one refetch and spreads a school's requests.
+const MAX_REFETCH_DELAY_MS = 800;
+
+/** Refetches open screens when the server signals a change, and reports arriving notifications. */
+export function useLiveSocket(onNotifications: (notifications: LiveNotification[]) => void): void {
+  const { platform, session } = useServices();
+  const { userId, membershipId, previewGuardianId } = useCaller();
+  const language = useLanguage();
+  const queryClient = useQueryClient();
+  const handleNotifications = useEffectEvent(onNotifications);
+
+  useEffect(() => {
+    // An acknowledgement is a write, so a preview has no socket.
+    if (!userId || !membershipId || previewGuardianId) {
+      return undefined;
+    }
+    let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function scheduleRefetch(): void {
+      refetchTimer ??= setTimeout(() => {
+        refetchTimer = undefined;
+        void queryClient.invalidateQueries();
+      }, Math.random() * MAX_REFETCH_DELAY_MS);
+    }
+
+    return openLiveSocket({
+      serverUrl: platform.serverUrl,
+      authenticator: session,
+      userId,
+      membershipId,
+      language,
+      onNotifications: (notifications) => handleNotifications(notifications),
+      onChange: scheduleRefetch,
+    });
+  }, [platform, session, queryClient, userId, membershipId, previewGuardianId, language]);
+}

@@ -1,3 +1,0 @@
-export const postsErrors = {} as const;
-
-export const postsRoutes = {};
