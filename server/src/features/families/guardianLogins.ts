@@ -3,6 +3,7 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { requireFound } from '../../core/errors';
 import { generateCode } from '../../core/secrets';
+import { lockCurrentGuardians } from './locks';
 
 // Row-level security exposes a user only through a membership, so callers create that first.
 
@@ -54,22 +55,23 @@ export async function detachGuardianLogins({ db }: SchoolScope, userIds: readonl
  * The caller then transfers the source's payments.
  */
 export async function mergeGuardianRecords(
-  { db, now }: SchoolScope,
+  scope: SchoolScope,
   sourceId: string,
   targetId: string,
 ): Promise<void> {
+  const { db, now } = scope;
+  await lockCurrentGuardians(scope, [sourceId, targetId]);
   const source = await db
     .updateTable('guardians')
     .set({ mergedIntoId: targetId, archivedAt: now })
     .where('id', '=', sourceId)
     .where('userId', 'is', null)
-    .where('archivedAt', 'is', null)
     .returning('phone')
     .executeTakeFirst();
   const { phone } = requireFound(source, 'Guardian');
   await db
     .updateTable('guardians')
-    .set({ phone: sql`coalesce(phone, ${phone})`, archivedAt: null })
+    .set({ phone: sql`coalesce(phone, ${phone})` })
     .where('id', '=', targetId)
     .execute();
   await db.updateTable('guardians').set({ email: null, phone: null }).where('id', '=', sourceId).execute();

@@ -11,6 +11,7 @@ import { useAudience } from '../../../session/useSession';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
 import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
+import { ChildAttendanceSection } from '../../absences/ChildAttendanceSection';
 import { ChildGuardiansSection } from '../guardians/ChildGuardiansSection';
 import { useFamiliesMessages } from '../messages';
 import { useAgeText } from '../useAgeText';
@@ -35,6 +36,7 @@ function ChildContent({ child }: { child: ChildProfile }): ReactElement {
         <Notice tone="warning" icon={HeartPulse} title={t('safetyNote')} message={child.safetyNote} />
       ) : null}
       {isAdmin && <ChildGuardiansSection child={child} />}
+      <ChildAttendanceSection childId={child.id} />
     </>
   );
 }

@@ -4,28 +4,19 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import type { ReactElement } from 'react';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { ActionMenu } from '../../../ui/overlay/ActionMenu';
-import { requestConfirmation } from '../../../ui/overlay/overlayStore';
 import { useGuardiansMessages } from './messages';
-import { useInviteGuardians } from './useInviteGuardians';
+import { useInviteAllGuardians } from './useInviteGuardians';
 
 export function FamiliesMenu(): ReactElement {
   const t = useGuardiansMessages();
   const { openScreen } = useScreenNavigation();
-  const inviteGuardians = useInviteGuardians();
-
-  async function confirmInvitations(): Promise<void> {
-    const confirmation = { title: t('inviteAll'), message: t('inviteAllMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: t('sendInvitations') })) {
-      await inviteGuardians();
-    }
-  }
-
+  const inviteAllGuardians = useInviteAllGuardians();
   return (
     <ActionMenu
       title={t('title')}
       actions={[
         { label: t('importFamilies'), icon: FileUp, onPress: () => openScreen('FamilyImport') },
-        { label: t('inviteAll'), icon: MailPlus, onPress: confirmInvitations },
+        { label: t('inviteAll'), icon: MailPlus, onPress: inviteAllGuardians },
         { label: t('preview'), icon: Eye, onPress: () => openScreen('GuardianPreview') },
       ]}
     />

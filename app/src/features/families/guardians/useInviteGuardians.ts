@@ -1,5 +1,5 @@
 import { useApiWrite } from '../../../api/useApiWrite';
-import { showToast } from '../../../ui/overlay/overlayStore';
+import { requestConfirmation, showToast } from '../../../ui/overlay/overlayStore';
 import { useGuardiansMessages } from './messages';
 
 /** Returns a function that invites `guardianIds` or, without them, everyone not yet invited. */
@@ -9,5 +9,17 @@ export function useInviteGuardians(): (guardianIds?: string[]) => Promise<void> 
   return async (guardianIds) => {
     const { invitedCount } = await write('inviteGuardians', { guardianIds });
     showToast(invitedCount > 0 ? t('invitationsSent', { count: invitedCount }) : t('nobodyToInvite'));
+  };
+}
+
+/** Returns a function that asks for confirmation and then invites everyone not yet invited. */
+export function useInviteAllGuardians(): () => Promise<void> {
+  const t = useGuardiansMessages();
+  const inviteGuardians = useInviteGuardians();
+  return async () => {
+    const confirmation = { title: t('inviteAll'), message: t('inviteAllMessage') };
+    if (await requestConfirmation({ ...confirmation, confirmLabel: t('sendInvitations') })) {
+      await inviteGuardians();
+    }
   };
 }

@@ -1,0 +1,120 @@
+import type { ClassSummary, GroupSummary } from '@attendance/contract';
+import Eye from 'lucide-react-native/icons/eye';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
+import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
+import { useSchoolTime } from '../../../session/useSchoolTime';
+import { Button, IconButton } from '../../../ui/Button';
+import { Columns } from '../../../ui/layout/Columns';
+import { Stack } from '../../../ui/layout/Stack';
+import { List } from '../../../ui/list/List';
+import { ListRow } from '../../../ui/list/ListRow';
+import { Screen } from '../../../ui/screen/Screen';
+import { QueryView } from '../../../ui/state/QueryView';
+import { useLayout } from '../../../ui/theme/useLayout';
+import { GroupRow } from '../../groups/GroupRow';
+import { ClassRow } from '../../timetable/ClassRow';
+import { LinkedSection } from '../LinkedSection';
+import { usePreviewMessages } from '../preview/messages';
+import { AttentionSection } from './AttentionSection';
+import { DashboardCharts } from './DashboardCharts';
+import { DashboardFigures } from './DashboardFigures';
+import { useDashboardMessages } from './messages';
+import { NextStepsSection } from './NextStepsSection';
+
+function NextClassesSection({ classes }: { classes: ClassSummary[] }): ReactElement {
+  const t = useDashboardMessages();
+  const { openScreen } = useScreenNavigation();
+  const today = useSchoolTime().date;
+  return (
+    <LinkedSection
+      title={t('nextClasses')}
+      linkLabel={t('openTimetable')}
+      onOpen={() => openScreen('Timetable')}
+    >
+      <List>
+        {classes.map((item) => (
+          <ClassRow
+            key={item.id}
+            item={item}
+            showsDate={item.date !== today}
+            onPress={() => openScreen('ManageClass', { classId: item.id })}
+          />
+        ))}
+        {classes.length === 0 && (
+          <ListRow
+            icon={Plus}
+            title={t('planClasses')}
+            subtitle={t('noClasses')}
+            onPress={() => openScreen('Timetable')}
+          />
+        )}
+      </List>
+    </LinkedSection>
+  );
+}
+
+function GroupsSection({ groups }: { groups: GroupSummary[] }): ReactElement {
+  const t = useDashboardMessages();
+  const { openScreen } = useScreenNavigation();
+  return (
+    <LinkedSection title={t('groups')} linkLabel={t('openGroups')} onOpen={() => openScreen('Groups')}>
+      <List>
+        {groups.map((group) => (
+          <GroupRow
+            key={group.id}
+            group={group}
+            onPress={() => openScreen('GroupDetail', { groupId: group.id })}
+          />
+        ))}
+        {groups.length === 0 && (
+          <ListRow icon={Plus} title={t('createGroup')} onPress={() => openScreen('Groups')} />
+        )}
+      </List>
+    </LinkedSection>
+  );
+}
+
+export function DashboardScreen(): ReactElement {
+  const t = useDashboardMessages();
+  const previewText = usePreviewMessages();
+  const { formatDate } = useFormatters();
+  const { openScreen } = useScreenNavigation();
+  const today = useSchoolTime().date;
+  const query = useApiQuery('getDashboard', {}, { isPersisted: true });
+  const PreviewButton = useLayout().isWide ? Button : IconButton;
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={capitalizeText(formatDate(today, 'weekdayLong'))}
+      width="wide"
+      actions={
+        <PreviewButton
+          variant="plain"
+          icon={Eye}
+          label={previewText('title')}
+          onPress={() => openScreen('GuardianPreview')}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(dashboard) => (
+          <>
+            <DashboardFigures dashboard={dashboard} />
+            <Columns minColumnWidth={380} gap="xl">
+              <Stack gap="xl">
+                <NextStepsSection dashboard={dashboard} />
+                <AttentionSection dashboard={dashboard} />
+              </Stack>
+              <NextClassesSection classes={dashboard.nextClasses} />
+            </Columns>
+            <DashboardCharts dashboard={dashboard} />
+            <GroupsSection groups={dashboard.fullestGroups} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { defineMessages } from '../../../i18n/defineMessages';
+
+export const useHomeMessages = defineMessages('home', {
+  title: { en: 'Home', pl: 'Start' },
+  today: { en: 'Today', pl: 'Dzisiaj' },
+  tomorrow: { en: 'Tomorrow', pl: 'Jutro' },
+  inProgress: { en: 'In progress', pl: 'Trwają teraz' },
+  nextClass: { en: 'Next class', pl: 'Najbliższe zajęcia' },
+  noClassesToday: { en: 'No classes today', pl: 'Dzisiaj nie ma zajęć' },
+  nextClasses: { en: 'Coming up', pl: 'Wkrótce' },
+  outdatedSchedule: {
+    en: 'Go online to see today’s classes',
+    pl: 'Połącz się z internetem, aby zobaczyć dzisiejsze zajęcia',
+  },
+  makeups: { en: 'Make-ups', pl: 'Odrabianie' },
+  enrolment: { en: 'Enrolment', pl: 'Zapisy' },
+  chooseGroup: { en: 'Not in a group yet. Choose classes.', pl: 'Jeszcze bez grupy. Wybierz zajęcia.' },
+  news: { en: 'Latest news', pl: 'Aktualności' },
+  openNews: { en: 'All news', pl: 'Wszystkie' },
+});

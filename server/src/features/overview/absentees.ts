@@ -1,0 +1,49 @@
+import type { Absentee, Page } from '@attendance/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { fetchPage } from '../../core/db/queryHelpers';
+import { withRecentAttendance } from './recentAttendance';
+
+const MIN_MISSED_COUNT = sql.lit(3);
+
+/**
+ * The enrolled children with at least three absences, reported or not, after the last date on which
+ * they attended. Requires `withRecentAttendance`.
+ */
+export function selectAbsentees({
+  today,
+}: SchoolScope): RawBuilder<Pick<Absentee, 'childId' | 'missedCount' | 'firstMissedDate'>> {
+  return sql`(
+    select child_id, count(*) as missed_count, min(missed_date) as first_missed_date
+    from (
+      select child_id,
+        array_agg(date) filter (where not is_attended) as missed_dates,
+        coalesce(max(date) filter (where is_attended), '-infinity') as last_attended_date
+      from recent_attendance
+      group by child_id
+      having count(*) filter (where not is_attended) >= ${MIN_MISSED_COUNT}
+    ) candidates, unnest(missed_dates) as missed_date
+    where missed_date > last_attended_date
+    group by child_id
+    having count(*) >= ${MIN_MISSED_COUNT}
+      and (select count(*) from active_enrolments(${today}) where child_id = candidates.child_id) > 0
+  )`;
+}
+
+export function listAbsentees(scope: SchoolScope, offset: number): Promise<Page<Absentee>> {
+  const query = withRecentAttendance(scope)
+    .selectFrom(selectAbsentees(scope).as('absentees'))
+    .innerJoin('children', 'children.id', 'absentees.childId')
+    .innerJoin('guardians', 'guardians.id', 'children.primaryGuardianId')
+    .selectAll('absentees')
+    .select([
+      'children.name as childName',
+      'guardians.name as guardianName',
+      'guardians.phone',
+      'guardians.email',
+    ])
+    .orderBy('absentees.missedCount', 'desc')
+    .orderBy('children.name')
+    .orderBy('children.id');
+  return fetchPage(query, offset);
+}

@@ -1,0 +1,88 @@
+import { addMonths, getMonth, type Dashboard } from '@attendance/contract';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { selectArrearsTotal, selectRevenue } from '../billing';
+import { selectGroupSummaries } from '../groups';
+import { selectClassSummaries } from '../timetable';
+import { calculateTrialDaysLeft } from '../trial';
+import { selectAbsentees } from './absentees';
+import { parseNestedClass } from './parseNestedClass';
+import { dailyAttendance, summarizeAttendance, withRecentAttendance } from './recentAttendance';
+import { isUnmarkedClass } from './unmarkedClasses';
+
+const NEXT_CLASS_COUNT = 5;
+const GROUP_COUNT = 8;
+const CHART_MONTH_COUNT = 6;
+
+const pendingRequestCount = sql<number>`(select count(*) from enrolment_requests where status = 'pending')`;
+const offerCount = sql<number>`(
+  select count(*) from enrolment_requests where status = 'waitlist' and offered_at is not null
+)`;
+const flaggedPaymentCount = sql<number>`(select count(*) from payments where flag is not null)`;
+const hasChildren = sql<boolean>`exists (select from children)`;
+const hasInvitedGuardians = sql<boolean>`(
+  exists (select from memberships where role = 'guardian')
+  or exists (select from invitations where guardian_id is not null)
+)`;
+
+/** A class in progress still counts as next. */
+function selectNextClasses(scope: SchoolScope): ReturnType<typeof selectClassSummaries> {
+  return selectClassSummaries(scope)
+    .where('classes.date', '>=', scope.today)
+    .where('classes.endsAt', '>', scope.now)
+    .where('classes.status', '!=', 'cancelled')
+    .orderBy('classes.date')
+    .orderBy('classes.startsAt')
+    .orderBy('groups.name')
+    .limit(sql.lit(NEXT_CLASS_COUNT));
+}
+
+function selectFullestGroups(scope: SchoolScope): ReturnType<typeof selectGroupSummaries> {
+  const enrolledCount = sql`(select count(*) from active_enrolments(${scope.today}) where group_id = groups.id)`;
+  return selectGroupSummaries(scope)
+    .where('groups.isActive', '=', true)
+    .where((eb) => eb.or([eb('groups.lastDate', 'is', null), eb('groups.lastDate', '>=', scope.today)]))
+    .orderBy(sql`${enrolledCount}::real / groups.capacity`, 'desc')
+    .orderBy('groups.name')
+    .limit(sql.lit(GROUP_COUNT));
+}
+
+export async function getDashboard(scope: SchoolScope): Promise<Dashboard> {
+  const { now, today } = scope;
+  const months = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
+    addMonths(getMonth(today), index + 1 - CHART_MONTH_COUNT),
+  );
+  const { plan, trialEndsAt, timeZone, attendanceDays, revenues, nextClasses, ...figures } =
+    await withRecentAttendance(scope)
+      .selectFrom('schools')
+      .select([
+        'plan',
+        'trialEndsAt',
+        'timeZone',
+        jsonArrayFrom(dailyAttendance).as('attendanceDays'),
+        sql<number[]>`json_build_array(${sql.join(months.map((month) => selectRevenue(scope, month)))})`.as(
+          'revenues',
+        ),
+        jsonArrayFrom(selectNextClasses(scope)).as('nextClasses'),
+        jsonArrayFrom(selectFullestGroups(scope)).as('fullestGroups'),
+        pendingRequestCount.as('pendingRequestCount'),
+        offerCount.as('offerCount'),
+        selectArrearsTotal(scope).as('arrearsAmount'),
+        flaggedPaymentCount.as('flaggedPaymentCount'),
+        sql<number>`(select count(*) from classes where ${isUnmarkedClass(scope)})`.as('unmarkedClassCount'),
+        sql<number>`(select count(*) from ${selectAbsentees(scope)} absentees)`.as('absenteeCount'),
+        hasChildren.as('hasChildren'),
+        hasInvitedGuardians.as('hasInvitedGuardians'),
+      ])
+      .executeTakeFirstOrThrow();
+
+  return {
+    ...figures,
+    ...summarizeAttendance(attendanceDays, today),
+    monthRevenue: revenues.at(-1) ?? 0,
+    monthlyRevenue: months.map((month, index) => ({ month, amount: revenues[index] ?? 0 })),
+    nextClasses: nextClasses.map(parseNestedClass),
+    trialDaysLeft: calculateTrialDaysLeft({ plan, trialEndsAt, timeZone }, now),
+  };
+}

@@ -1,0 +1,32 @@
+import { addDays, type Page } from '@attendance/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { fetchPage } from '../../core/db/queryHelpers';
+import { selectClassSummaries, type ClassSummaryRow } from '../timetable';
+
+const LOOKBACK_DAY_COUNT = 14;
+
+/** Matches a recent class that ended without a staff mark, although a child was expected. */
+export function isUnmarkedClass({ now, today }: SchoolScope): RawBuilder<boolean> {
+  // CASE makes the roster check run only for the few classes without a mark.
+  return sql`(
+    classes.date between ${addDays(today, -LOOKBACK_DAY_COUNT)} and ${today}
+    and classes.ends_at <= ${now}
+    and classes.status <> 'cancelled'
+    and case
+      when (select true from attendance where class_id = classes.id and source = 'teacher' limit 1) then false
+      else (
+        select count(*) > 0 from class_rosters
+        where class_id = classes.id and child_id not in (select child_id from attendance where class_id = classes.id)
+      )
+    end
+  )`;
+}
+
+export function listUnmarkedClasses(scope: SchoolScope, offset: number): Promise<Page<ClassSummaryRow>> {
+  const query = selectClassSummaries(scope)
+    .where(isUnmarkedClass(scope))
+    .orderBy('classes.startsAt', 'desc')
+    .orderBy('classes.id');
+  return fetchPage(query, offset);
+}
