@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { field } from '../core/field';
 import { defineRoute, ROLES } from '../core/route';
 import { localInstantShape, shape, type Infer } from '../core/shape';
-import { teacherGroupIdsField } from './members';
+import { grantedMembershipShape, teacherGroupIdsField } from './members';
 
 export const INVITATION_VALID_DAYS = 14;
 export const STAFF_ROLES = ['teacher', 'admin'] as const;
@@ -69,5 +69,13 @@ export const invitationsRoutes = {
     access: 'public',
     input: invitationTokenInput,
     output: shape.object({ schoolName: shape.string, role: shape.enum(ROLES), email: shape.string }),
+  }),
+  acceptInvitation: defineRoute({
+    method: 'POST',
+    path: '/api/invitations/accept',
+    summary: "Take an invitation's role and, for a guardian, its family record",
+    access: 'user',
+    input: invitationTokenInput,
+    output: grantedMembershipShape,
   }),
 };

@@ -36,4 +36,26 @@ export const membersRoutes = {
     access: ['admin'],
     output: shape.array(shape.object({ id: shape.id, name: shape.string })),
   }),
+  grantRole: defineRoute({
+    method: 'POST',
+    path: '/api/members/:userId/roles',
+    summary: 'Give a member another role',
+    access: ['admin'],
+    input: object({ role: field.enum(ROLES), groupIds: teacherGroupIdsField }),
+    output: grantedMembershipShape,
+  }),
+  revokeRole: defineRoute({
+    method: 'DELETE',
+    path: '/api/memberships/:membershipId',
+    summary: 'End one role of a member',
+    access: ['admin'],
+    isAllowedAfterTrial: true,
+  }),
+  removeMember: defineRoute({
+    method: 'DELETE',
+    path: '/api/members/:userId',
+    summary: 'End every role of a member',
+    access: ['admin'],
+    isAllowedAfterTrial: true,
+  }),
 };

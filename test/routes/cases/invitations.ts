@@ -30,4 +30,5 @@ export const invitationsCases: RouteCases<typeof invitationsRoutes> = {
   resendInvitation: { target: 'object', buildArgs: addStaffInvitation },
   revokeInvitation: { target: 'object', buildArgs: addStaffInvitation },
   previewInvitation: { target: 'caller', buildArgs: mailInvitation },
+  acceptInvitation: { target: 'caller', buildArgs: mailInvitation },
 };

@@ -1,41 +1,45 @@
 import { signInInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
-import { isConnectionError } from '../../api/apiError';
-import { UserFacingError } from '../../i18n/useErrorText';
-import { setPendingPath } from '../../navigation/pendingPath';
-import { useScreenParams } from '../../navigation/useScreenNavigation';
+import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { useServices } from '../../services';
+import { Button } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Stack } from '../../ui/layout/Stack';
-import { Screen } from '../../ui/screen/Screen';
+import { AlternativeAction } from './AlternativeAction';
+import { AuthScreen } from './AuthScreen';
 import { useAuthMessages } from './messages';
+import { useSessionStart } from './useSessionStart';
 
 export function SignInScreen(): ReactElement {
   const t = useAuthMessages();
   const { session } = useServices();
-  const { next } = useScreenParams<'SignIn'>();
+  const { openScreen, replaceScreen } = useScreenNavigation();
+  const { next, email } = useScreenParams<'SignIn'>();
+  const startSession = useSessionStart(next);
   const form = useSchemaForm({
     schema: signInInput,
-    onSubmit: async (credentials) => {
-      if (next) {
-        setPendingPath(next);
-      }
-      try {
-        await session.signIn(credentials);
-      } catch (error) {
-        throw isConnectionError(error) ? new UserFacingError(t('signInUnavailable')) : error;
-      }
-    },
+    defaultValues: { email },
+    onSubmit: (credentials) => startSession(() => session.signIn(credentials)),
   });
   return (
-    <Screen title={t('signIn')}>
-      <Stack gap="lg">
-        <TextField form={form} name="email" kind="email" label={t('email')} />
-        <TextField form={form} name="password" kind="password" label={t('password')} />
-        <SubmitButton form={form} submitLabel={t('signIn')} />
+    <AuthScreen title={t('signIn')}>
+      <TextField form={form} name="email" kind="email" label={t('email')} />
+      <TextField form={form} name="password" kind="password" label={t('password')} />
+      <SubmitButton form={form} submitLabel={t('signIn')} />
+      <Stack gap="none">
+        <Button
+          variant="plain"
+          label={t('forgotPassword')}
+          onPress={() => openScreen('ForgotPassword', { email: form.getValues('email') })}
+        />
+        <AlternativeAction
+          prompt={t('noAccount')}
+          label={t('register')}
+          onPress={() => replaceScreen('Register', { next, email: form.getValues('email') })}
+        />
       </Stack>
-    </Screen>
+    </AuthScreen>
   );
 }

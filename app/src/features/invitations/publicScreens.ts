@@ -1,4 +1,6 @@
+import { ROLES } from '@attendance/contract';
 import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { InvitationScreen } from './InvitationScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +8,11 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const invitationsPublicScreens: ScreenDefinition[] = [];
+export const invitationsPublicScreens: ScreenDefinition[] = [
+  {
+    name: 'Invitation',
+    path: 'invitation/:token',
+    audiences: ['visitor', 'user', ...ROLES],
+    getComponent: () => InvitationScreen,
+  },
+];

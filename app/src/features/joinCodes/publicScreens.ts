@@ -1,4 +1,6 @@
+import { ROLES } from '@attendance/contract';
 import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { JoinScreen } from './JoinScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +8,11 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const joinCodesPublicScreens: ScreenDefinition[] = [];
+export const joinCodesPublicScreens: ScreenDefinition[] = [
+  {
+    name: 'Join',
+    path: 'join/:code?',
+    audiences: ['visitor', 'user', ...ROLES],
+    getComponent: () => JoinScreen,
+  },
+];

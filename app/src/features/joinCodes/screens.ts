@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { JoinCodesScreen } from './JoinCodesScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,8 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const joinCodesFeature: AppFeature = { screens: [] };
+export const joinCodesFeature: AppFeature = {
+  screens: [
+    { name: 'JoinCodes', path: 'join-codes', audiences: ['admin'], getComponent: () => JoinCodesScreen },
+  ],
+};

@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { MembersScreen } from './MembersScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const membersFeature: AppFeature = { screens: [] };
+export const membersFeature: AppFeature = {
+  screens: [{ name: 'Members', path: 'users', audiences: ['admin'], getComponent: () => MembersScreen }],
+};

@@ -1,5 +1,6 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
 import { SchoolPickerScreen } from './SchoolPickerScreen';
+import { SettingsScreen } from './SettingsScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -13,5 +14,6 @@ declare module '../../navigation/screenDefinition' {
 export const schoolsFeature: AppFeature = {
   screens: [
     { name: 'SchoolPicker', path: 'schools', audiences: ['user'], getComponent: () => SchoolPickerScreen },
+    { name: 'Settings', path: 'settings', audiences: ['admin'], getComponent: () => SettingsScreen },
   ],
 };

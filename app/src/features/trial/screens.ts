@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { TrialBanner } from './TrialBanner';
+import { TrialScreen } from './TrialScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +8,7 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const trialFeature: AppFeature = { screens: [] };
+export const trialFeature: AppFeature = {
+  screens: [{ name: 'Trial', path: 'trial', audiences: ['admin'], getComponent: () => TrialScreen }],
+  Banner: TrialBanner,
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { accountRoutes } from './routes';
 
-export const accountFeature: Feature = { routes: [] };
+export const accountFeature: Feature = { routes: accountRoutes };

@@ -1,8 +1,15 @@
 import type { Feature } from '../../core/feature';
+import { sendPasswordResetJob } from './passwordResets';
 import { authRoutes } from './routes';
 import { deleteExpiredTokensSweep } from './sessions';
 
-export { assertUncommonPassword } from './commonPasswords';
-export { hashPassword, storePasswordHash, verifyPassword } from './passwords';
+export { redeemPasswordReset, requestPasswordReset } from './passwordResets';
+export { hashPassword, lockVerifiedPassword, storePasswordHash, verifyPassword } from './passwords';
+export { replacePassword } from './replacePassword';
+export { revokeSession } from './sessions';
 
-export const authFeature: Feature = { routes: authRoutes, sweeps: [deleteExpiredTokensSweep] };
+export const authFeature: Feature = {
+  routes: authRoutes,
+  jobs: [sendPasswordResetJob],
+  sweeps: [deleteExpiredTokensSweep],
+};

@@ -1,6 +1,11 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Database } from '../../core/db/database';
 
+export interface VerifiedPassword {
+  userId: string;
+  passwordHash: string;
+}
+
 /** Uses the library's defaults: Argon2id with 19 MiB of memory and 2 iterations. */
 export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
@@ -18,16 +23,16 @@ export async function storePasswordHash(
     .execute();
 }
 
-/** Returns the id of the user if `password` is theirs. */
+/** Returns undefined unless `password` is the user's. */
 export async function verifyPassword(
   unscopedDb: Database,
   user: { email: string } | { id: string },
   password: string,
-): Promise<string | undefined> {
+): Promise<VerifiedPassword | undefined> {
   const row = await unscopedDb
     .selectFrom('users')
     .innerJoin('userPasswords', 'userPasswords.userId', 'users.id')
-    .select(['id', 'passwordHash'])
+    .select(['userId', 'passwordHash'])
     .where((eb) => ('id' in user ? eb('id', '=', user.id) : eb('email', '=', user.email)))
     .executeTakeFirst();
   if (!row) {
@@ -35,5 +40,22 @@ export async function verifyPassword(
     await hashPassword(password);
     return undefined;
   }
-  return (await verify(row.passwordHash, password.normalize('NFKC'))) ? row.id : undefined;
+  return (await verify(row.passwordHash, password.normalize('NFKC'))) ? row : undefined;
+}
+
+/**
+ * Locks the password until the transaction ends, and returns false if it has changed since it was
+ * verified. Verification is slow, so a reset can commit while it runs.
+ */
+export async function lockVerifiedPassword(
+  unscopedDb: Database,
+  { userId, passwordHash }: VerifiedPassword,
+): Promise<boolean> {
+  const row = await unscopedDb
+    .selectFrom('userPasswords')
+    .select('passwordHash')
+    .where('userId', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return row?.passwordHash === passwordHash;
 }

@@ -2,7 +2,7 @@ import type { Language } from '@attendance/contract';
 import { ApiError } from '../../core/errors';
 import type { Services } from '../../core/services';
 import { assertUncommonPassword } from './commonPasswords';
-import { hashPassword, storePasswordHash, verifyPassword } from './passwords';
+import { hashPassword, storePasswordHash, verifyPassword, type VerifiedPassword } from './passwords';
 
 interface Registration {
   email: string;
@@ -11,11 +11,11 @@ interface Registration {
   language: Language | null;
 }
 
-/** Returns the user's id. A repeat with the same password succeeds, so the app can retry a timeout. */
+/** A repeat with the same password succeeds, so the app can retry a timeout. */
 export async function registerUser(
   { unscopedDb, clock }: Services,
   { email, displayName, password, language }: Registration,
-): Promise<string> {
+): Promise<VerifiedPassword> {
   assertUncommonPassword(password, 'password');
   const passwordHash = await hashPassword(password);
   const createdUserId = await unscopedDb.transaction().execute(async (db) => {
@@ -30,9 +30,12 @@ export async function registerUser(
     }
     return user?.id;
   });
-  const userId = createdUserId ?? (await verifyPassword(unscopedDb, { email }, password));
-  if (!userId) {
+  if (createdUserId) {
+    return { userId: createdUserId, passwordHash };
+  }
+  const verifiedPassword = await verifyPassword(unscopedDb, { email }, password);
+  if (!verifiedPassword) {
     throw new ApiError('email_taken', 'An account with this email already exists');
   }
-  return userId;
+  return verifiedPassword;
 }

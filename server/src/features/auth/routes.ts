@@ -9,19 +9,23 @@ import { endSession, refreshSession, startSession } from './sessions';
 
 export const authRoutes = [
   implementPublicRoute(routes.register, async ({ input, reply }, services) => {
-    const userId = await registerUser(services, input);
-    const grant = await startSession(services, userId, input.deviceName);
+    const verifiedPassword = await registerUser(services, input);
+    const grant = await startSession(services, verifiedPassword, input.deviceName);
     return input.refreshTransport === 'cookie'
       ? moveRefreshTokenToCookie(grant, reply, services.settings)
       : grant;
   }),
 
   implementPublicRoute(routes.signIn, async ({ input, reply }, services) => {
-    const userId = await verifyPassword(services.unscopedDb, { email: input.email }, input.password);
-    if (!userId) {
+    const verifiedPassword = await verifyPassword(
+      services.unscopedDb,
+      { email: input.email },
+      input.password,
+    );
+    if (!verifiedPassword) {
       throw new ApiError('invalid_credentials', 'The email or password is incorrect');
     }
-    const grant = await startSession(services, userId, input.deviceName);
+    const grant = await startSession(services, verifiedPassword, input.deviceName);
     return input.refreshTransport === 'cookie'
       ? moveRefreshTokenToCookie(grant, reply, services.settings)
       : grant;

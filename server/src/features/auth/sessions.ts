@@ -1,10 +1,12 @@
 import { DAY_MS, MINUTE_MS, type SessionGrant } from '@attendance/contract';
 import { createUnauthenticatedError } from '../../core/access/credentials';
 import type { Database } from '../../core/db/database';
+import { ApiError } from '../../core/errors';
 import { defineSweep } from '../../core/jobs/job';
 import { generateToken, hashToken } from '../../core/secrets';
 import type { Services } from '../../core/services';
 import { getAccount } from './getAccount';
+import { lockVerifiedPassword, type VerifiedPassword } from './passwords';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -40,11 +42,15 @@ function getActivityColumns(now: Date): { lastUsedAt: Date; expiresAt: Date } {
 
 export function startSession(
   { unscopedDb, clock }: Services,
-  userId: string,
+  verifiedPassword: VerifiedPassword,
   deviceName: string | null,
 ): Promise<SessionGrant> {
+  const { userId } = verifiedPassword;
   const now = clock.now();
   return unscopedDb.transaction().execute(async (db) => {
+    if (!(await lockVerifiedPassword(db, verifiedPassword))) {
+      throw new ApiError('invalid_credentials', 'The password changed during sign-in');
+    }
     const session = await db
       .insertInto('sessions')
       .values({ userId, deviceName: deviceName ?? '', createdAt: now, ...getActivityColumns(now) })
@@ -98,6 +104,20 @@ export async function endSession(unscopedDb: Database, refreshToken: string): Pr
     .select('sessionId')
     .where('tokenHash', '=', hashToken(refreshToken));
   await unscopedDb.deleteFrom('sessions').where('id', '=', sessionIdQuery).execute();
+}
+
+/** Returns false when `userId` has no session with this id. */
+export async function revokeSession(
+  unscopedDb: Database,
+  userId: string,
+  sessionId: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await unscopedDb
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }
 
 export const deleteExpiredTokensSweep = defineSweep('deleteExpiredTokens', async ({ unscopedDb, clock }) => {

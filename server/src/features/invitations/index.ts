@@ -2,7 +2,7 @@ import type { Feature } from '../../core/feature';
 import { sendInvitationJob } from './invitationMail';
 import { invitationsRoutes } from './routes';
 
-export { inviteGuardians } from './guardianInvitations';
+export { inviteGuardians, listUninvitedGuardianIds } from './guardianInvitations';
 export { findInvitation, redeemInvitation } from './redeemInvitation';
 
 export const invitationsFeature: Feature = { routes: invitationsRoutes, jobs: [sendInvitationJob] };

@@ -1,5 +1,7 @@
 import type { Feature } from '../../core/feature';
+import { joinCodesRoutes } from './routes';
 
 export { findJoinCode } from './findJoinCode';
+export { findSchoolIdByCode, redeemJoinCode } from './redeemJoinCode';
 
-export const joinCodesFeature: Feature = { routes: [] };
+export const joinCodesFeature: Feature = { routes: joinCodesRoutes };

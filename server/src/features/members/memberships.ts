@@ -7,7 +7,7 @@ import { ApiError } from '../../core/errors';
 interface MembershipGrant {
   userId: string;
   role: Role;
-  suggestedGroupId?: string | null;
+  suggestedGroupId?: string;
 }
 
 interface EndedMembership {
@@ -16,11 +16,11 @@ interface EndedMembership {
   role: Role;
 }
 
-/** Creates or reopens a membership. `isNew` is false when the user already holds the role. */
+/** Creates or reopens a membership, unless the user holds the role. Returns its id and locks its row. */
 export async function grantMembership(
   scope: SchoolScope,
   { userId, role, suggestedGroupId }: MembershipGrant,
-): Promise<{ membershipId: string; isNew: boolean }> {
+): Promise<string> {
   const { db, now } = scope;
   const granted = await db
     .insertInto('memberships')
@@ -46,7 +46,7 @@ export async function grantMembership(
   if (suggestedGroupId) {
     await db.updateTable('memberships').set({ suggestedGroupId }).where('id', '=', membershipId).execute();
   }
-  return { membershipId, isNew: granted !== undefined };
+  return membershipId;
 }
 
 /** Returns the memberships that were still current. Throws 'last_admin' if no admin would remain. */

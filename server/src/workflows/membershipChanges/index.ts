@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { membershipChangeRoutes } from './routes';
 
-export const membershipChangesWorkflow: Feature = { routes: [] };
+export const membershipChangesWorkflow: Feature = { routes: membershipChangeRoutes };

@@ -1,0 +1,68 @@
+import type { Role } from '@attendance/contract';
+import type { ReactElement } from 'react';
+import { useScreenNavigation } from '../../navigation/useScreenNavigation';
+import { useSessionState } from '../../session/useSession';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { HeroCard } from '../../ui/layout/Card';
+import { Stack } from '../../ui/layout/Stack';
+import { Text } from '../../ui/Text';
+import { AlternativeAction } from './AlternativeAction';
+import { useAuthMessages } from './messages';
+import { useSignOut } from './useSignOut';
+
+interface MembershipOfferProps {
+  offer: { schoolName: string; role: Role; email?: string };
+  /** The path of the current screen. It reopens after registration or sign-in. */
+  path: string;
+  acceptLabel: string;
+  onAccept: () => Promise<void>;
+}
+
+/** What a join code or an invitation grants, with the way to accept it. */
+export function MembershipOffer({ offer, path, acceptLabel, onAccept }: MembershipOfferProps): ReactElement {
+  const t = useAuthMessages();
+  const account = useSessionState((state) => state.account);
+  const signOut = useSignOut(path);
+  const { openScreen } = useScreenNavigation();
+  const sessionParams = { next: path, email: offer.email };
+  return (
+    <>
+      <HeroCard>
+        <Avatar name={offer.schoolName} size={56} />
+        <Stack gap="none">
+          <Text variant="secondary" color="onHeroMuted">
+            {t('offerCaption')}
+          </Text>
+          <Text variant="title" color="onHero" headingLevel={2}>
+            {offer.schoolName}
+          </Text>
+        </Stack>
+        <Text color="onHeroMuted">{t(`${offer.role}Offer`)}</Text>
+      </HeroCard>
+      {account ? (
+        <>
+          <Button variant="filled" label={acceptLabel} onPress={onAccept} />
+          <AlternativeAction
+            prompt={t('signedInAs', { email: account.email })}
+            label={t('useAnotherAccount')}
+            onPress={signOut}
+          />
+        </>
+      ) : (
+        <>
+          <Button
+            variant="filled"
+            label={t('register')}
+            onPress={() => openScreen('Register', sessionParams)}
+          />
+          <AlternativeAction
+            prompt={t('hasAccount')}
+            label={t('signIn')}
+            onPress={() => openScreen('SignIn', sessionParams)}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/overlay/Dialog';
+import { QrScanner } from '../../ui/qr/QrScanner';
+import { useJoinMessages } from './joinMessages';
+
+interface ScanCodeDialogProps {
+  onScan: (text: string) => void;
+  onClose: () => void;
+}
+
+export default function ScanCodeDialog({ onScan, onClose }: ScanCodeDialogProps): ReactElement {
+  const t = useJoinMessages();
+  return (
+    <Dialog title={t('scan')} onClose={onClose}>
+      <QrScanner onScan={onScan} />
+      <Button variant="plain" label={t('typeCode')} onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,15 @@
+import { schoolInput, type SchoolDetails, type SchoolInput } from '@attendance/contract';
+import { useApiWrite } from '../../api/useApiWrite';
+import { useSchemaForm, type SchemaForm } from '../../ui/form/useSchemaForm';
+
+export function useSchoolUpdateForm(school: SchoolDetails, onSaved: () => unknown): SchemaForm<SchoolInput> {
+  const write = useApiWrite();
+  return useSchemaForm({
+    schema: schoolInput,
+    defaultValues: school,
+    onSubmit: async (values) => {
+      await write('updateSchool', values);
+      await onSaved();
+    },
+  });
+}

@@ -1,0 +1,24 @@
+import type { Database } from '../../core/db/database';
+import { assertUncommonPassword } from './commonPasswords';
+import { hashPassword, storePasswordHash } from './passwords';
+
+interface PasswordReplacement {
+  userId: string;
+  newPassword: string;
+  retainedSessionId?: string;
+}
+
+/** Stores `newPassword`, voids any reset link and ends every session except `retainedSessionId`. */
+export async function replacePassword(
+  unscopedDb: Database,
+  { userId, newPassword, retainedSessionId }: PasswordReplacement,
+): Promise<void> {
+  assertUncommonPassword(newPassword, 'newPassword');
+  await storePasswordHash(unscopedDb, userId, await hashPassword(newPassword));
+  await unscopedDb.deleteFrom('passwordResets').where('userId', '=', userId).execute();
+  await unscopedDb
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', retainedSessionId ?? null)
+    .execute();
+}

@@ -1,0 +1,39 @@
+import type { Role } from '@attendance/contract';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { detachGuardianLogins, ensureGuardianForUser } from '../../features/families';
+import { assignTeacherIfNone, unassignTeachers } from '../../features/groups';
+import { endMemberships, grantMembership } from '../../features/members';
+import { unassignSubstituteTeachers } from '../../features/timetable';
+
+interface RoleGrant {
+  userId: string;
+  role: Role;
+  /** A teacher is assigned those without a teacher. For a guardian, the first is only a suggestion. */
+  groupIds: readonly string[];
+}
+
+export async function grantRole(
+  scope: SchoolScope,
+  { userId, role, groupIds }: RoleGrant,
+): Promise<{ membershipId: string }> {
+  const suggestedGroupId = role === 'guardian' ? groupIds[0] : undefined;
+  const membershipId = await grantMembership(scope, { userId, role, suggestedGroupId });
+  if (role === 'guardian') {
+    await ensureGuardianForUser(scope, userId);
+  }
+  if (role === 'teacher') {
+    await assignTeacherIfNone(scope, groupIds, membershipId);
+  }
+  return { membershipId };
+}
+
+/** Ends memberships and releases what they held: groups, covered classes and guardian records. */
+export async function revokeMemberships(scope: SchoolScope, membershipIds: readonly string[]): Promise<void> {
+  const endedMemberships = await endMemberships(scope, membershipIds);
+  await unassignTeachers(scope, membershipIds);
+  await unassignSubstituteTeachers(scope, membershipIds);
+  await detachGuardianLogins(
+    scope,
+    endedMemberships.filter(({ role }) => role === 'guardian').map(({ userId }) => userId),
+  );
+}
