@@ -1,5 +1,5 @@
 import { addDays, DAY_MS, getWeekStart, postInput, type PostInput } from '@attendance/contract';
-import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { SchoolScope } from '../../server/src/core/access/schoolScope';
 import { storeFile } from '../../server/src/features/files';
 import { saveSurveyAnswers } from '../../server/src/features/posts/surveyAnswers';
@@ -28,14 +28,17 @@ async function publishPastPost(
   const now = new Date(scope.now.getTime() - ageInDays * DAY_MS);
   const input = postInput.validateSync({ audience: 'all', groupIds: [], ...values });
   const { id } = await publishPost({ ...scope, now }, input);
+  // The queued job mails the original batch, so a new batch id keeps history out of the mail inbox.
+  const message = await scope.db
+    .updateTable('notificationMessages')
+    .set({ batchId: randomUUID() })
+    .where('targetId', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await scope.db
     .updateTable('notifications')
     .set({ deliveredAt: now, seenAt: ageInDays > 2 ? now : null })
-    .where(
-      'messageId',
-      'in',
-      scope.db.selectFrom('notificationMessages').select('id').where('targetId', '=', id),
-    )
+    .where('messageId', '=', message.id)
     .execute();
   return id;
 }
@@ -72,16 +75,6 @@ async function seedSurvey(scope: SchoolScope): Promise<void> {
   }
 }
 
-/** The demo's posts are history, so nobody is mailed about them. This leaves the school's scope. */
-async function discardPostMail({ db, school }: SchoolScope): Promise<void> {
-  await sql`reset role`.execute(db);
-  await sql`
-    select graphile_worker.complete_jobs(array(
-      select id from graphile_worker._private_jobs where payload ->> 'batchId' in (
-        select batch_id::text from notification_messages
-        where school_id = ${school.id} and event = 'post_published')))`.execute(db);
-}
-
 export function seedPosts({ school, groupIds }: DemoSchool): Promise<void> {
   return school.runInScope(async (scope) => {
     const rulesFile = await storeFile(scope, {
@@ -116,6 +109,5 @@ export function seedPosts({ school, groupIds }: DemoSchool): Promise<void> {
       audience: 'groups',
       groupIds: [groupIds.ballet, groupIds.secondBallet],
     });
-    await discardPostMail(scope);
   });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SchoolFixture } from '../../dev/fixtures/SchoolFixture';
 import { sendNotifications, type NotificationDraft } from '../../server/src/features/notifications';
+import type { TestServer } from './testServer';
 
 type Recipients = NotificationDraft['recipients'];
 
@@ -26,4 +27,8 @@ export function sendTestNotification(
   overrides?: Partial<NotificationDraft>,
 ) {
   return school.runInScope((scope) => sendNotifications(scope, [buildTestDraft(recipients, overrides)]));
+}
+
+export async function endMembership({ db, clock }: TestServer, { membershipId }: { membershipId: string }) {
+  await db.updateTable('memberships').set({ endedAt: clock.now() }).where('id', '=', membershipId).execute();
 }

@@ -4,8 +4,8 @@ export const useIdCardMessages = defineMessages('idCard', {
   codeLabel: { en: 'ID card QR code', pl: 'Kod QR legitymacji' },
   validOn: { en: 'Valid today, {{date}}', pl: 'Ważna dziś, {{date}}' },
   offlineHint: {
-    en: 'The code changes every day. It works without internet until {{date}}.',
-    pl: 'Kod zmienia się codziennie. Bez internetu działa do {{date}}.',
+    en: 'The code changes every day.\nIt works without internet until {{date}}.',
+    pl: 'Kod zmienia się codziennie.\nBez internetu działa do {{date}}.',
   },
   noCode: {
     en: 'Connect to the internet to get today’s code',

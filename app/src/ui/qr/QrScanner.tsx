@@ -9,7 +9,8 @@ import { Button } from '../Button';
 import { Stack } from '../layout/Stack';
 import { Notice } from '../Notice';
 import { LoadingState } from '../state/QueryView';
-import { radius } from '../theme/tokens';
+import { radius, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 const useMessages = defineMessages('qrScanner', {
   cameraUnavailable: { en: 'The camera is not available', pl: 'Aparat jest niedostępny' },
@@ -25,6 +26,7 @@ const useMessages = defineMessages('qrScanner', {
 export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactElement {
   const t = useMessages();
   const { platform } = useServices();
+  const { colors } = useTheme();
   const [permission] = useCameraPermissions({ request: true });
   const [cameraStatus, setCameraStatus] = useState<'preparing' | 'ready' | 'failed'>('preparing');
   const hasScanned = useRef(false);
@@ -72,6 +74,7 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
           onBarcodeScanned={handleCameraScan}
           onMountError={() => setCameraStatus('failed')}
         />
+        <View style={[styles.target, { borderColor: colors.highlight }]} />
       </View>
     );
   }
@@ -92,5 +95,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: radius.card,
     overflow: 'hidden',
+    backgroundColor: 'black',
   },
+  target: { flex: 1, margin: spacing.xxxl, borderWidth: 3, borderRadius: radius.sheet },
 });

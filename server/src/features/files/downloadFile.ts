@@ -29,9 +29,6 @@ export async function downloadFile(
     'cache-control': IMAGE_CONTENT_TYPES.includes(contentType) ? IMAGE_CACHE_CONTROL : 'no-store',
     'content-disposition': createContentDisposition(name, { type: 'inline' }),
     'content-security-policy': `${VIEWER_POLICY}; frame-ancestors 'self' ${services.settings.appUrl}`,
-    'cross-origin-resource-policy': 'cross-origin',
-    'referrer-policy': 'no-referrer',
-    'x-content-type-options': 'nosniff',
   });
   return { contentType, bytes };
 }

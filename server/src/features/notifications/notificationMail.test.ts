@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { sendTestNotification } from '../../../../test/support/notifications';
+import { endMembership, sendTestNotification } from '../../../../test/support/notifications';
 import { startTestServer } from '../../../../test/support/testServer';
 
 const server = await startTestServer();
@@ -62,4 +63,45 @@ test.each([
   await sendTestNotification(school, { guardianIds: [guardian.guardianId] }, { event });
 
   expect(await server.readMail(guardian.email)).toHaveLength(expectedCount);
+});
+
+test('mail refused by the mail server goes out on a later attempt', async () => {
+  const school = await server.createSchool();
+  const guardian = await school.addGuardian();
+  server.standIns.mail.setAvailable(false);
+  await sendTestNotification(school, { guardianIds: [guardian.guardianId] });
+  const mailDuringOutage = await server.readMail(guardian.email);
+
+  server.standIns.mail.setAvailable(true);
+  await sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
+    server.db,
+  );
+
+  expect(mailDuringOutage).toEqual([]);
+  expect(await server.readMail(guardian.email)).toHaveLength(1);
+});
+
+test('a teacher whose membership ended before the job ran is not mailed', async () => {
+  const school = await server.createSchool();
+  const teacher = await school.addTeacher();
+  await sendTestNotification(school, { membershipIds: [teacher.membershipId] });
+
+  await endMembership(server, teacher);
+
+  expect(await server.readMail(teacher.email)).toEqual([]);
+});
+
+test('a line break in a title cannot add a mail header', async () => {
+  const school = await server.createSchool();
+  const guardian = await school.addGuardian();
+  const text = { title: 'Zmiana\r\nBcc: other@example.com', body: '' };
+
+  await sendTestNotification(
+    school,
+    { guardianIds: [guardian.guardianId] },
+    { text: { pl: text, en: text } },
+  );
+
+  expect(await server.readMail(guardian.email)).toMatchObject([{ subject: expect.stringContaining('Bcc') }]);
+  expect(await server.readMail('other@example.com')).toEqual([]);
 });

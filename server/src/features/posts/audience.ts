@@ -17,6 +17,14 @@ interface AudienceRow extends AudienceMember {
   email: string | null;
 }
 
+// A record with neither a login nor a child, such as a removed member's, must stop getting mail.
+const IS_CURRENT_GUARDIAN = sql`case
+  when g.user_id is null then g.id in (
+    select cg.guardian_id from child_guardians cg
+    join children on children.id = cg.child_id and children.archived_at is null)
+  else g.user_id in (select user_id from memberships where role = 'guardian' and ended_at is null)
+end`;
+
 /** A table expression for the guardians and teachers of `target`, without those whose access has ended. */
 export function selectAudience(
   { today }: SchoolScope,
@@ -31,8 +39,7 @@ export function selectAudience(
     select g.id, 'guardian' as role, g.user_id, g.name, g.phone, g.email
     from guardians g
     where g.archived_at is null and g.anonymised_at is null
-      and (g.user_id is null or g.user_id in (
-        select user_id from memberships where role = 'guardian' and ended_at is null))
+      and ${IS_CURRENT_GUARDIAN}
       and ${audience === 'all' ? sql`true` : isGroupGuardian}
     union all
     select m.id, 'teacher', u.id, u.display_name, u.phone, u.email
