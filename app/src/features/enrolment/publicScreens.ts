@@ -1,4 +1,6 @@
+import { ROLES } from '@attendance/contract';
 import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { PublicEnrolmentScreen } from './publicForm/PublicEnrolmentScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +8,11 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const enrolmentPublicScreens: ScreenDefinition[] = [];
+export const enrolmentPublicScreens: ScreenDefinition[] = [
+  {
+    name: 'PublicEnrolment',
+    path: 'apply/:code?',
+    audiences: ['visitor', 'user', ...ROLES],
+    getComponent: () => PublicEnrolmentScreen,
+  },
+];

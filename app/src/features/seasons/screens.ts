@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { NewSeasonScreen } from './NewSeasonScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,8 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const seasonsFeature: AppFeature = { screens: [] };
+export const seasonsFeature: AppFeature = {
+  screens: [
+    { name: 'NewSeason', path: 'new-season', audiences: ['admin'], getComponent: () => NewSeasonScreen },
+  ],
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { seasonsRoutes } from './routes';
 
-export const seasonsFeature: Feature = { routes: [] };
+export const seasonsFeature: Feature = { routes: seasonsRoutes };

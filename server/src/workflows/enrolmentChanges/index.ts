@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { enrolmentChangesRoutes } from './routes';
 
-export const enrolmentChangesWorkflow: Feature = { routes: [] };
+export const enrolmentChangesWorkflow: Feature = { routes: enrolmentChangesRoutes };

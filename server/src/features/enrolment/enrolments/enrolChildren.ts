@@ -5,11 +5,11 @@ import { ApiError, createValidationError } from '../../../core/errors';
 import { issueMonthlyCharges, type MonthlyChargeDraft } from '../../billing';
 import { requireOpenGroup, type OccupancyByGroupId } from '../capacity/occupancy';
 import { changeOccupancy } from '../capacity/waitingList';
-import { planEnrolments, type EnrolmentPlan } from './planEnrolments';
+import { assertEnrollable, planEnrolments, type EnrolmentPlan } from './planEnrolments';
 
 const MAX_DEFERRED_MONTH_COUNT = 3;
 
-export interface EnrolmentDraft {
+interface EnrolmentDraft {
   childId: string;
   groupId: string;
   firstDate?: string | null;
@@ -22,7 +22,7 @@ export interface EnrolmentDraft {
   firstBilledMonth?: string | null;
 }
 
-export type NewEnrolment = EnrolmentDraft & EnrolmentPlan;
+type NewEnrolment = EnrolmentDraft & EnrolmentPlan;
 
 /** The months that a first charge can be issued for. */
 export function listFirstChargeMonths({ firstDate, firstMonth, groupLastDate }: EnrolmentPlan): string[] {
@@ -32,24 +32,6 @@ export function listFirstChargeMonths({ firstDate, firstMonth, groupLastDate }: 
     months.push(month);
   }
   return months.filter((month) => month <= firstMonth || !groupLastDate || month <= getMonth(groupLastDate));
-}
-
-export function calculateMonthlyAmount(enrolment: NewEnrolment): number {
-  const { monthlyPrice, discountPercent = null, discountAmount = null } = enrolment;
-  return calculateDiscountedPrice(monthlyPrice, { discountPercent, discountAmount });
-}
-
-function assertEnrolmentAllowed(enrolment: NewEnrolment): void {
-  const { childId, firstDate, groupLastDate, firstCharge } = enrolment;
-  if (enrolment.isChildArchived) {
-    throw new ApiError('archived_child_not_enrollable', `Child ${childId} is archived`);
-  }
-  if (groupLastDate !== null && firstDate > groupLastDate) {
-    throw new ApiError('group_closed', `firstDate ${firstDate} is after the group's last date`);
-  }
-  if (firstCharge?.month && !listFirstChargeMonths(enrolment).includes(firstCharge.month)) {
-    throw createValidationError('month');
-  }
 }
 
 function assertCapacity(occupancies: OccupancyByGroupId, enrolments: NewEnrolment[]): void {
@@ -73,10 +55,24 @@ function getFirstBilledMonth({ firstCharge, firstMonth, firstBilledMonth }: NewE
     : (firstBilledMonth ?? null);
 }
 
-function buildFirstCharge(enrolment: NewEnrolment): MonthlyChargeDraft {
-  const { childId, groupId, firstCharge, firstMonth } = enrolment;
-  const amount = firstCharge?.amount ?? calculateMonthlyAmount(enrolment);
-  return { childId, groupId, month: firstCharge?.month ?? firstMonth, amount };
+function buildFirstCharge(enrolment: NewEnrolment): MonthlyChargeDraft | null {
+  const {
+    childId,
+    groupId,
+    firstCharge,
+    firstBilledMonth,
+    discountPercent = null,
+    discountAmount = null,
+  } = enrolment;
+  const month = firstCharge?.month ?? enrolment.firstMonth;
+  if (!firstCharge || (firstBilledMonth && month < firstBilledMonth)) {
+    return null;
+  }
+  if (!listFirstChargeMonths(enrolment).includes(month)) {
+    throw createValidationError('month');
+  }
+  const price = calculateDiscountedPrice(enrolment.monthlyPrice, { discountPercent, discountAmount });
+  return { childId, groupId, month, amount: firstCharge.amount ?? price };
 }
 
 async function storeEnrolments({ db, now }: SchoolScope, enrolments: NewEnrolment[]): Promise<void> {
@@ -109,14 +105,27 @@ export async function createEnrolments(
   const plans = await planEnrolments(scope, [...uniqueDrafts.values()]);
   const enrolments = plans.filter((plan) => !plan.isAlreadyEnrolled);
   assertCapacity(occupancies, enrolments);
-  enrolments.forEach(assertEnrolmentAllowed);
+  enrolments.forEach(assertEnrollable);
 
   await storeEnrolments(scope, enrolments);
-  const charges = enrolments.filter(({ firstCharge }) => firstCharge !== null).map(buildFirstCharge);
+  const charges = enrolments.map(buildFirstCharge).filter((charge) => charge !== null);
   if (charges.length > 0) {
     await issueMonthlyCharges(scope, charges);
   }
   return enrolments;
+}
+
+/** Unlike the bulk form, this refuses a child who is already in the group. */
+export async function createEnrolment(
+  scope: SchoolScope,
+  occupancies: OccupancyByGroupId,
+  draft: EnrolmentDraft,
+): Promise<NewEnrolment> {
+  const [enrolment] = await createEnrolments(scope, occupancies, [draft]);
+  if (!enrolment) {
+    throw new ApiError('already_enrolled', `Child ${draft.childId} is already in group ${draft.groupId}`);
+  }
+  return enrolment;
 }
 
 /**

@@ -1,8 +1,9 @@
+import { createIssue } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { requireFound } from '../../../core/errors';
+import { ApiError, createValidationError, requireFound } from '../../../core/errors';
 
-interface EnrolmentTarget {
+export interface EnrolmentTarget {
   /** Null for a child who has no record yet. */
   childId: string | null;
   groupId: string;
@@ -20,6 +21,13 @@ export interface EnrolmentPlan {
   groupLastDate: string | null;
   isAlreadyEnrolled: boolean;
   isChildArchived: boolean;
+}
+
+/** A past date would change the rosters of classes that have been held. */
+export function assertNotPastFirstDate({ today }: SchoolScope, firstDate: string | null | undefined): void {
+  if (firstDate && firstDate < today) {
+    throw createValidationError('firstDate', createIssue('pastDate'));
+  }
 }
 
 /** Extends each target with its plan, keeping their order. */
@@ -56,4 +64,30 @@ export async function planEnrolments<Target extends EnrolmentTarget>(
     order by t.index`.execute(db);
   // An unknown group drops its row, which leaves the last target without one.
   return targets.map((target, index) => ({ ...target, ...requireFound(rows[index], 'Group') }));
+}
+
+export async function planEnrolment(scope: SchoolScope, target: EnrolmentTarget): Promise<EnrolmentPlan> {
+  const [plan] = await planEnrolments(scope, [target]);
+  return requireFound(plan, 'Group');
+}
+
+/** Returns the reason why `plan` cannot become an enrolment, capacity aside. */
+export function findEnrolmentError(plan: EnrolmentPlan): ApiError | null {
+  if (plan.isAlreadyEnrolled) {
+    return new ApiError('already_enrolled', 'The child has an active enrolment in the group');
+  }
+  if (plan.isChildArchived) {
+    return new ApiError('archived_child_not_enrollable', 'The child is archived');
+  }
+  if (plan.groupLastDate !== null && plan.firstDate > plan.groupLastDate) {
+    return new ApiError('group_closed', `firstDate ${plan.firstDate} is after the group's last date`);
+  }
+  return null;
+}
+
+export function assertEnrollable(plan: EnrolmentPlan): void {
+  const error = findEnrolmentError(plan);
+  if (error) {
+    throw error;
+  }
 }

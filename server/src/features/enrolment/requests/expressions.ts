@@ -11,3 +11,5 @@ export const waitingListPosition = sql<number | null>`
     where ahead.group_id = enrolment_requests.group_id and ahead.status = 'waitlist'
       and ahead.sequence_number <= enrolment_requests.sequence_number
   ) end`;
+
+export const isOffered = sql<boolean>`(enrolment_requests.status = 'waitlist' and enrolment_requests.offered_at is not null)`;

@@ -1,0 +1,52 @@
+import type { OpenGroup } from '@attendance/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { Badge } from '../../../ui/Badge';
+import { CheckRow } from '../../../ui/controls/CheckRow';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme/tokens';
+import { useWeeklyTimesText } from '../../groups/useWeeklyTimesText';
+import { useOpenGroupsMessages } from './messages';
+import { useMonthlyPriceText } from './useMonthlyPriceText';
+
+interface OpenGroupRadioProps {
+  group: OpenGroup;
+  isChecked: boolean;
+  onSelect: (groupId: string) => void;
+}
+
+export function OpenGroupRadio({ group, isChecked, onSelect }: OpenGroupRadioProps): ReactElement {
+  const t = useOpenGroupsMessages();
+  const { formatDate } = useFormatters();
+  const getWeeklyTimesText = useWeeklyTimesText();
+  const getPriceText = useMonthlyPriceText();
+  const detailLines = [
+    group.upcomingFirstDate && t('startsOn', { date: formatDate(group.upcomingFirstDate) }),
+    getWeeklyTimesText(group.weeklyTimes),
+    ...new Set(group.weeklyTimes.map(({ locationName, address }) => `${locationName}, ${address}`)),
+  ];
+  return (
+    <CheckRow
+      role="radio"
+      label={group.name}
+      description={detailLines.filter(Boolean).join('\n')}
+      isChecked={isChecked}
+      onChange={() => onSelect(group.id)}
+    >
+      <Text variant="secondary" isStrong isTabular style={{ marginRight: spacing.xs }}>
+        {getPriceText(group.monthlyPrice)}
+      </Text>
+      {group.availableCount > 0 ? (
+        <Badge
+          tone="positive"
+          icon={CircleCheck}
+          label={t('availablePlaces', { count: group.availableCount })}
+        />
+      ) : (
+        <Badge tone="warning" icon={Hourglass} label={t('waitingList')} />
+      )}
+    </CheckRow>
+  );
+}

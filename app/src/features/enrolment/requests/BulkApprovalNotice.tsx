@@ -1,0 +1,29 @@
+import type { BulkApproval } from '@attendance/contract';
+import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
+import { joinDetails } from '../../../i18n/useFormatters';
+import { Notice } from '../../../ui/Notice';
+import { useRequestsMessages } from './messages';
+
+interface BulkApprovalNoticeProps {
+  approval: BulkApproval;
+  onClose: () => void;
+}
+
+export function BulkApprovalNotice({ approval, onClose }: BulkApprovalNoticeProps): ReactElement {
+  const t = useRequestsMessages();
+  const common = useCommonMessages();
+  const { approvedCount, refusedCount, duplicateCount } = approval;
+  const skippedText = joinDetails(
+    refusedCount > 0 && t('refusedCount', { count: refusedCount }),
+    duplicateCount > 0 && t('duplicateCount', { count: duplicateCount }),
+  );
+  return (
+    <Notice
+      tone={skippedText ? 'warning' : 'positive'}
+      title={t('approvedCount', { count: approvedCount })}
+      message={skippedText}
+      action={{ label: common('close'), onPress: onClose }}
+    />
+  );
+}

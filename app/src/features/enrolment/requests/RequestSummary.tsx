@@ -1,0 +1,48 @@
+import type { EnrolmentRequest } from '@attendance/contract';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { useState, type ReactElement } from 'react';
+import { formatPhone, useFormatters } from '../../../i18n/useFormatters';
+import { IconButton } from '../../../ui/Button';
+import { ContactButtons } from '../../../ui/ContactButtons';
+import { List } from '../../../ui/list/List';
+import { ListRow } from '../../../ui/list/ListRow';
+import { useRequestsMessages } from './messages';
+import { RequestBadges } from './RequestBadges';
+import { useRequestTexts } from './useRequestTexts';
+
+export function RequestSummary({ request }: { request: EnrolmentRequest }): ReactElement {
+  const t = useRequestsMessages();
+  const { formatDateTime } = useFormatters();
+  const { groupText } = useRequestTexts(request);
+  const [isConsentShown, setIsConsentShown] = useState(false);
+  const { guardianName, email, phone, consentText } = request;
+  return (
+    <List>
+      <ListRow
+        title={groupText}
+        subtitle={t(consentText ? 'sentByForm' : 'sentInApp', {
+          dateTime: formatDateTime(request.createdAt),
+        })}
+        actions={
+          consentText !== null && (
+            <IconButton
+              icon={FileCheck}
+              label={t('showConsent')}
+              onPress={() => setIsConsentShown(!isConsentShown)}
+            />
+          )
+        }
+      >
+        <RequestBadges request={request} />
+      </ListRow>
+      {isConsentShown && <ListRow title={t('showConsent')} subtitle={consentText} />}
+      {guardianName !== null && (
+        <ListRow
+          title={guardianName}
+          subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
+          actions={<ContactButtons name={guardianName} phone={phone} email={email} />}
+        />
+      )}
+    </List>
+  );
+}
