@@ -25,8 +25,9 @@ interface ClassRowProps {
 }
 
 function ClassTime({ item }: { item: ClassSummary }): ReactElement {
-  const { colors } = useTheme();
-  const { foreground } = useIdentityColors(item.groupId);
+  const { colors, isDark } = useTheme();
+  const { foreground, background } = useIdentityColors(item.groupId);
+  const groupColor = isDark ? background : foreground;
   const isCancelled = item.status === 'cancelled';
   return (
     <Row gap="md" style={styles.leading}>
@@ -38,7 +39,7 @@ function ClassTime({ item }: { item: ClassSummary }): ReactElement {
           {item.endTime}
         </Text>
       </Stack>
-      <View style={[styles.stripe, { backgroundColor: isCancelled ? colors.divider : foreground }]} />
+      <View style={[styles.stripe, { backgroundColor: isCancelled ? colors.divider : groupColor }]} />
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import { useScrollProps } from '../../../ui/screen/useScrollProps';
 import { EmptyState, type EmptyStateProps } from '../../../ui/state/EmptyState';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/tokens';
+import { EventRow } from '../../posts/EventRow';
 import { DayOffRow } from '../daysOff/DayOffRow';
 import { useScheduleMessages } from '../messages';
 import { buildAgendaDays, type AgendaClass, type AgendaContent, type AgendaEntry } from './agendaDays';
@@ -65,6 +66,8 @@ export function Agenda<Item extends AgendaClass>({
         return renderClass(entry.item);
       case 'dayOff':
         return <DayOffRow dayOff={entry.dayOff} />;
+      case 'event':
+        return <EventRow event={entry.event} />;
     }
   }
 
@@ -83,6 +86,7 @@ export function Agenda<Item extends AgendaClass>({
         </ListCell>
       )}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.heading}
       ListEmptyComponent={<EmptyState {...empty} />}
       ListFooterComponent={footer}
       initialNumToRender={24}

@@ -1,5 +1,6 @@
 import type { Schedule } from '@attendance/contract';
 import type { ReactElement } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { Notice } from '../../../ui/Notice';
 import { LoadingState } from '../../../ui/state/QueryView';
@@ -16,12 +17,15 @@ interface ScheduleAgendaProps<Item> extends Omit<AgendaProps<Item>, 'content' | 
 /** The agenda of a guardian or a teacher, with the school's events. */
 export function ScheduleAgenda<Item extends AgendaClass>({
   schedule,
-  state: { remainder },
+  state: { isStored, remainder },
   ...agendaProps
 }: ScheduleAgendaProps<Item>): ReactElement {
   const t = useScheduleMessages();
   const { formatDate } = useFormatters();
   const { firstDate, lastDate } = schedule;
+  const { data: events } = useApiQuery('listEvents', isStored ? {} : { firstDate, lastDate }, {
+    isPersisted: isStored,
+  });
   const footer = (
     <>
       {remainder === 'loading' && <LoadingState />}
@@ -33,5 +37,5 @@ export function ScheduleAgenda<Item extends AgendaClass>({
       )}
     </>
   );
-  return <Agenda {...agendaProps} content={schedule} footer={footer} />;
+  return <Agenda {...agendaProps} content={{ ...schedule, events }} footer={footer} />;
 }

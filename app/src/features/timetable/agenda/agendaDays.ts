@@ -1,15 +1,16 @@
-import type { ClassSummary, DayOff, ScheduleRange } from '@attendance/contract';
+import type { ClassSummary, DayOff, ScheduleRange, SchoolEvent } from '@attendance/contract';
 
 export type AgendaClass = ClassSummary & { childId?: string };
 
 export interface AgendaContent<Item> {
   classes: Item[];
   daysOff: DayOff[];
+  events?: SchoolEvent[];
 }
 
 /** `time` is empty for an entry that lasts all day. */
 export type AgendaEntry<Item> = { key: string; date: string; time: string } & (
-  { type: 'class'; item: Item } | { type: 'dayOff'; dayOff: DayOff }
+  { type: 'class'; item: Item } | { type: 'dayOff'; dayOff: DayOff } | { type: 'event'; event: SchoolEvent }
 );
 
 interface AgendaDay<Item> {
@@ -19,13 +20,16 @@ interface AgendaDay<Item> {
 }
 
 function listEntries<Item extends AgendaClass>(
-  { classes, daysOff }: AgendaContent<Item>,
+  { classes, daysOff, events = [] }: AgendaContent<Item>,
   firstDate: string,
 ): AgendaEntry<Item>[] {
   const entries: AgendaEntry<Item>[] = [];
   for (const dayOff of daysOff.filter(({ lastDate }) => lastDate >= firstDate)) {
     const date = dayOff.firstDate > firstDate ? dayOff.firstDate : firstDate;
     entries.push({ type: 'dayOff', key: dayOff.id, date, time: '', dayOff });
+  }
+  for (const event of events) {
+    entries.push({ type: 'event', key: event.id, date: event.date, time: event.time ?? '', event });
   }
   for (const item of classes) {
     entries.push({

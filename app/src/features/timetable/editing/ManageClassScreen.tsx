@@ -6,6 +6,7 @@ import { useScreenParams } from '../../../navigation/useScreenNavigation';
 import { Screen } from '../../../ui/screen/Screen';
 import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
 import { ClassHero } from '../../attendance/ClassHero';
+import { UnseenFamilies } from '../../notifications/UnseenFamilies';
 import { ClassActions } from './ClassActions';
 import { ClassLinks } from './ClassLinks';
 import { ClassMenu } from './ClassMenu';
@@ -31,6 +32,7 @@ export function ManageClassScreen(): ReactElement {
               details={[{ icon: Info, text: item.cancellationReason }]}
             />
             <ClassActions item={item} />
+            {item.status === 'cancelled' && <UnseenFamilies classId={item.id} />}
             <ClassLinks item={item} />
           </>
         )}

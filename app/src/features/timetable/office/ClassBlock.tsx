@@ -41,8 +41,10 @@ export function ClassBlock({ item, height }: { item: ClassSummary; height?: numb
   const textColor = isCancelled ? 'muted' : 'text';
   const statusColor = isCancelled ? 'negative' : 'text';
   const lineCount = height
-    ? Math.floor((height - spacing.sm) / typography.caption.lineHeight)
+    ? Math.floor(Math.round(height - spacing.sm) / typography.caption.lineHeight)
     : DEFAULT_LINE_COUNT;
+  // The time and the name take the first two lines.
+  const detailLines = [statusText, item.roomName, item.teacherName].filter(Boolean).slice(0, lineCount - 2);
   const dateText = formatDate(item.date, 'weekdayLong');
   return (
     <Touchable
@@ -68,20 +70,24 @@ export function ClassBlock({ item, height }: { item: ClassSummary; height?: numb
         color={textColor}
         isStrong
         isStruckThrough={isCancelled}
-        numberOfLines={lineCount > 3 ? 2 : 1}
+        numberOfLines={lineCount - 1 - detailLines.length}
       >
         {item.groupName}
       </Text>
-      {lineCount > 2 && (
-        <Text variant="caption" color={statusColor} isStrong={statusKey !== null} numberOfLines={1}>
-          {statusText ?? item.roomName}
-        </Text>
-      )}
-      {lineCount > 4 && (
-        <Text variant="caption" color={textColor} numberOfLines={1}>
-          {item.teacherName}
-        </Text>
-      )}
+      {detailLines.map((line, index) => {
+        const isStatus = line === statusText;
+        return (
+          <Text
+            key={index}
+            variant="caption"
+            color={isStatus ? statusColor : textColor}
+            isStrong={isStatus}
+            numberOfLines={1}
+          >
+            {line}
+          </Text>
+        );
+      })}
     </Touchable>
   );
 }
