@@ -3,9 +3,11 @@ import { field } from '../core/field';
 import { defineRoute } from '../core/route';
 import { shape, type Infer } from '../core/shape';
 import { balanceShape } from './billing';
+import { childRequestShape } from './enrolment';
 import { childSummaryShape } from './families';
 import { groupSummaryShape } from './groups';
 import { makeupShape } from './makeups';
+import { postSummaryShape } from './posts';
 import { childClassShape, classSummaryShape } from './timetable';
 
 const homeShape = shape.object({
@@ -15,6 +17,8 @@ const homeShape = shape.object({
   lastDate: shape.date,
   balance: balanceShape,
   makeups: shape.array(makeupShape),
+  requests: shape.array(childRequestShape),
+  posts: shape.array(postSummaryShape),
 });
 export type Home = Infer<typeof homeShape>;
 

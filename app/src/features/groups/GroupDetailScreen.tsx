@@ -13,6 +13,8 @@ import { ListRow } from '../../ui/list/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { getVisibleData, QueryView } from '../../ui/state/QueryView';
+import { GroupWaitingList } from '../enrolment/GroupWaitingList';
+import { GroupSeriesSection } from '../timetable/GroupSeriesSection';
 import { GroupActions } from './GroupActions';
 import { GroupChildrenSection } from './GroupChildrenSection';
 import { GroupSummaryCard } from './GroupSummaryCard';
@@ -35,6 +37,7 @@ function GroupContent({ group }: { group: GroupDetail }): ReactElement {
           />
         )}
         <GroupSummaryCard group={group} />
+        {group.isActive && <GroupSeriesSection groupId={groupId} />}
         <List>
           <ListRow
             icon={Table}
@@ -50,6 +53,7 @@ function GroupContent({ group }: { group: GroupDetail }): ReactElement {
         </List>
       </Stack>
       <Stack gap="xl">
+        <GroupWaitingList groupId={groupId} />
         <GroupChildrenSection group={group} />
       </Stack>
     </Columns>

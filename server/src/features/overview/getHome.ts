@@ -2,13 +2,16 @@ import { addDays, type Home } from '@attendance/contract';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { MemberScope } from '../../core/access/memberScope';
 import { selectGuardianBalance } from '../billing';
+import { selectChildRequests } from '../enrolment';
 import { selectCurrentChildren } from '../families';
 import { selectGuardianMakeups } from '../makeups';
+import { selectPostSummaries } from '../posts';
 import { isClassInRange, selectChildClasses } from '../timetable';
 import { parseNestedClass } from './parseNestedClass';
 
 // A week of classes keeps a cached Home correct while the device is offline.
 const SCHEDULE_DAY_COUNT = 7;
+const POST_COUNT = 3;
 
 export async function getHome(scope: MemberScope, guardianId: string): Promise<Home> {
   const lastDate = addDays(scope.today, SCHEDULE_DAY_COUNT);
@@ -30,6 +33,8 @@ export async function getHome(scope: MemberScope, guardianId: string): Promise<H
       jsonArrayFrom(laterClassQuery).as('laterClasses'),
       jsonObjectFrom(selectGuardianBalance(scope, guardianId)).$notNull().as('balance'),
       jsonArrayFrom(selectGuardianMakeups(scope, guardianId)).as('makeups'),
+      jsonArrayFrom(selectChildRequests(scope)).as('requests'),
+      jsonArrayFrom(selectPostSummaries(scope).limit(POST_COUNT)).as('posts'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -3,8 +3,9 @@ import { recordAuditEvent } from '../../core/audit';
 import { lockLedger, transferGuardianPayments } from '../../features/billing';
 import { mergeGuardianRecords } from '../../features/families';
 import { transferNotifications } from '../../features/notifications';
+import { transferSurveyAnswers } from '../../features/posts';
 
-/** Moves the children, payments and notifications of `sourceId`, which has no login, to `targetId`. */
+/** Moves everything that belongs to `sourceId`, which has no login, to `targetId`. */
 export async function mergeGuardians(
   scope: SchoolScope,
   { sourceId, targetId }: { sourceId: string; targetId: string },
@@ -13,5 +14,6 @@ export async function mergeGuardians(
   await mergeGuardianRecords(scope, sourceId, targetId);
   await transferGuardianPayments(scope, sourceId, targetId);
   await transferNotifications(scope, sourceId, targetId);
+  await transferSurveyAnswers(scope, sourceId, targetId);
   await recordAuditEvent(scope, { action: 'guardian_linked', guardianId: targetId });
 }

@@ -1,6 +1,6 @@
 import { addDays, type GroupInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { rebalanceWaitingList } from '../../features/enrolment';
+import { rebalanceWaitingList, rejectOpenRequests } from '../../features/enrolment';
 import { deactivateGroup, updateGroup } from '../../features/groups';
 import { publishChange } from '../../features/notifications';
 import { endGroupClasses } from '../classChanges';
@@ -18,5 +18,6 @@ export async function changeGroup(scope: SchoolScope, groupId: string, input: Gr
 
 export async function archiveGroup(scope: SchoolScope, groupId: string): Promise<void> {
   await deactivateGroup(scope, groupId);
+  await rejectOpenRequests(scope, groupId);
   await endGroupClasses(scope, groupId, addDays(scope.today, -1));
 }

@@ -12,12 +12,14 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
 import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
 import { ChildAttendanceSection } from '../../absences/ChildAttendanceSection';
+import { ChildEnrolments } from '../../enrolment/ChildEnrolments';
+import { useMarkSubjectSeen } from '../../notifications/useMarkSubjectSeen';
 import { ChildGuardiansSection } from '../guardians/ChildGuardiansSection';
 import { useFamiliesMessages } from '../messages';
 import { useAgeText } from '../useAgeText';
 import { ChildActions } from './ChildActions';
 
-function ChildContent({ child }: { child: ChildProfile }): ReactElement {
+function ChildNotices({ child }: { child: ChildProfile }): ReactElement {
   const t = useFamiliesMessages();
   const write = useApiWrite();
   const isAdmin = useAudience() === 'admin';
@@ -35,8 +37,6 @@ function ChildContent({ child }: { child: ChildProfile }): ReactElement {
       {child.safetyNote ? (
         <Notice tone="warning" icon={HeartPulse} title={t('safetyNote')} message={child.safetyNote} />
       ) : null}
-      {isAdmin && <ChildGuardiansSection child={child} />}
-      <ChildAttendanceSection childId={child.id} />
     </>
   );
 }
@@ -46,15 +46,27 @@ export function ChildProfileScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const getAgeText = useAgeText(useSchoolTime().date);
   const { childId } = useScreenParams<'ChildProfile'>();
-  const query = useApiQuery('getChild', { childId }, { isPersisted: useAudience() === 'guardian' });
+  const isAdmin = useAudience() === 'admin';
+  const query = useApiQuery('getChild', { childId }, { isPersisted: !isAdmin });
   const child = getVisibleData(query);
+  useMarkSubjectSeen(childId);
   return (
     <Screen
       title={child?.name ?? t('child')}
       subtitle={child?.birthDate && joinDetails(getAgeText(child.birthDate), formatDate(child.birthDate))}
       actions={child && <ChildActions child={child} />}
     >
-      <QueryView query={query}>{(data) => <ChildContent child={data} />}</QueryView>
+      {/* The sections mount while the profile loads, so that all requests run in parallel. */}
+      {child || query.isLoading ? (
+        <>
+          {child && <ChildNotices child={child} />}
+          {!child?.isArchived && <ChildEnrolments childId={childId} />}
+          {child && isAdmin && <ChildGuardiansSection child={child} />}
+          <ChildAttendanceSection childId={childId} />
+        </>
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
     </Screen>
   );
 }

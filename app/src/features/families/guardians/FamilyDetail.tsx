@@ -9,6 +9,7 @@ import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/state/QueryView';
+import { FamilyBalanceCard } from '../../billing/FamilyBalanceCard';
 import { ChildRow } from '../children/ChildRow';
 import { useFamiliesMessages } from '../messages';
 import { GuardianCard } from './GuardianCard';
@@ -47,6 +48,7 @@ export function FamilyDetail({ guardianId }: { guardianId: string }): ReactEleme
               )}
             </List>
           </Section>
+          <FamilyBalanceCard guardianId={guardianId} />
           {family.otherGuardians.length > 0 && (
             <Section title={t('otherGuardians')}>
               <List>

@@ -2,6 +2,7 @@ import type { Home } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
+import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Columns } from '../../../ui/layout/Columns';
 import { Section } from '../../../ui/layout/Section';
@@ -11,17 +12,34 @@ import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
 import { NoChildrenState } from '../../families/children/NoChildrenState';
 import { MakeupRow } from '../../makeups/MakeupRow';
+import { UnreadChanges } from '../../notifications/UnreadChanges';
+import { PostRow } from '../../posts/PostRow';
+import { LinkedSection } from '../LinkedSection';
+import { HomeBalance } from './HomeBalance';
 import { HomeClasses } from './HomeClasses';
+import { HomeEnrolment } from './HomeEnrolment';
 import { useHomeMessages } from './messages';
 
 function HomeContent({ home }: { home: Home }): ReactElement {
   const t = useHomeMessages();
-  const { makeups } = home;
+  const { openScreen } = useScreenNavigation();
+  const { balance, makeups, posts } = home;
+  const newsSection = posts.length > 0 && (
+    <LinkedSection title={t('news')} linkLabel={t('openNews')} onOpen={() => openScreen('News')}>
+      <List>
+        {posts.map((post) => (
+          <PostRow key={post.id} post={post} />
+        ))}
+      </List>
+    </LinkedSection>
+  );
 
   if (home.children.length === 0) {
     return (
       <>
         <NoChildrenState />
+        {balance.balance !== 0 && <HomeBalance balance={balance} />}
+        {newsSection}
       </>
     );
   }
@@ -31,6 +49,7 @@ function HomeContent({ home }: { home: Home }): ReactElement {
         <HomeClasses home={home} />
       </Stack>
       <Stack gap="xl">
+        <HomeBalance balance={balance} />
         {makeups.length > 0 && (
           <Section title={t('makeups')}>
             <List>
@@ -40,6 +59,8 @@ function HomeContent({ home }: { home: Home }): ReactElement {
             </List>
           </Section>
         )}
+        <HomeEnrolment home={home} />
+        {newsSection}
       </Stack>
     </Columns>
   );
@@ -52,6 +73,7 @@ export function HomeScreen(): ReactElement {
   const query = useApiQuery('getHome', {}, { isPersisted: true });
   return (
     <Screen title={t('title')} subtitle={capitalizeText(formatDate(today, 'weekdayLong'))} width="wide">
+      <UnreadChanges />
       <QueryView query={query}>{(home) => <HomeContent home={home} />}</QueryView>
     </Screen>
   );
