@@ -42,8 +42,8 @@ test('a move keeps past attendance and shortens later rosters', async () => {
 
   const pastRoster = await server.call(admin, 'getRoster', { classId: firstClass!.id });
   const laterRoster = await server.call(admin, 'getRoster', { classId: thirdClass!.id });
-  expect(pastRoster.rows.map(({ status }) => status)).toEqual(['present', 'present', 'present']);
-  expect(laterRoster.rows).toHaveLength(2);
+  expect(pastRoster.entries.map(({ status }) => status)).toEqual(['present', 'present', 'present']);
+  expect(laterRoster.entries).toHaveLength(2);
 });
 
 test('a move charges its month once when billing runs afterwards', async () => {
