@@ -18,3 +18,11 @@ create table invitations (
 );
 create unique index on invitations (school_id, email, role) where guardian_id is null;
 call enable_school_isolation('invitations');
+
+create table invitation_counters (
+  school_id uuid not null references schools,
+  date date not null,
+  mail_count integer not null,
+  primary key (school_id, date)
+);
+call enable_school_isolation('invitation_counters');

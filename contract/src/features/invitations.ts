@@ -7,7 +7,11 @@ import { grantedMembershipShape, teacherGroupIdsField } from './members';
 export const INVITATION_VALID_DAYS = 14;
 export const STAFF_ROLES = ['teacher', 'admin'] as const;
 
-export const invitationsErrors = { invitation_invalid: 404, too_many_invitations: 409 } as const;
+export const invitationsErrors = {
+  invitation_invalid: 404,
+  too_many_invitations: 409,
+  invitation_limit_reached: 409,
+} as const;
 
 export const staffInvitationInput = object({
   email: field.email,
@@ -33,7 +37,11 @@ export const invitationsRoutes = {
     summary: 'E-mail invitations to the given guardians or, without guardianIds, to all not yet invited',
     access: ['admin'],
     input: object({ guardianIds: field.optional(field.list(field.id, 1, 5000)) }),
-    output: shape.object({ invitedCount: shape.integer }),
+    output: shape.object({
+      invitedCount: shape.integer,
+      /** Those left uninvited because the school reached its daily limit. */
+      overLimitCount: shape.integer,
+    }),
   }),
   inviteStaff: defineRoute({
     method: 'POST',

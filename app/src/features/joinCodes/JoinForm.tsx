@@ -1,6 +1,6 @@
 import { joinInput } from '@attendance/contract';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ApiError } from '../../api/apiError';
 import { Button } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -10,9 +10,7 @@ import { Stack } from '../../ui/layout/Stack';
 import { showErrorToast } from '../../ui/overlay/overlayStore';
 import { parseScannedCode } from './joinLinks';
 import { useJoinMessages } from './joinMessages';
-
-// The camera library stays out of a visitor's first download.
-const ScanCodeDialog = lazy(() => import('./ScanCodeDialog'));
+import { ScanCodeDialog } from './ScanCodeDialog';
 
 export function JoinForm({ onSubmit }: { onSubmit: (code: string) => Promise<void> }): ReactElement {
   const t = useJoinMessages();
@@ -35,11 +33,7 @@ export function JoinForm({ onSubmit }: { onSubmit: (code: string) => Promise<voi
       <TextField form={form} name="code" kind="code" label={t('code')} hint={t('codeHint')} />
       <SubmitButton form={form} submitLabel={t('join')} />
       <Button icon={ScanLine} label={t('scan')} onPress={() => setIsScanning(true)} />
-      {isScanning && (
-        <Suspense>
-          <ScanCodeDialog onScan={submitScannedText} onClose={() => setIsScanning(false)} />
-        </Suspense>
-      )}
+      {isScanning && <ScanCodeDialog onScan={submitScannedText} onClose={() => setIsScanning(false)} />}
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/overlay/Dialog';
-import { QrScanner } from '../../ui/qr/QrScanner';
+import { LazyQrScanner } from '../../ui/qr/LazyQrScanner';
 import { useJoinMessages } from './joinMessages';
 
 interface ScanCodeDialogProps {
@@ -9,11 +9,11 @@ interface ScanCodeDialogProps {
   onClose: () => void;
 }
 
-export default function ScanCodeDialog({ onScan, onClose }: ScanCodeDialogProps): ReactElement {
+export function ScanCodeDialog({ onScan, onClose }: ScanCodeDialogProps): ReactElement {
   const t = useJoinMessages();
   return (
     <Dialog title={t('scan')} onClose={onClose}>
-      <QrScanner onScan={onScan} />
+      <LazyQrScanner onScan={onScan} />
       <Button variant="plain" label={t('typeCode')} onPress={onClose} />
     </Dialog>
   );

@@ -1,6 +1,10 @@
+import { ROLES } from '@attendance/contract';
 import type { AppFeature } from '../../navigation/screenDefinition';
 import { SchoolPickerScreen } from './SchoolPickerScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { CreateSchoolScreen } from './setup/CreateSchoolScreen';
+import { SetupBanner } from './setup/SetupBanner';
+import { SetupWizardScreen } from './setup/SetupWizardScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -14,6 +18,14 @@ declare module '../../navigation/screenDefinition' {
 export const schoolsFeature: AppFeature = {
   screens: [
     { name: 'SchoolPicker', path: 'schools', audiences: ['user'], getComponent: () => SchoolPickerScreen },
+    {
+      name: 'CreateSchool',
+      path: 'create-school',
+      audiences: ['user', ...ROLES],
+      getComponent: () => CreateSchoolScreen,
+    },
+    { name: 'SetupWizard', path: 'setup', audiences: ['admin'], getComponent: () => SetupWizardScreen },
     { name: 'Settings', path: 'settings', audiences: ['admin'], getComponent: () => SettingsScreen },
   ],
+  Banner: SetupBanner,
 };

@@ -3,33 +3,44 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { enqueueJobs } from '../../core/jobs/job';
 import { getRenewalColumns, sendInvitationJob } from './invitationMail';
+import { reserveInvitationMails } from './invitationQuota';
+
+interface BulkInvitationResult {
+  invitedCount: number;
+  /** The guardians who were not invited because the school reached `dailyLimit`. */
+  overLimitCount: number;
+  dailyLimit: number;
+}
 
 /**
- * Queues invitations, voiding earlier links, and returns their count.
+ * Queues as many invitations as fit in the school's daily limit, and voids their earlier links.
  * Guardians who have a login, have no e-mail address or are archived are skipped.
+ * It locks the school's invitation counter, so call it after taking group and ledger locks.
  */
 export async function inviteGuardians(
-  { db, now }: SchoolScope,
+  scope: SchoolScope,
   guardianIds: readonly string[],
-): Promise<number> {
+): Promise<BulkInvitationResult> {
+  const { db, now } = scope;
+  const eligibleGuardians = await db
+    .selectFrom('guardians')
+    .select('id')
+    .where(isAnyId('id', guardianIds))
+    .where('userId', 'is', null)
+    .where('email', 'is not', null)
+    .where('archivedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+  const { reservedCount, dailyLimit } = await reserveInvitationMails(scope, eligibleGuardians.length);
+  const invitedIds = eligibleGuardians.slice(0, reservedCount).map(({ id }) => id);
+
   const renewalColumns = getRenewalColumns(now);
   const invitations = await db
     .insertInto('invitations')
     .columns(['guardianId', 'email', 'role', 'expiresAt'])
     .expression(
-      db
-        .selectFrom('guardians')
-        .select([
-          'id',
-          'email',
-          sql.lit('guardian').as('role'),
-          sql`${renewalColumns.expiresAt}::timestamptz`.as('expiresAt'),
-        ])
-        .where(isAnyId('id', guardianIds))
-        .where('userId', 'is', null)
-        .where('email', 'is not', null)
-        .where('archivedAt', 'is', null)
-        .orderBy('id'),
+      sql`select id, email, 'guardian', ${renewalColumns.expiresAt} from guardians
+        where ${isAnyId('id', invitedIds)} and email is not null`,
     )
     .onConflict((conflict) =>
       conflict
@@ -39,7 +50,11 @@ export async function inviteGuardians(
     .returning(['id', 'revision'])
     .execute();
   await enqueueJobs(db, sendInvitationJob, invitations);
-  return invitations.length;
+  return {
+    invitedCount: invitations.length,
+    overLimitCount: eligibleGuardians.length - reservedCount,
+    dailyLimit,
+  };
 }
 
 /**

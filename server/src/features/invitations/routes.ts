@@ -3,6 +3,7 @@ import { allowRole } from '../../core/access/objectRules';
 import { implementMemberRoute, implementPublicRoute } from '../../core/http/implementRoute';
 import { assertRowsExist, loadInvitation } from './access';
 import { inviteGuardians, listUninvitedGuardianIds } from './guardianInvitations';
+import { createQuotaError } from './invitationQuota';
 import { findInvitation } from './redeemInvitation';
 import { inviteStaff, listStaffInvitations, resendInvitation } from './staffInvitations';
 
@@ -11,7 +12,11 @@ export const invitationsRoutes = [
     authorize: (context) => assertRowsExist(context, 'guardians', context.input.guardianIds ?? []),
     handle: async (context) => {
       const guardianIds = context.input.guardianIds ?? (await listUninvitedGuardianIds(context));
-      return { invitedCount: await inviteGuardians(context, guardianIds) };
+      const result = await inviteGuardians(context, guardianIds);
+      if (result.invitedCount === 0 && result.overLimitCount > 0) {
+        throw createQuotaError(result.dailyLimit);
+      }
+      return result;
     },
   }),
 

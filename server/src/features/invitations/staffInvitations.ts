@@ -4,6 +4,7 @@ import { ApiError } from '../../core/errors';
 import { enqueueJobs } from '../../core/jobs/job';
 import { toLocalInstant } from '../../core/timeZone';
 import { getRenewalColumns, sendInvitationJob } from './invitationMail';
+import { reserveOneInvitationMail } from './invitationQuota';
 
 const MAX_OPEN_STAFF_INVITATIONS = 100;
 
@@ -29,6 +30,7 @@ export async function inviteStaff(
   { email, role, groupIds }: Infer<typeof staffInvitationInput>,
 ): Promise<void> {
   const { db, now } = scope;
+  await reserveOneInvitationMail(scope);
   const renewalColumns = { ...getRenewalColumns(now), groupIds: groupIds ?? [] };
   const invitations = await db
     .insertInto('invitations')
@@ -51,7 +53,9 @@ export async function inviteStaff(
   await enqueueJobs(db, sendInvitationJob, invitations);
 }
 
-export async function resendInvitation({ db, now }: SchoolScope, invitationId: string): Promise<void> {
+export async function resendInvitation(scope: SchoolScope, invitationId: string): Promise<void> {
+  const { db, now } = scope;
+  await reserveOneInvitationMail(scope);
   const invitations = await db
     .updateTable('invitations')
     .set(getRenewalColumns(now))

@@ -1,0 +1,52 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { List } from '../../../ui/list/List';
+import { ListRow } from '../../../ui/list/ListRow';
+import { Notice } from '../../../ui/Notice';
+import { QueryView } from '../../../ui/state/QueryView';
+import { useWeeklyTimesText } from '../../groups/useWeeklyTimesText';
+import { AddClassesDialog } from '../../timetable/AddClassesDialog';
+import { useSetupMessages } from './messages';
+import { NextButton, StepScreen, type StepProps } from './StepScreen';
+
+export function ScheduleStep({ onNext, onPrevious }: StepProps): ReactElement {
+  const t = useSetupMessages();
+  const getWeeklyTimesText = useWeeklyTimesText();
+  const groupsQuery = useApiQuery('listGroups', {});
+  const { data: locations } = useApiQuery('listLocations', {});
+  const { data: school } = useApiQuery('getSchool', {});
+  const [selectedGroupId, setSelectedGroupId] = useState<string | null>(null);
+  const hasNoRooms = locations?.every(({ rooms }) => rooms.length === 0);
+  return (
+    <StepScreen
+      step="schedule"
+      onPrevious={onPrevious}
+      nextButton={<NextButton hasData={school?.hasClasses ?? false} onNext={onNext} />}
+    >
+      <QueryView query={groupsQuery}>
+        {(groups) =>
+          groups.length === 0 || hasNoRooms ? (
+            <Notice title={t('scheduleBlockedTitle')} message={t('scheduleBlockedMessage')} />
+          ) : (
+            <List>
+              {groups.map(({ id, name, weeklyTimes }) => (
+                <ListRow
+                  key={id}
+                  icon={weeklyTimes.length > 0 ? CircleCheck : CalendarPlus}
+                  title={name}
+                  subtitle={getWeeklyTimesText(weeklyTimes) || t('addClasses')}
+                  onPress={() => setSelectedGroupId(id)}
+                />
+              ))}
+            </List>
+          )
+        }
+      </QueryView>
+      {selectedGroupId !== null && (
+        <AddClassesDialog groupId={selectedGroupId} onClose={() => setSelectedGroupId(null)} />
+      )}
+    </StepScreen>
+  );
+}
