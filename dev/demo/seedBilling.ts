@@ -1,4 +1,4 @@
-import { addDays, addMonths, getMonth } from '@attendance/contract';
+import { addDays, addMonths, countDaysBetween, getMonth } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../server/src/core/access/schoolScope';
 import { toInstant } from '../../server/src/core/timeZone';
@@ -53,6 +53,7 @@ async function seedMonth(scope: SchoolScope, demo: DemoSchool, monthOffset: numb
     .orderBy(sql`min(groups.first_date)`)
     .orderBy('guardians.name')
     .execute();
+  const paymentDayCount = Math.min(10, countDaysBetween(monthStart, scope.today) + 1);
   const payments = families.map(({ guardianId, userId, amount, chargeIds }, index): PaymentDraft => {
     const shares = userId === null ? PAID_SHARES[index] : undefined;
     return {
@@ -60,7 +61,7 @@ async function seedMonth(scope: SchoolScope, demo: DemoSchool, monthOffset: numb
       chargeIds,
       amount: amount * (shares?.[MONTH_OFFSETS.indexOf(monthOffset)] ?? 1),
       method: index % 4 === 1 ? 'cash' : 'transfer',
-      paidAt: backdateScope(scope, addDays(monthStart, index % 9)).now,
+      paidAt: backdateScope(scope, addDays(monthStart, index % paymentDayCount)).now,
     };
   });
   await recordPayments(

@@ -63,7 +63,12 @@ create table payments (
   guardian_id uuid not null,
   amount integer not null check (amount <> 0),
   -- The sum of this payment's allocations.
-  allocated_amount integer not null default 0 check (allocated_amount between 0 and greatest(amount, 0)),
+  allocated_amount integer not null default 0 check (allocated_amount >= 0),
+  -- The sum of this payment's refund_sources.
+  refunded_amount integer not null default 0 check (refunded_amount >= 0),
+  credit_amount integer not null generated always as (
+    case when status = 'succeeded' and amount > 0 then amount - allocated_amount - refunded_amount else 0 end
+  ) stored check (credit_amount >= 0),
   method payment_method not null,
   status payment_status not null,
   -- The charges that the payer selected. They are covered first.
@@ -88,7 +93,7 @@ create table payments (
 );
 create index on payments (guardian_id);
 create index on payments (school_id, listed_at);
-create index on payments (school_id, guardian_id) where status = 'succeeded' and allocated_amount <> amount;
+create index on payments (school_id, guardian_id) where credit_amount > 0;
 create index on payments (school_id) where flag is not null;
 call enable_school_isolation('payments');
 
@@ -104,12 +109,21 @@ create table allocations (
 create index on allocations (charge_id);
 call enable_school_isolation('allocations');
 
--- A refund has no allocations, so it reduces the sum by its whole amount.
+-- The payments whose credit a refund paid back.
+create table refund_sources (
+  school_id uuid not null,
+  refund_id uuid not null,
+  payment_id uuid not null,
+  amount integer not null check (amount > 0),
+  primary key (refund_id, payment_id),
+  foreign key (school_id, refund_id) references payments (school_id, id),
+  foreign key (school_id, payment_id) references payments (school_id, id)
+);
+create index on refund_sources (payment_id);
+call enable_school_isolation('refund_sources');
+
 create view guardian_credits with (security_invoker) as
-  select guardian_id, sum(amount - allocated_amount) as amount
-  from payments
-  where status = 'succeeded' and allocated_amount <> amount
-  group by guardian_id;
+  select guardian_id, sum(credit_amount) as amount from payments where credit_amount > 0 group by guardian_id;
 grant select on guardian_credits to pg_database_owner;
 
 -- The latest reminder sent to each family.

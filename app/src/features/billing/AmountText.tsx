@@ -36,7 +36,7 @@ export function AmountText({
         {sign + formatAmount(amount)}
       </Text>
       {caption ? (
-        <Text variant="caption" isTabular align="right" color="muted">
+        <Text variant="caption" align="right" color="muted">
           {caption}
         </Text>
       ) : null}

@@ -1,11 +1,11 @@
-import { formatChargeTitle, sumUnpaidAmounts, type Charge } from '@attendance/contract';
+import { sumUnpaidAmounts, type Charge } from '@attendance/contract';
 import type { ReactElement } from 'react';
-import { useLanguage } from '../../i18n/defineMessages';
 import { joinDetails, useFormatters } from '../../i18n/useFormatters';
 import { CheckRow } from '../../ui/controls/CheckRow';
 import { List } from '../../ui/list/List';
 import { AmountText } from './AmountText';
 import { useBillingMessages } from './messages';
+import { useChargeTitle } from './useChargeTitle';
 
 interface ChargeChecklistProps {
   openCharges: Charge[];
@@ -15,7 +15,7 @@ interface ChargeChecklistProps {
 
 export function ChargeChecklist({ openCharges, selectedIds, onToggle }: ChargeChecklistProps): ReactElement {
   const t = useBillingMessages();
-  const language = useLanguage();
+  const getChargeTitle = useChargeTitle();
   const { formatAmount, formatDate } = useFormatters();
   return (
     <List>
@@ -24,7 +24,7 @@ export function ChargeChecklist({ openCharges, selectedIds, onToggle }: ChargeCh
           key={charge.id}
           label={charge.childName}
           description={joinDetails(
-            formatChargeTitle(charge, language),
+            getChargeTitle(charge),
             charge.paidAmount > 0 && t('paidAmount', { amount: formatAmount(charge.paidAmount) }),
           )}
           isChecked={selectedIds.includes(charge.id)}

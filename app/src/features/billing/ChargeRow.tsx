@@ -1,15 +1,15 @@
-import { formatChargeTitle, sumUnpaidAmounts, type Charge } from '@attendance/contract';
+import { sumUnpaidAmounts, type Charge } from '@attendance/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useLanguage } from '../../i18n/defineMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/list/ListRow';
 import { AmountText } from './AmountText';
 import { useBillingMessages } from './messages';
+import { useChargeTitle } from './useChargeTitle';
 
 const STATUS_BADGES = {
   open: { tone: 'accent', icon: Clock },
@@ -29,13 +29,13 @@ export function ChargeStatusBadge({ charge }: { charge: Charge }): ReactElement 
 
 export function ChargeRow({ charge, onPress }: { charge: Charge; onPress?: () => void }): ReactElement {
   const t = useBillingMessages();
-  const language = useLanguage();
+  const getChargeTitle = useChargeTitle();
   const { formatAmount } = useFormatters();
   const isPartlyPaid = charge.status === 'open' && charge.paidAmount > 0;
   return (
     <ListRow
       title={charge.childName}
-      subtitle={formatChargeTitle(charge, language)}
+      subtitle={getChargeTitle(charge)}
       onPress={onPress}
       trailing={
         <AmountText

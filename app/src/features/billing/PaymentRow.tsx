@@ -19,6 +19,11 @@ const STATUS_BADGES = {
   voided: { tone: 'neutral', icon: Ban },
 } as const;
 
+/** Cash and transfers are recorded only once received, so their usual status needs no badge. */
+export function hasPaymentBadges({ method, status }: Payment): boolean {
+  return method === 'online' || status !== 'succeeded';
+}
+
 export function PaymentBadges({ payment }: { payment: Payment }): ReactElement {
   const t = useBillingMessages();
   return (
@@ -53,8 +58,12 @@ export function PaymentRow({ payment, showsPayer, onPress, children }: PaymentRo
         />
       }
     >
-      <PaymentBadges payment={payment} />
-      {children}
+      {hasPaymentBadges(payment) && (
+        <>
+          <PaymentBadges payment={payment} />
+          {children}
+        </>
+      )}
     </ListRow>
   );
 }

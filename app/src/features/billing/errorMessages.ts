@@ -11,8 +11,8 @@ export const billingErrorMessages: Record<keyof typeof billingErrors, Message> =
     pl: 'Do tej grupy nie jest zapisane żadne dziecko.',
   },
   online_payment_not_voidable: {
-    en: 'An online payment cannot be voided. Record a refund instead.',
-    pl: 'Płatności online nie można unieważnić. Zamiast tego zapisz zwrot.',
+    en: 'A confirmed online payment cannot be voided. Record a refund instead.',
+    pl: 'Potwierdzonej płatności online nie można unieważnić. Zamiast tego zapisz zwrot.',
   },
   refund_exceeds_credit: {
     en: 'A refund cannot exceed the credit. Cancel the paid charge first.',

@@ -55,8 +55,8 @@ export const useBillingMessages = defineMessages('billing', {
 
   payByTransfer: { en: 'Pay by transfer', pl: 'Zapłać przelewem' },
   transferHint: {
-    en: 'Keep this title, so that the school knows who paid.',
-    pl: 'Zachowaj ten tytuł, aby szkoła wiedziała, kto płaci.',
+    en: 'The title tells the school who paid.',
+    pl: 'Szkoła rozpozna wpłatę po tytule.',
   },
   recipient: { en: 'Recipient', pl: 'Odbiorca' },
   accountNumber: { en: 'Account number', pl: 'Numer rachunku' },

@@ -25,7 +25,7 @@ export function sumUnpaidAmounts(openCharges: readonly Pick<Charge, 'amount' | '
   return openCharges.reduce((total, { amount, paidAmount }) => total + amount - paidAmount, 0);
 }
 
-/** Real money that an operator handles is corrected by a refund, never by voiding. */
-export function isPaymentVoidable({ method, isSandbox }: Pick<Payment, 'method' | 'isSandbox'>): boolean {
-  return method !== 'online' || isSandbox;
+/** Real money that an operator confirmed is corrected by a refund, never by voiding. */
+export function isPaymentVoidable(payment: Pick<Payment, 'method' | 'status' | 'isSandbox'>): boolean {
+  return payment.method !== 'online' || payment.status !== 'succeeded' || payment.isSandbox;
 }

@@ -5,15 +5,15 @@ import {
   type manualPaymentInput,
   type refundInput,
 } from '@attendance/contract';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
-import type { Payments } from '../../core/db/schema.generated';
 import { ApiError, createValidationError } from '../../core/errors';
 import { toInstant } from '../../core/timeZone';
-import { assertGuardianCharges } from './access';
+import { assertGuardianCharges, loadPayment } from './access';
 import { lockLedger } from './ledger/lockLedger';
-import { recordPayment, recordRefund } from './ledger/recordPayments';
+import { recordPayment } from './ledger/recordPayments';
+import { recordRefund } from './ledger/refunds';
 import { voidPayments } from './ledger/voidPayments';
 
 function resolvePaymentTime({ now, today, school }: SchoolScope, date: string): Date {
@@ -46,11 +46,14 @@ export async function recordManualRefund(
 
 export async function voidManualPayment(
   scope: SchoolScope,
-  payment: Selectable<Payments>,
+  paymentId: string,
   reason: string,
 ): Promise<void> {
+  // The operator can confirm a pending payment at any moment, so its status is read under the lock.
+  await lockLedger(scope);
+  const payment = await loadPayment(scope, paymentId);
   if (!isPaymentVoidable(payment)) {
-    throw new ApiError('online_payment_not_voidable', `Payment ${payment.id} is decided by its operator`);
+    throw new ApiError('online_payment_not_voidable', `Payment ${payment.id} was confirmed by its operator`);
   }
   const voidedCount = await voidPayments(scope, [payment.id], reason);
   if (voidedCount > 0) {

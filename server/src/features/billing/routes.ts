@@ -108,7 +108,7 @@ export const billingRoutes = [
 
   implementMemberRoute(routes.voidPayment, {
     authorize: (context) => loadPayment(context, context.params.paymentId),
-    handle: (context, payment) => voidManualPayment(context, payment, context.input.reason),
+    handle: (context, payment) => voidManualPayment(context, payment.id, context.input.reason),
   }),
 
   implementMemberRoute(routes.resolvePaymentFlag, {

@@ -1,9 +1,8 @@
-import { formatChargeTitle, type Charge } from '@attendance/contract';
+import type { Charge } from '@attendance/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
-import { useLanguage } from '../../../i18n/defineMessages';
 import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { Icon } from '../../../ui/Icon';
 import { Section } from '../../../ui/layout/Section';
@@ -14,6 +13,7 @@ import { requestConfirmation, showToast } from '../../../ui/overlay/overlayStore
 import { QueryView } from '../../../ui/state/QueryView';
 import { Text } from '../../../ui/Text';
 import { AmountText } from '../AmountText';
+import { useChargeTitle } from '../useChargeTitle';
 import { ChargeRow } from '../ChargeRow';
 import { usePaymentTitle } from '../usePaymentTitle';
 import { useAdminBillingMessages } from './messages';
@@ -30,14 +30,14 @@ function CancelChargeRow({
   onClose,
 }: ChargeDialogProps & { appliesToGroup: boolean }): ReactElement {
   const t = useAdminBillingMessages();
-  const language = useLanguage();
+  const getChargeTitle = useChargeTitle();
   const write = useApiWrite();
   const label = t(appliesToGroup ? 'cancelForGroup' : 'cancelCharge');
 
   async function cancelCharge(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t(appliesToGroup ? 'cancelForGroupTitle' : 'cancelChargeTitle', {
-        title: formatChargeTitle(charge, language),
+        title: getChargeTitle(charge),
       }),
       message: t(charge.kind === 'monthly' ? 'cancelMonthlyChargeMessage' : 'cancelChargeMessage'),
       confirmLabel: label,

@@ -1,14 +1,8 @@
-import {
-  formatChargeTitle,
-  isPaymentVoidable,
-  type Payment,
-  type PaymentDetails,
-} from '@attendance/contract';
+import { isPaymentVoidable, type Payment, type PaymentDetails } from '@attendance/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
-import { useLanguage } from '../../../i18n/defineMessages';
 import { CopyButton } from '../../../ui/CopyButton';
 import { Icon } from '../../../ui/Icon';
 import { Section } from '../../../ui/layout/Section';
@@ -18,6 +12,7 @@ import { Notice } from '../../../ui/Notice';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { QueryView } from '../../../ui/state/QueryView';
 import { AmountText } from '../AmountText';
+import { useChargeTitle } from '../useChargeTitle';
 import { PaymentRow } from '../PaymentRow';
 import { useAdminBillingMessages } from './messages';
 import { StatementLinkRow } from './StatementLinkRow';
@@ -25,7 +20,7 @@ import { VoidPaymentDialog } from './VoidPaymentDialog';
 
 function PaymentFacts({ payment, details }: { payment: Payment; details: PaymentDetails }): ReactElement {
   const t = useAdminBillingMessages();
-  const language = useLanguage();
+  const getChargeTitle = useChargeTitle();
   const write = useApiWrite();
   const { flag, note, voidReason, providerReference, allocations } = details;
   return (
@@ -60,7 +55,7 @@ function PaymentFacts({ payment, details }: { payment: Payment; details: Payment
               <ListRow
                 key={charge.id}
                 title={charge.childName}
-                subtitle={formatChargeTitle(charge, language)}
+                subtitle={getChargeTitle(charge)}
                 trailing={<AmountText amount={amount} />}
               />
             ))}

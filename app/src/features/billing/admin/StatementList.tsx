@@ -1,9 +1,8 @@
-import { formatChargeTitle, type StatementEntry } from '@attendance/contract';
+import type { StatementEntry } from '@attendance/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery, useApiQuery } from '../../../api/useApiQuery';
-import { useLanguage } from '../../../i18n/defineMessages';
 import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { IconButton } from '../../../ui/Button';
@@ -11,9 +10,10 @@ import { Section } from '../../../ui/layout/Section';
 import { ListRow } from '../../../ui/list/ListRow';
 import { PagedList } from '../../../ui/list/VirtualList';
 import { AmountText } from '../AmountText';
+import { useChargeTitle } from '../useChargeTitle';
 import { ChargeStatusBadge } from '../ChargeRow';
 import { FamilyBalanceCard } from '../FamilyBalanceCard';
-import { PaymentBadges } from '../PaymentRow';
+import { hasPaymentBadges, PaymentBadges } from '../PaymentRow';
 import { usePaymentTitle } from '../usePaymentTitle';
 import { ChargeDialog } from './ChargeDialog';
 import { useAdminBillingMessages } from './messages';
@@ -27,7 +27,7 @@ interface StatementRowProps {
 
 function StatementRow({ guardianId, entry, onPress }: StatementRowProps): ReactElement {
   const t = useAdminBillingMessages();
-  const language = useLanguage();
+  const getChargeTitle = useChargeTitle();
   const { formatAmount, formatDate } = useFormatters();
   const getPaymentTitle = usePaymentTitle();
   const { charge, payment, change, date, balanceAfter } = entry;
@@ -40,7 +40,7 @@ function StatementRow({ guardianId, entry, onPress }: StatementRowProps): ReactE
     <>
       {charge && (
         <ListRow
-          title={formatChargeTitle(charge, language)}
+          title={getChargeTitle(charge)}
           subtitle={joinDetails(formatDate(date), charge.childName)}
           trailing={<AmountText {...amountProps} amount={change || -charge.amount} />}
           onPress={onPress}
@@ -61,7 +61,7 @@ function StatementRow({ guardianId, entry, onPress }: StatementRowProps): ReactE
           }
           onPress={onPress}
         >
-          {(payment.status !== 'succeeded' || payment.isSandbox) && <PaymentBadges payment={payment} />}
+          {hasPaymentBadges(payment) && <PaymentBadges payment={payment} />}
         </ListRow>
       )}
     </>

@@ -3,34 +3,30 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
-import { isOpenCharge, isSucceededPayment, unpaidAmount } from './expressions';
+import { isOpenCharge, unpaidAmount } from './expressions';
 import { lockLedger } from './lockLedger';
-import { planAllocations, type Allocation, type CreditHolder } from './planAllocations';
+import { planAllocations, type Allocation, type CreditSource } from './planAllocations';
 
-function listCreditHolders({ db }: SchoolScope): Promise<CreditHolder[]> {
-  const holderId = sql.ref<string>('guardianCredits.guardianId');
-  const charges = db
+/** Returns the payments whose credit can cover an open charge, oldest first. */
+function listCreditSources({ db }: SchoolScope): Promise<CreditSource[]> {
+  const openCharges = db
     .selectFrom('childGuardians')
     .innerJoin('charges', 'charges.childId', 'childGuardians.childId')
     .select(['charges.id', unpaidAmount.as('unpaidAmount')])
-    .where('childGuardians.guardianId', '=', holderId)
+    .where('childGuardians.guardianId', '=', sql.ref<string>('payments.guardianId'))
     .where(isOpenCharge);
-  const payments = db
-    .selectFrom('payments')
-    .select(['id', 'chargeIds', sql<number>`amount - allocated_amount`.as('unallocatedAmount')])
-    .where('payments.guardianId', '=', holderId)
-    .where(isSucceededPayment)
-    .whereRef('payments.allocatedAmount', '<', 'payments.amount');
   return db
-    .selectFrom('guardianCredits')
+    .selectFrom('payments')
     .select([
-      sql.ref<number>('guardianCredits.amount').as('creditAmount'),
-      jsonArrayFrom(payments.orderBy('paidAt').orderBy('entryNumber')).as('payments'),
-      jsonArrayFrom(charges.orderBy('dueDate').orderBy('entryNumber')).as('charges'),
+      'id as paymentId',
+      'creditAmount',
+      'chargeIds as namedChargeIds',
+      jsonArrayFrom(openCharges.orderBy('dueDate').orderBy('charges.entryNumber')).as('openCharges'),
     ])
-    .where('guardianCredits.amount', '>', 0)
-    .where((eb) => eb.exists(charges))
-    .orderBy('guardianCredits.guardianId')
+    .where('creditAmount', '>', sql.lit(0))
+    .where((eb) => eb.exists(openCharges))
+    .orderBy('listedAt')
+    .orderBy('entryNumber')
     .execute();
 }
 
@@ -88,7 +84,7 @@ export function releaseAllocations(
  */
 export async function applyCredit(scope: SchoolScope, newPaymentIds: readonly string[] = []): Promise<void> {
   await lockLedger(scope);
-  const allocations = planAllocations(await listCreditHolders(scope), new Set(newPaymentIds));
+  const allocations = planAllocations(await listCreditSources(scope), new Set(newPaymentIds));
   if (allocations.length > 0) {
     await addAllocations(scope, allocations);
   }

@@ -1,10 +1,9 @@
-export interface CreditHolder {
-  /** Less than the sum of the payments' unallocated amounts when the guardian has had a refund. */
+/** A payment with money left over, and the open charges of its payer's children, oldest due first. */
+export interface CreditSource {
+  paymentId: string;
   creditAmount: number;
-  /** Oldest first. */
-  payments: { id: string; unallocatedAmount: number; chargeIds: string[] }[];
-  /** The open charges of the guardian's children, oldest due first. Guardians can share a charge. */
-  charges: { id: string; unpaidAmount: number }[];
+  namedChargeIds: string[];
+  openCharges: { id: string; unpaidAmount: number }[];
 }
 
 export interface Allocation {
@@ -13,35 +12,24 @@ export interface Allocation {
   amount: number;
 }
 
-/** Covers the charges that the payments in `newPaymentIds` name, then each holder's oldest charges. */
-export function planAllocations(holders: CreditHolder[], newPaymentIds: ReadonlySet<string>): Allocation[] {
-  const candidates = holders.flatMap((holder) =>
-    holder.payments.flatMap((payment) =>
-      holder.charges.map((charge) => {
-        const isNamed = newPaymentIds.has(payment.id) && payment.chargeIds.includes(charge.id);
-        return { holder, payment, charge, isNamed };
-      }),
-    ),
+/** Covers the charges that the payments in `newPaymentIds` name, then spends `sources` in order. */
+export function planAllocations(sources: CreditSource[], newPaymentIds: ReadonlySet<string>): Allocation[] {
+  const pairs = sources.flatMap((source) => source.openCharges.map((charge) => ({ source, charge })));
+  const namedPairs = pairs.filter(
+    ({ source, charge }) => newPaymentIds.has(source.paymentId) && source.namedChargeIds.includes(charge.id),
   );
-  const orderedCandidates = [
-    ...candidates.filter(({ isNamed }) => isNamed),
-    ...candidates.filter(({ isNamed }) => !isNamed),
-  ];
 
-  const creditAmounts = new Map<CreditHolder, number>();
-  const unallocatedAmounts = new Map<string, number>();
-  const unpaidAmounts = new Map<string, number>();
+  const creditByPaymentId = new Map<string, number>();
+  const unpaidByChargeId = new Map<string, number>();
   const allocations: Allocation[] = [];
-  for (const { holder, payment, charge } of orderedCandidates) {
-    const creditAmount = creditAmounts.get(holder) ?? holder.creditAmount;
-    const unallocatedAmount = unallocatedAmounts.get(payment.id) ?? payment.unallocatedAmount;
-    const unpaidAmount = unpaidAmounts.get(charge.id) ?? charge.unpaidAmount;
-    const amount = Math.min(creditAmount, unallocatedAmount, unpaidAmount);
+  for (const { source, charge } of [...namedPairs, ...pairs]) {
+    const creditAmount = creditByPaymentId.get(source.paymentId) ?? source.creditAmount;
+    const unpaidAmount = unpaidByChargeId.get(charge.id) ?? charge.unpaidAmount;
+    const amount = Math.min(creditAmount, unpaidAmount);
     if (amount > 0) {
-      allocations.push({ paymentId: payment.id, chargeId: charge.id, amount });
-      creditAmounts.set(holder, creditAmount - amount);
-      unallocatedAmounts.set(payment.id, unallocatedAmount - amount);
-      unpaidAmounts.set(charge.id, unpaidAmount - amount);
+      allocations.push({ paymentId: source.paymentId, chargeId: charge.id, amount });
+      creditByPaymentId.set(source.paymentId, creditAmount - amount);
+      unpaidByChargeId.set(charge.id, unpaidAmount - amount);
     }
   }
   return allocations;

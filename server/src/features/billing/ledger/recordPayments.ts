@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { ApiError, requireFound } from '../../../core/errors';
+import { requireFound } from '../../../core/errors';
 import { publishChange } from '../../notifications';
 import { applyCredit } from './allocations';
 import { issueCharges } from './issueCharges';
@@ -45,25 +45,6 @@ export async function recordPayments(scope: SchoolScope, drafts: readonly Paymen
 export async function recordPayment(scope: SchoolScope, draft: PaymentDraft): Promise<string> {
   const [paymentId] = await recordPayments(scope, [draft]);
   return requireFound(paymentId, 'Payment');
-}
-
-/** Pays `refund.amount` of the guardian's credit back, as a negative entry. */
-export async function recordRefund(
-  scope: SchoolScope,
-  refund: Omit<PaymentDraft, 'chargeIds'>,
-): Promise<string> {
-  await lockLedger(scope);
-  const credit = await scope.db
-    .selectFrom('guardianCredits')
-    .select('amount')
-    .where('guardianId', '=', refund.guardianId)
-    .executeTakeFirst();
-  const creditAmount = credit?.amount ?? 0;
-  if (refund.amount > creditAmount) {
-    const message = `Refund amount ${refund.amount} exceeds the guardian's credit of ${creditAmount}`;
-    throw new ApiError('refund_exceeds_credit', message, { field: 'amount' });
-  }
-  return recordPayment(scope, { ...refund, amount: -refund.amount });
 }
 
 /** Records balances carried over from earlier books. They are not revenue. */

@@ -1,23 +1,9 @@
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
-import { ApiError } from '../../../core/errors';
 import { publishChange } from '../../notifications';
 import { applyCredit, releaseAllocations } from './allocations';
 import { lockLedger } from './lockLedger';
-
-async function assertNoNegativeCredit({ db }: SchoolScope): Promise<void> {
-  const credit = await db
-    .selectFrom('guardianCredits')
-    .selectAll()
-    .where('amount', '<', 0)
-    .executeTakeFirst();
-  if (credit) {
-    throw new ApiError(
-      'payment_already_refunded',
-      `Voiding would leave guardian ${credit.guardianId} with a credit of ${credit.amount}; void the refund first`,
-    );
-  }
-}
+import { assertNotRefunded, releaseRefunds } from './refunds';
 
 /** Returns the number of payments voided. The charges that they covered reopen. */
 export async function voidPayments(
@@ -34,7 +20,8 @@ export async function voidPayments(
     .returning('guardianId')
     .execute();
   await releaseAllocations(scope, 'paymentId', paymentIds);
-  await assertNoNegativeCredit(scope);
+  await releaseRefunds(scope, paymentIds);
+  await assertNotRefunded(scope, paymentIds);
   await applyCredit(scope);
   await publishChange(scope, 'billing', { guardianIds: payments.map(({ guardianId }) => guardianId) });
   return payments.length;
