@@ -121,6 +121,8 @@ export class AttendanceQueue {
   private async deliverRecord(record: JournalRecord): Promise<void> {
     const refusedMarks = await sendRecord(this.services.callApi, this.userId, record);
     // The record overlays the cached rosters, so it stays until they have been refetched.
+    // A fetch already in flight may have read them before the marks were stored.
+    await this.queryClient.cancelQueries({ type: 'active' });
     await this.queryClient.invalidateQueries();
     if (!onlineManager.isOnline()) {
       throw new ApiError('offline');

@@ -1,7 +1,9 @@
+import type { Account } from '@attendance/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { createStore, type StoreApi } from 'zustand';
+import type { Caller } from '../api/apiClient';
 import { PERSISTED_QUERY_LIFETIME_MS } from '../api/useApiQuery';
 import type { Services } from '../services';
 import { getCacheKeyPrefix } from '../session/storageKeys';
@@ -25,6 +27,17 @@ export interface UserStores {
 
 function listRouteNames({ clientState }: PersistedClient): string[] {
   return clientState.queries.map(({ queryKey }) => String(queryKey[0]));
+}
+
+/** The library's default keeps only successful queries, which drops cached data after one failed refetch. */
+function shouldStoreQuery({ meta, state, queryKey }: Query, account: Account | null): boolean {
+  if (meta?.isPersisted !== true || state.data === undefined) {
+    return false;
+  }
+  const { membershipId } = queryKey[2] as Caller;
+  const hasAccess =
+    membershipId === null || Boolean(account?.memberships.some(({ id }) => id === membershipId));
+  return hasAccess && Date.now() - state.dataUpdatedAt < PERSISTED_QUERY_LIFETIME_MS;
 }
 
 function createPersistOptions(
@@ -62,8 +75,7 @@ function createPersistOptions(
     buster: CACHE_VERSION,
     maxAge: PERSISTED_QUERY_LIFETIME_MS,
     dehydrateOptions: {
-      // The default keeps only successful queries, which drops cached data after one failed refetch.
-      shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateQuery: (query) => shouldStoreQuery(query, session.store.getState().account),
       // The journal stores the only mutations that are sent later.
       shouldDehydrateMutation: () => false,
     },

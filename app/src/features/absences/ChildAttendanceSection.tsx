@@ -85,7 +85,7 @@ function SummarySection({ childId, attendance }: SectionProps): ReactElement {
       <List>
         <Card>
           <Row gap="md">
-            <Text variant="figure" isTabular style={{ flexShrink: 0 }}>
+            <Text variant="figure" style={{ flexShrink: 0 }}>
               {formatPercent(percent)}
             </Text>
             <Text variant="secondary" color="muted">

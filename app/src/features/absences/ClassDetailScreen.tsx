@@ -20,6 +20,7 @@ import { BookingCard } from '../makeups/BookingCard';
 import { MakeupPanel } from '../makeups/MakeupPanel';
 import { useMakeupsMessages } from '../makeups/messages';
 import { useGrantMakeups } from '../makeups/useGrantMakeups';
+import { useMarkSubjectSeen } from '../notifications/useMarkSubjectSeen';
 import { useAbsencesMessages } from './messages';
 import { ReportPanel } from './ReportPanel';
 
@@ -89,6 +90,7 @@ export function ClassDetailScreen(): ReactElement {
   const t = useAbsencesMessages();
   const { classId, childId } = useScreenParams<'ClassDetail'>();
   const query = useApiQuery('getFamilyClass', { classId, childId });
+  useMarkSubjectSeen(classId);
   return (
     <Screen title={getVisibleData(query)?.groupName ?? t('title')}>
       <QueryView query={query}>{(familyClass) => <ClassDetail familyClass={familyClass} />}</QueryView>

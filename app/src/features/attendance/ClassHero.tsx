@@ -28,11 +28,12 @@ export function ClassHero({ item, caption, title, details, badge, children }: Cl
   return (
     <HeroCard>
       <Stack gap="none">
-        <Text variant="secondary" isStrong color="onHeroMuted">
+        <Text variant="secondary" isStrong color="highlight">
           {caption}
         </Text>
-        <Text variant="figure" color="onHero" isTabular isStruckThrough={item.status === 'cancelled'}>
-          {`${item.startTime}–${item.endTime}`}
+        <Text variant="figure" color="onHero" isStruckThrough={item.status === 'cancelled'}>
+          {item.startTime}
+          <Text variant="heading" color="onHeroMuted">{` – ${item.endTime}`}</Text>
         </Text>
         {title ? (
           <Text variant="heading" color="onHero" headingLevel={2}>

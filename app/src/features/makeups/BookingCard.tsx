@@ -11,6 +11,7 @@ import { Columns } from '../../ui/layout/Columns';
 import { Row, Stack } from '../../ui/layout/Stack';
 import { requestConfirmation } from '../../ui/overlay/overlayStore';
 import { Text } from '../../ui/Text';
+import { formatTimeRange } from '../timetable/times';
 import { useMakeupsMessages } from './messages';
 import { useIsBookable } from './useIsBookable';
 
@@ -72,8 +73,8 @@ export function BookingCard({ makeup, targetClass, actions }: BookingCardProps):
         />
       </Row>
       <Stack gap="none">
-        <Text variant="heading" isTabular>
-          {`${capitalizeText(formatDate(targetClass.date, 'weekdayShort'))}, ${targetClass.startTime}–${targetClass.endTime}`}
+        <Text variant="heading">
+          {`${capitalizeText(formatDate(targetClass.date, 'weekdayShort'))}, ${formatTimeRange(targetClass)}`}
         </Text>
         <Text>{targetClass.groupName}</Text>
         <Text variant="secondary" color="muted">

@@ -1,9 +1,12 @@
 import type { MakeupSlot } from '@attendance/contract';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
 import { capitalizeText, joinDetails, useFormatters } from '../../i18n/useFormatters';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/list/ListRow';
 import { requestConfirmation, showToast } from '../../ui/overlay/overlayStore';
-import { ClassRow } from '../timetable/ClassRow';
+import { formatTimeRange } from '../timetable/times';
 import { useMakeupsMessages } from './messages';
 
 export function SlotRow({ makeupId, slot }: { makeupId: string; slot: MakeupSlot }): ReactElement {
@@ -14,7 +17,7 @@ export function SlotRow({ makeupId, slot }: { makeupId: string; slot: MakeupSlot
   async function bookSlot(): Promise<void> {
     const summary = [
       slot.groupName,
-      `${capitalizeText(formatDate(slot.date, 'weekdayLong'))}, ${slot.startTime}–${slot.endTime}`,
+      `${capitalizeText(formatDate(slot.date, 'weekdayLong'))}, ${formatTimeRange(slot)}`,
       joinDetails(slot.locationName, slot.address),
     ].join('\n');
     const isConfirmed = await requestConfirmation({
@@ -29,10 +32,10 @@ export function SlotRow({ makeupId, slot }: { makeupId: string; slot: MakeupSlot
   }
 
   return (
-    <ClassRow
-      item={slot}
-      showsDate
-      details={t('freeSeats', { count: slot.freeSeatCount })}
+    <ListRow
+      leading={<IconTile icon={CalendarPlus} tone="accent" />}
+      title={`${capitalizeText(formatDate(slot.date, 'weekdayShort'))}, ${slot.startTime}`}
+      subtitle={`${slot.groupName}\n${joinDetails(slot.locationName, t('freeSeats', { count: slot.freeSeatCount }))}`}
       onPress={bookSlot}
     />
   );

@@ -7,8 +7,8 @@ import {
   cancelEarnedMakeup,
   getNoticeDeadline,
   issueEarnedMakeups,
-  lockChild,
-  lockClasses,
+  lockChildBookings,
+  lockRosters,
   releaseBookings,
   type LockedClass,
 } from '../makeups';
@@ -18,8 +18,8 @@ import { loadParticipation, type Participation } from './access';
 
 async function lockUpcomingClass(scope: MemberScope, participation: Participation): Promise<LockedClass> {
   const { classId, childId } = participation;
-  await lockChild(scope, childId);
-  const lockedClass = requireFound((await lockClasses(scope, [classId]))[0], 'Class');
+  await lockChildBookings(scope, [childId]);
+  const lockedClass = requireFound((await lockRosters(scope, [classId]))[0], 'Class');
   // A concurrent request may have cancelled the child's booking while this one waited for the locks.
   await loadParticipation(scope, participation);
   if (lockedClass.status === 'cancelled') {
@@ -68,7 +68,7 @@ export async function reportAbsenceRange(
   childId: string,
   range: ScheduleRange,
 ): Promise<AbsenceReport> {
-  await lockChild(scope, childId);
+  await lockChildBookings(scope, [childId]);
   const classesInRange = await scope.db
     .selectFrom('classRosters')
     .innerJoin('classes', 'classes.id', 'classRosters.classId')
@@ -76,7 +76,7 @@ export async function reportAbsenceRange(
     .where('classRosters.childId', '=', childId)
     .where(isClassInRange(range))
     .execute();
-  const lockedClasses = await lockClasses(
+  const lockedClasses = await lockRosters(
     scope,
     classesInRange.map(({ id }) => id),
   );

@@ -90,6 +90,35 @@ test.each([
   expect(await getMakeup(makeupId)).toMatchObject({ status });
 });
 
+test('a withdrawal cancels the make-ups of the group from which the child was moved', async () => {
+  const { school, childId, addSlot, earnMakeup, getMakeup } = await createAttendanceScenario(server);
+  const makeupId = await earnMakeup();
+  const { groupId } = await addSlot();
+  const { id: previousEnrolmentId } = await server.db
+    .updateTable('enrolments')
+    .set({ lastDate: '2027-01-19' })
+    .where('childId', '=', childId)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await school.enrolChild(childId, groupId, { firstDate: '2027-01-20', previousEnrolmentId });
+  server.clock.setWarsawTime('2027-01-25');
+
+  await school.runInScope((scope) => cancelUnusedMakeups(scope, childId, groupId));
+
+  expect(await getMakeup(makeupId)).toMatchObject({ status: 'cancelled' });
+});
+
+test("a withdrawal keeps the make-ups of the child's other group", async () => {
+  const { school, childId, addSlot, earnMakeup, getMakeup } = await createAttendanceScenario(server);
+  const makeupId = await earnMakeup();
+  const { groupId } = await addSlot();
+  await school.enrolChild(childId, groupId);
+
+  await school.runInScope((scope) => cancelUnusedMakeups(scope, childId, groupId));
+
+  expect(await getMakeup(makeupId)).toMatchObject({ status: 'available' });
+});
+
 test('moving a missed class later keeps the report and extends the make-up', async () => {
   const { school, classId, earnMakeup, listRecords, getMakeup } = await createAttendanceScenario(server);
   const makeupId = await earnMakeup();

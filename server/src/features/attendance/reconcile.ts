@@ -4,6 +4,7 @@ import { isAnyId } from '../../core/db/queryHelpers';
 import {
   cancelMakeupsWithoutReport,
   extendMakeupsOfMovedClasses,
+  lockChildBookings,
   returnBookingsOfClasses,
   returnRedundantBookings,
 } from '../makeups';
@@ -23,11 +24,7 @@ export async function returnMakeupsOfCancelledClasses(
   await returnBookingsOfClasses(scope, classIds);
 }
 
-/** Drops the reports and bookings of upcoming classes that the children's enrolments no longer allow. */
-export async function reconcileChildAttendance(
-  scope: SchoolScope,
-  childIds: readonly string[],
-): Promise<void> {
+async function dropObsoleteRecords(scope: SchoolScope, childIds: readonly string[]): Promise<void> {
   await returnRedundantBookings(scope, childIds);
   await sql`
     delete from attendance a using classes c
@@ -37,6 +34,15 @@ export async function reconcileChildAttendance(
         where r.class_id = a.class_id and r.child_id = a.child_id and ${isAnyId('r.childId', childIds)})
   `.execute(scope.db);
   await cancelMakeupsWithoutReport(scope, childIds);
+}
+
+/** Drops the reports and bookings of upcoming classes that the children's enrolments no longer allow. */
+export async function reconcileChildAttendance(
+  scope: SchoolScope,
+  childIds: readonly string[],
+): Promise<void> {
+  await lockChildBookings(scope, childIds);
+  await dropObsoleteRecords(scope, childIds);
 }
 
 /** Reports and bookings survive a move, unless the new date changes who is enrolled. */
@@ -49,7 +55,7 @@ export async function reconcileMovedClasses(scope: SchoolScope, classIds: readon
     .where(isAnyId('classId', classIds))
     .union(db.selectFrom('makeups').select('childId').where(isAnyId('targetClassId', classIds)))
     .execute();
-  await reconcileChildAttendance(
+  await dropObsoleteRecords(
     scope,
     children.map(({ childId }) => childId),
   );

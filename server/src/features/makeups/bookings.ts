@@ -4,13 +4,13 @@ import { ApiError } from '../../core/errors';
 import { publishChange } from '../notifications';
 import { loadMakeup } from './access';
 import { cancelMakeup } from './lifecycle';
-import { lockChild, lockClasses } from './locks';
+import { lockChildBookings, lockRosters } from './locks';
 import { isSlotBookable } from './slots';
 
 /** Takes the locks for a change of `makeup` and returns its state under them. */
 async function lockMakeup(scope: MemberScope, makeup: Makeup, classIds: string[] = []): Promise<Makeup> {
-  await lockChild(scope, makeup.childId);
-  await lockClasses(scope, classIds);
+  await lockChildBookings(scope, [makeup.childId]);
+  await lockRosters(scope, classIds);
   await scope.db.selectFrom('makeups').select('id').where('id', '=', makeup.id).forUpdate().execute();
   return loadMakeup(scope, makeup.id);
 }

@@ -18,7 +18,7 @@ export {
   returnBookingsOfClasses,
   returnRedundantBookings,
 } from './lifecycle';
-export { lockChild, lockClasses, type LockedClass } from './locks';
+export { lockChildBookings, lockRosters, type LockedClass } from './locks';
 export { areFreedSeatsTaken } from './seats';
 export { selectGuardianMakeups, selectMakeups, selectOpenMakeups } from './selectMakeups';
 

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { buildExpiryColumns, getMinLastDate, isUnspent } from './expressions';
+import { lockChildBookings } from './locks';
 
 async function cancelMakeups(scope: SchoolScope, condition: RawBuilder<boolean>): Promise<void> {
   await scope.db
@@ -26,12 +27,26 @@ export function cancelMakeup(scope: SchoolScope, makeupId: string): Promise<void
   return cancelMakeups(scope, sql`id = ${makeupId}`);
 }
 
-/** Cancels the make-ups that a child holds for missed classes of one group. */
-export function cancelUnusedMakeups(scope: SchoolScope, childId: string, groupId: string): Promise<void> {
-  return cancelMakeups(
+/** Cancels a child's make-ups for `groupId`, and for the groups from which the child was moved to it. */
+export async function cancelUnusedMakeups(
+  scope: SchoolScope,
+  childId: string,
+  groupId: string,
+): Promise<void> {
+  const groupIds = sql`
+    with recursive chain as (
+      select group_id, previous_enrolment_id from enrolments where child_id = ${childId} and group_id = ${groupId}
+      union
+      select e.group_id, e.previous_enrolment_id from enrolments e join chain on e.id = chain.previous_enrolment_id
+    )
+    select group_id from chain
+    except
+    select group_id from active_enrolments(${scope.today}) where child_id = ${childId} and group_id <> ${groupId}`;
+  await lockChildBookings(scope, [childId]);
+  await cancelMakeups(
     scope,
     sql`child_id = ${childId} and status <> 'expired'
-      and missed_class_id in (select id from classes where group_id = ${groupId})`,
+      and (select group_id from classes where id = makeups.missed_class_id) in (${groupIds})`,
   );
 }
 

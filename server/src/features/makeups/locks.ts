@@ -7,11 +7,18 @@ import type { Classes } from '../../core/db/schema.generated';
 
 export type LockedClass = Pick<Selectable<Classes>, 'id' | 'startsAt' | 'status'>;
 
-export async function lockChild({ db }: SchoolScope, childId: string): Promise<void> {
-  await db.selectFrom('children').select('id').where('id', '=', childId).forNoKeyUpdate().execute();
+/** Unlike FOR UPDATE, this lock lets a transaction that holds a class insert marks for the children. */
+export async function lockChildBookings({ db }: SchoolScope, childIds: readonly string[]): Promise<void> {
+  await db
+    .selectFrom('children')
+    .select('id')
+    .where(isAnyId('id', childIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
-export function lockClasses({ db }: SchoolScope, classIds: readonly string[]): Promise<LockedClass[]> {
+export function lockRosters({ db }: SchoolScope, classIds: readonly string[]): Promise<LockedClass[]> {
   return db
     .selectFrom('classes')
     .select(['id', 'startsAt', 'status'])

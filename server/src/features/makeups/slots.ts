@@ -1,4 +1,4 @@
-import type { Makeup, NoSlotReason, Page } from '@attendance/contract';
+import { LIMITS, type Makeup, type NoSlotReason, type Page } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { fetchPage } from '../../core/db/queryHelpers';
@@ -47,6 +47,30 @@ async function findNoSlotReason(scope: SchoolScope, conditions: SlotConditions):
   return (await scope.db.selectNoFrom(reason.as('reason')).executeTakeFirstOrThrow()).reason;
 }
 
+function fetchSlotPage(
+  scope: SchoolScope,
+  conditions: SlotConditions,
+  offset: number,
+): Promise<Page<SlotRow>> {
+  const { no_free_seat: hasFreeSeat, ...otherConditions } = conditions;
+  // `offset 0` makes PostgreSQL sort first, so it counts seats only until the page is full.
+  const slotIds = sql`
+    select id from (
+      select classes.id, classes.group_id, classes.date, classes.starts_at
+      from classes join groups on groups.id = classes.group_id
+      where ${combineConditions(Object.values(otherConditions))}
+      order by classes.date, classes.starts_at, classes.id offset 0
+    ) classes
+    where ${hasFreeSeat}
+    order by date, starts_at, id limit ${offset + LIMITS.pageSize + 1}`;
+  const query = selectClassSummaries(scope)
+    .select(FREE_SEAT_COUNT.as('freeSeatCount'))
+    .where(sql<boolean>`classes.id = any(array(${slotIds}))`)
+    .orderBy('classes.startsAt')
+    .orderBy('classes.id');
+  return fetchPage(query, offset);
+}
+
 export async function listMakeupSlots(
   scope: SchoolScope,
   makeup: Makeup,
@@ -56,13 +80,7 @@ export async function listMakeupSlots(
     return { items: [], nextOffset: null, noSlotReason: null };
   }
   const conditions = buildSlotConditions(scope, makeup);
-  const query = selectClassSummaries(scope)
-    .select(FREE_SEAT_COUNT.as('freeSeatCount'))
-    .where(combineConditions(Object.values(conditions)))
-    .orderBy('classes.date')
-    .orderBy('classes.startsAt')
-    .orderBy('classes.id');
-  const page = await fetchPage(query, offset);
+  const page = await fetchSlotPage(scope, conditions, offset);
   const hasNoSlot = offset === 0 && page.items.length === 0;
   return { ...page, noSlotReason: hasNoSlot ? await findNoSlotReason(scope, conditions) : null };
 }

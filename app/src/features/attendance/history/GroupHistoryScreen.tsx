@@ -43,9 +43,7 @@ function HistoryToolbar({ history, pageIndex, onPageChange }: HistoryToolbarProp
     <>
       <Row>
         <Stack fills gap="none">
-          <Text variant="figure" isTabular>
-            {formatPercent(history.percent)}
-          </Text>
+          <Text variant="figure">{formatPercent(history.percent)}</Text>
           <Text variant="caption" color="muted">
             {t('overall')}
           </Text>

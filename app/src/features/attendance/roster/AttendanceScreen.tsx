@@ -11,13 +11,17 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
 import { EmptyState } from '../../../ui/state/EmptyState';
 import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme/tokens';
+import { useMarkSubjectSeen } from '../../notifications/useMarkSubjectSeen';
+import { formatTimeRange } from '../../timetable/times';
 import { useRosterQuery, type RosterData } from '../rosterQueries';
 import { buildRosterRows, type RosterRow } from '../rosterRows';
 import { useRosterMessages } from './messages';
 import { RosterChildDialog } from './RosterChildDialog';
 import { RosterFooter } from './RosterFooter';
 import { RosterMenu } from './RosterMenu';
-import { RosterRowView } from './RosterRowView';
+import { EditableRosterRow, ReadOnlyRosterRow } from './RosterRowViews';
 import { RosterToolbar } from './RosterToolbar';
 
 interface RosterListProps {
@@ -44,6 +48,15 @@ function ReadOnlyNotice({ roster }: { roster: Roster }): ReactElement {
   );
 }
 
+function ContactsHint(): ReactElement {
+  const t = useRosterMessages();
+  return (
+    <Text variant="secondary" color="muted" align="center" style={{ marginTop: spacing.lg }}>
+      {t('contactsHint')}
+    </Text>
+  );
+}
+
 const RosterList = memo(function RosterList({ roster, rows, isEditable }: RosterListProps): ReactElement {
   const t = useRosterMessages();
   const isAdmin = useAudience() === 'admin';
@@ -56,14 +69,14 @@ const RosterList = memo(function RosterList({ roster, rows, isEditable }: Roster
         getKey={({ child }) => child.id}
         header={!isEditable && <ReadOnlyNotice roster={roster} />}
         emptyContent={<EmptyState icon={Users} title={t('emptyTitle')} message={t('emptyMessage')} />}
-        renderRow={(row) => (
-          <RosterRowView
-            row={row}
-            isEditable={isEditable}
-            showsAuthor={isAdmin}
-            onOpenChild={setOpenChildId}
-          />
-        )}
+        footer={rows.length > 0 ? <ContactsHint /> : null}
+        renderRow={(row) =>
+          isEditable ? (
+            <EditableRosterRow row={row} showsAuthor={isAdmin} onOpenChild={setOpenChildId} />
+          ) : (
+            <ReadOnlyRosterRow row={row} showsAuthor={isAdmin} onOpenChild={setOpenChildId} />
+          )
+        }
       />
       {openRow && <RosterChildDialog row={openRow} onClose={() => setOpenChildId(null)} />}
     </>
@@ -78,6 +91,7 @@ export function AttendanceScreen(): ReactElement {
   const query = useRosterQuery(classId);
   const data = getVisibleData(query);
   const rows = useRosterRows(data);
+  useMarkSubjectSeen(classId);
 
   if (!data) {
     return (
@@ -92,10 +106,7 @@ export function AttendanceScreen(): ReactElement {
   return (
     <Screen
       title={roster.groupName}
-      subtitle={joinDetails(
-        capitalizeText(formatDate(roster.date, 'weekdayShort')),
-        `${roster.startTime}–${roster.endTime}`,
-      )}
+      subtitle={joinDetails(capitalizeText(formatDate(roster.date, 'weekdayShort')), formatTimeRange(roster))}
       scrolls={false}
       actions={<RosterMenu roster={roster} />}
       toolbar={hasControls && <RosterToolbar classId={classId} rows={rows} />}

@@ -2,17 +2,19 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { formatPhone } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useAudience } from '../../../session/useSession';
 import { ContactButtons } from '../../../ui/ContactButtons';
+import { Card } from '../../../ui/layout/Card';
 import { Section } from '../../../ui/layout/Section';
-import { Row } from '../../../ui/layout/Stack';
+import { Row, Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme/tokens';
+import { useContactText } from '../../families/guardians/useContactText';
 import type { RosterRow } from '../rosterRows';
 import { StatusBadge } from '../StatusBadge';
 import { useRosterMessages } from './messages';
@@ -50,6 +52,7 @@ export function RosterChildDialog({ row, onClose }: RosterChildDialogProps): Rea
   const t = useRosterMessages();
   const isAdmin = useAudience() === 'admin';
   const authorText = useMarkAuthorText(row);
+  const getContactText = useContactText();
   const { child, entry } = row;
   return (
     <Dialog title={child.name} onClose={onClose}>
@@ -65,16 +68,19 @@ export function RosterChildDialog({ row, onClose }: RosterChildDialogProps): Rea
         <Notice tone="negative" icon={HeartPulse} title={t('safetyNote')} message={child.safetyNote} />
       ) : null}
       <Section title={t('guardians')}>
-        <List>
-          {child.guardians.map(({ name, phone, email }, index) => (
-            <ListRow
-              key={index}
-              title={name}
-              subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n') || t('noContact')}
-              actions={<ContactButtons name={name} phone={phone} email={email} />}
-            />
+        <Card style={{ paddingRight: spacing.xs }}>
+          {child.guardians.map((guardian, index) => (
+            <Row key={index} gap="none">
+              <Stack gap="none" fills>
+                <Text isStrong>{guardian.name}</Text>
+                <Text variant="caption" color="muted" selectable>
+                  {getContactText(guardian)}
+                </Text>
+              </Stack>
+              <ContactButtons {...guardian} />
+            </Row>
           ))}
-        </List>
+        </Card>
       </Section>
       {isAdmin && <AdminLinks row={row} onClose={onClose} />}
     </Dialog>

@@ -20,9 +20,7 @@ function Headcount({ classId, rows }: RosterToolbarProps): ReactElement {
   );
   return (
     <Stack gap="none" accessible>
-      <Text variant="heading" isTabular>
-        {t('presentCount', { present: presentCount, total: rows.length })}
-      </Text>
+      <Text variant="heading">{t('presentCount', { present: presentCount, total: rows.length })}</Text>
       <Text variant="caption" color="muted">
         {t('presentCaption')}
       </Text>

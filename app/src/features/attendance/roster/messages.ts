@@ -12,7 +12,10 @@ export const useRosterMessages = defineMessages('roster', {
   safetyNote: { en: 'Safety note', pl: 'Ważna informacja' },
   openChild: { en: '{{name}}: contacts and details', pl: '{{name}}: kontakt i szczegóły' },
   guardians: { en: 'Guardians', pl: 'Opiekunowie' },
-  noContact: { en: 'No contact details', pl: 'Brak danych kontaktowych' },
+  contactsHint: {
+    en: 'Tap a name for the guardians’ contacts.',
+    pl: 'Wybierz imię, aby zobaczyć kontakt do opiekunów.',
+  },
   absenceAndMakeup: { en: 'Absence and make-up', pl: 'Nieobecność i odrabianie' },
   childProfile: { en: 'Child profile', pl: 'Profil dziecka' },
   saveCount: { en: 'Save ({{count}})', pl: 'Zapisz ({{count}})' },

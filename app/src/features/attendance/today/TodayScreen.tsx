@@ -9,6 +9,7 @@ import { List } from '../../../ui/list/List';
 import { Screen } from '../../../ui/screen/Screen';
 import { EmptyState } from '../../../ui/state/EmptyState';
 import { QueryView } from '../../../ui/state/QueryView';
+import { UnreadChanges } from '../../notifications/UnreadChanges';
 import { CurrentClassCard } from './CurrentClassCard';
 import { useTodayMessages } from './messages';
 import { OfflineReadiness } from './OfflineReadiness';
@@ -44,7 +45,7 @@ function DayContent({
   now: LocalInstant;
 }): ReactElement {
   const t = useTodayMessages();
-  const { currentClass, todayClasses, overdueClasses } = planDay(schedule.classes, now);
+  const { currentClass, todayClasses, nextDayClasses, overdueClasses } = planDay(schedule.classes, now);
   const dayOff = schedule.daysOff.find(
     ({ firstDate, lastDate }) => firstDate <= now.date && lastDate >= now.date,
   );
@@ -60,6 +61,11 @@ function DayContent({
         today={now.date}
       />
       <ClassSection title={t('overdue')} classes={overdueClasses} today={now.date} />
+      <ClassSection
+        title={t('comingUp')}
+        classes={nextDayClasses.filter((item) => item !== currentClass)}
+        today={now.date}
+      />
       <OfflineReadiness today={now.date} />
     </>
   );
@@ -72,6 +78,7 @@ export function TodayScreen(): ReactElement {
   const query = useApiQuery('getTeacherSchedule', {}, { isPersisted: true });
   return (
     <Screen title={t('title')} subtitle={capitalizeText(formatDate(now.date, 'weekdayLong'))}>
+      <UnreadChanges />
       <QueryView query={query}>{(schedule) => <DayContent schedule={schedule} now={now} />}</QueryView>
     </Screen>
   );

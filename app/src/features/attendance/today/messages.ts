@@ -8,6 +8,7 @@ export const useTodayMessages = defineMessages('teacherToday', {
   openList: { en: 'Open the list', pl: 'Otwórz listę' },
   todayClasses: { en: 'Today’s classes', pl: 'Dzisiejsze zajęcia' },
   otherClasses: { en: 'Also today', pl: 'Pozostałe dzisiaj' },
+  comingUp: { en: 'Coming up', pl: 'Następne zajęcia' },
   emptyTitle: { en: 'No classes today', pl: 'Dziś nie ma zajęć' },
   overdue: { en: 'Attendance still to take', pl: 'Obecność do uzupełnienia' },
   partlyMarked: { en: 'Partly marked', pl: 'Sprawdzono częściowo' },

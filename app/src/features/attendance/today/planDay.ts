@@ -5,6 +5,8 @@ export interface DayPlan {
   currentClass: TeacherClass | undefined;
   /** Today's classes, `currentClass` included. */
   todayClasses: TeacherClass[];
+  /** The classes of the next date after today that has any. */
+  nextDayClasses: TeacherClass[];
   /** The classes of the past days with a child still unmarked, the latest first. */
   overdueClasses: TeacherClass[];
 }
@@ -18,11 +20,13 @@ export function hasUnmarkedChildren(item: TeacherClass): boolean {
 /** `classes` are in the order of their start. */
 export function planDay(classes: TeacherClass[], now: LocalInstant): DayPlan {
   const firstOverdueDate = addDays(now.date, -ATTENDANCE_LIMITS.prefetchedPastDays);
+  const nextDate = classes.find(({ date }) => date > now.date)?.date;
   return {
     currentClass: classes.find(
       ({ status, endsAt }) => status !== 'cancelled' && Date.parse(endsAt) > Date.parse(now.instant),
     ),
     todayClasses: classes.filter(({ date }) => date === now.date),
+    nextDayClasses: classes.filter(({ date }) => date === nextDate),
     overdueClasses: classes
       .filter((item) => item.date >= firstOverdueDate && item.date < now.date && hasUnmarkedChildren(item))
       .reverse(),

@@ -1,9 +1,11 @@
 import type { MarkStatus } from '@attendance/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
 import { useServices } from '../../../services';
+import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Row, Stack } from '../../../ui/layout/Stack';
@@ -21,7 +23,6 @@ const MIN_NAME_WIDTH = 120;
 
 interface RosterRowViewProps {
   row: RosterRow;
-  isEditable: boolean;
   showsAuthor: boolean;
   onOpenChild: (childId: string) => void;
 }
@@ -55,10 +56,24 @@ function RowNotes({ row, showsAuthor }: Pick<RosterRowViewProps, 'row' | 'showsA
   );
 }
 
+export function ReadOnlyRosterRow({ row, showsAuthor, onOpenChild }: RosterRowViewProps): ReactElement {
+  return (
+    <Touchable onPress={() => onOpenChild(row.child.id)}>
+      <Row gap="md" style={styles.readOnlyRow}>
+        <Avatar name={row.child.name} />
+        <Stack gap="xs" fills>
+          <Text isStrong>{row.child.name}</Text>
+          <RowNotes row={row} showsAuthor={showsAuthor} />
+        </Stack>
+        <Icon source={ChevronRight} color="outline" />
+      </Row>
+    </Touchable>
+  );
+}
+
 /** Each row subscribes to its own draft, so a tap re-renders one row however long the roster is. */
-export const RosterRowView = memo(function RosterRowView({
+export const EditableRosterRow = memo(function EditableRosterRow({
   row,
-  isEditable,
   showsAuthor,
   onOpenChild,
 }: RosterRowViewProps): ReactElement {
@@ -84,7 +99,7 @@ export const RosterRowView = memo(function RosterRowView({
         >
           <Text isStrong>{name}</Text>
         </Touchable>
-        {isEditable && <StatusSegments childName={name} status={status} onSelect={selectStatus} />}
+        <StatusSegments childName={name} status={status} onSelect={selectStatus} />
       </Row>
       <RowNotes row={row} showsAuthor={showsAuthor} />
     </Stack>
@@ -93,5 +108,6 @@ export const RosterRowView = memo(function RosterRowView({
 
 const styles = StyleSheet.create({
   row: { padding: spacing.sm, paddingLeft: spacing.lg },
+  readOnlyRow: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   name: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: size.target },
 });
