@@ -50,9 +50,9 @@ create table charges (
 );
 create unique index charges_monthly_key on charges (child_id, group_id, month)
   where kind = 'monthly' and not is_cancelled_by_withdrawal;
-create index on charges (child_id);
+create index on charges (school_id, child_id);
 create index on charges (school_id, listed_month);
-create index on charges (school_id, due_date) where status = 'open';
+create index on charges (school_id, child_id) where status = 'open';
 call enable_school_isolation('charges');
 
 -- A refund is a succeeded payment with a negative amount.
@@ -91,7 +91,7 @@ create table payments (
   unique (school_id, id),
   foreign key (school_id, guardian_id) references guardians (school_id, id)
 );
-create index on payments (guardian_id);
+create index on payments (school_id, guardian_id);
 create index on payments (school_id, listed_at);
 create index on payments (school_id, guardian_id) where credit_amount > 0;
 create index on payments (school_id) where flag is not null;

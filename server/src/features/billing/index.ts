@@ -18,6 +18,7 @@ export {
   transferGuardianPayments,
   type PaymentDraft,
 } from './ledger/recordPayments';
+export { runWithHashJoins } from './ledger/runWithHashJoins';
 export { voidPayments } from './ledger/voidPayments';
 export { selectCharges } from './reports/chargeLists';
 export {

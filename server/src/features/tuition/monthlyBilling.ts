@@ -6,7 +6,7 @@ import { recordAuditEvent } from '../../core/audit';
 import { fetchPage } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
-import { calculateDueDate, issueMonthlyCharges, lockLedger } from '../billing';
+import { calculateDueDate, issueMonthlyCharges, lockLedger, runWithHashJoins } from '../billing';
 
 interface BillableEnrolment {
   enrolmentId: string;
@@ -80,11 +80,14 @@ export async function previewMonthlyBilling(
     .selectFrom(selectBillableEnrolments(scope, input).as('billable'))
     .innerJoin('children', 'children.id', 'billable.childId')
     .selectAll('billable')
-    .select('children.name as childName');
-  const page = await fetchPage(
-    query.orderBy('groupName').orderBy('childName').orderBy('enrolmentId'),
-    offset,
-  );
+    .select('children.name as childName')
+    .orderBy('groupName')
+    .orderBy('childName')
+    .orderBy('enrolmentId');
+  const { page, totals } = await runWithHashJoins(scope, async () => ({
+    page: await fetchPage(query, offset),
+    totals: await sumPlannedCharges(scope, input),
+  }));
   const chargeCount = sql<number>`(
     select count(*) from charges
     where listed_month = ${`${month}-01`} and kind = 'monthly' and not is_cancelled_by_withdrawal
@@ -94,7 +97,7 @@ export async function previewMonthlyBilling(
     .select(['dueDay', chargeCount.as('existingChargeCount')])
     .executeTakeFirstOrThrow();
   return {
-    ...(await sumPlannedCharges(scope, input)),
+    ...totals,
     items: page.items.map((item) => ({ ...item, amount: calculateDiscountedPrice(item.listPrice, item) })),
     nextOffset: page.nextOffset,
     dueDate: calculateDueDate(month, dueDay, scope.today),
@@ -119,7 +122,7 @@ export async function runMonthlyBilling(
   }
   // Locking before the read keeps a concurrent withdrawal from missing a charge issued here.
   await lockLedger(scope);
-  const enrolments = await selectBillableEnrolments(scope, input).execute();
+  const enrolments = await runWithHashJoins(scope, () => selectBillableEnrolments(scope, input).execute());
   const issued = await issueMonthlyCharges(
     scope,
     enrolments.map((enrolment) => ({

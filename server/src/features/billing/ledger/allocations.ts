@@ -1,32 +1,31 @@
 import { sql, type RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
 import { isOpenCharge, unpaidAmount } from './expressions';
 import { lockLedger } from './lockLedger';
-import { planAllocations, type Allocation, type CreditSource } from './planAllocations';
+import { planAllocations, type Allocation, type AllocationCandidate } from './planAllocations';
+import { runWithHashJoins } from './runWithHashJoins';
 
-/** Returns the payments whose credit can cover an open charge, oldest first. */
-function listCreditSources({ db }: SchoolScope): Promise<CreditSource[]> {
-  const openCharges = db
-    .selectFrom('childGuardians')
-    .innerJoin('charges', 'charges.childId', 'childGuardians.childId')
-    .select(['charges.id', unpaidAmount.as('unpaidAmount')])
-    .where('childGuardians.guardianId', '=', sql.ref<string>('payments.guardianId'))
-    .where(isOpenCharge);
+/** Orders the candidates by the oldest payment, then by the oldest due charge. */
+function listAllocationCandidates({ db }: SchoolScope): Promise<AllocationCandidate[]> {
   return db
     .selectFrom('payments')
+    .innerJoin('childGuardians', 'childGuardians.guardianId', 'payments.guardianId')
+    .innerJoin('charges', 'charges.childId', 'childGuardians.childId')
     .select([
-      'id as paymentId',
-      'creditAmount',
-      'chargeIds as namedChargeIds',
-      jsonArrayFrom(openCharges.orderBy('dueDate').orderBy('charges.entryNumber')).as('openCharges'),
+      'payments.id as paymentId',
+      'payments.creditAmount',
+      'charges.id as chargeId',
+      unpaidAmount.as('unpaidAmount'),
+      sql<boolean>`charges.id = any(payments.charge_ids)`.as('isNamed'),
     ])
-    .where('creditAmount', '>', sql.lit(0))
-    .where((eb) => eb.exists(openCharges))
-    .orderBy('listedAt')
-    .orderBy('entryNumber')
+    .where('payments.creditAmount', '>', sql.lit(0))
+    .where(isOpenCharge)
+    .orderBy('payments.listedAt')
+    .orderBy('payments.entryNumber')
+    .orderBy('charges.dueDate')
+    .orderBy('charges.entryNumber')
     .execute();
 }
 
@@ -84,8 +83,10 @@ export function releaseAllocations(
  */
 export async function applyCredit(scope: SchoolScope, newPaymentIds: readonly string[] = []): Promise<void> {
   await lockLedger(scope);
-  const allocations = planAllocations(await listCreditSources(scope), new Set(newPaymentIds));
-  if (allocations.length > 0) {
-    await addAllocations(scope, allocations);
-  }
+  await runWithHashJoins(scope, async () => {
+    const allocations = planAllocations(await listAllocationCandidates(scope), new Set(newPaymentIds));
+    if (allocations.length > 0) {
+      await addAllocations(scope, allocations);
+    }
+  });
 }

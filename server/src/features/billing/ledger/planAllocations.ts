@@ -1,9 +1,11 @@
-/** A payment with money left over, and the open charges of its payer's children, oldest due first. */
-export interface CreditSource {
+/** A payment with money left over, paired with an open charge of one of its payer's children. */
+export interface AllocationCandidate {
   paymentId: string;
   creditAmount: number;
-  namedChargeIds: string[];
-  openCharges: { id: string; unpaidAmount: number }[];
+  chargeId: string;
+  unpaidAmount: number;
+  /** True when the payer selected the charge. */
+  isNamed: boolean;
 }
 
 export interface Allocation {
@@ -12,24 +14,26 @@ export interface Allocation {
   amount: number;
 }
 
-/** Covers the charges that the payments in `newPaymentIds` name, then spends `sources` in order. */
-export function planAllocations(sources: CreditSource[], newPaymentIds: ReadonlySet<string>): Allocation[] {
-  const pairs = sources.flatMap((source) => source.openCharges.map((charge) => ({ source, charge })));
-  const namedPairs = pairs.filter(
-    ({ source, charge }) => newPaymentIds.has(source.paymentId) && source.namedChargeIds.includes(charge.id),
+/** Covers the charges that the payments in `newPaymentIds` name, then follows the order of `candidates`. */
+export function planAllocations(
+  candidates: AllocationCandidate[],
+  newPaymentIds: ReadonlySet<string>,
+): Allocation[] {
+  const namedCandidates = candidates.filter(
+    ({ isNamed, paymentId }) => isNamed && newPaymentIds.has(paymentId),
   );
-
   const creditByPaymentId = new Map<string, number>();
   const unpaidByChargeId = new Map<string, number>();
   const allocations: Allocation[] = [];
-  for (const { source, charge } of [...namedPairs, ...pairs]) {
-    const creditAmount = creditByPaymentId.get(source.paymentId) ?? source.creditAmount;
-    const unpaidAmount = unpaidByChargeId.get(charge.id) ?? charge.unpaidAmount;
+  for (const candidate of [...namedCandidates, ...candidates]) {
+    const { paymentId, chargeId } = candidate;
+    const creditAmount = creditByPaymentId.get(paymentId) ?? candidate.creditAmount;
+    const unpaidAmount = unpaidByChargeId.get(chargeId) ?? candidate.unpaidAmount;
     const amount = Math.min(creditAmount, unpaidAmount);
     if (amount > 0) {
-      allocations.push({ paymentId: source.paymentId, chargeId: charge.id, amount });
-      creditByPaymentId.set(source.paymentId, creditAmount - amount);
-      unpaidByChargeId.set(charge.id, unpaidAmount - amount);
+      allocations.push({ paymentId, chargeId, amount });
+      creditByPaymentId.set(paymentId, creditAmount - amount);
+      unpaidByChargeId.set(chargeId, unpaidAmount - amount);
     }
   }
   return allocations;
