@@ -43,3 +43,20 @@ test('a mail link switches to the role that was notified and opens the post', as
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /Teacher\. Switch school or role/ })).toBeVisible();
 });
+
+test("a click on the browser's own notification opens the post", async ({ school, openDevice }) => {
+  const page = await openDevice(await school.addGuardian());
+  // The system's notification is outside the page, so this stand-in clicks itself.
+  await page.evaluate(`window.Notification = class extends EventTarget {
+    static permission = 'granted';
+    constructor() {
+      super();
+      queueMicrotask(() => this.dispatchEvent(new Event('click')));
+    }
+    close() {}
+  }; undefined`);
+
+  const post = await publishNews(school);
+
+  await expect(page).toHaveURL(`/posts/${post.id}`);
+});

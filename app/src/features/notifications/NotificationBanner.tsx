@@ -89,6 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
-    boxShadow: `0 8px 32px ${colors.backdrop}`,
+    boxShadow: `0 10px 28px -8px ${colors.backdrop}`,
   },
 }));

@@ -1,12 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
-import { IconButton } from '../../ui/Button';
+import { useScreenNavigation } from '../../navigation/useScreenNavigation';
+import { Button, IconButton } from '../../ui/Button';
 import { List } from '../../ui/list/List';
 import { useNotificationsMessages } from './messages';
 import { NotificationRow } from './NotificationRow';
 import { useOpenNotification } from './useOpenNotification';
 import { useUnreadNotifications } from './useUnreadNotifications';
+
+const MAX_ROW_COUNT = 2;
 
 /** The unread changes to upcoming classes. It renders nothing when there are none. */
 export function UnreadChanges(): ReactElement | null {
@@ -14,16 +17,19 @@ export function UnreadChanges(): ReactElement | null {
   const write = useApiWrite();
   const openNotification = useOpenNotification();
   const { classChanges } = useUnreadNotifications();
+  const { openScreen } = useScreenNavigation();
+  const hiddenCount = classChanges.length - MAX_ROW_COUNT;
   if (classChanges.length === 0) {
     return null;
   }
   return (
     <List>
-      {classChanges.map((item) => (
+      {classChanges.slice(0, MAX_ROW_COUNT).map((item) => (
         <NotificationRow
           key={item.id}
           content={item}
-          bodyLineCount={4}
+          bodyLineCount={2}
+          isCompact
           onPress={() => openNotification(item)}
           actions={
             <IconButton
@@ -34,6 +40,13 @@ export function UnreadChanges(): ReactElement | null {
           }
         />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          label={t('moreNotifications', { count: hiddenCount })}
+          onPress={() => openScreen('Inbox')}
+        />
+      )}
     </List>
   );
 }

@@ -62,7 +62,7 @@ function EventPanel({ post, date }: { post: Post; date: string }): ReactElement 
         <Text isStrong color="onHeroMuted">
           {capitalizeText(formatDate(date, 'weekdayLong'))}
         </Text>
-        <Text variant="figure" isTabular color="onHero">
+        <Text variant="figure" color="onHero">
           {post.eventTime ?? t('allDay')}
         </Text>
       </Stack>

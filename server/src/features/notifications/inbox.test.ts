@@ -80,6 +80,14 @@ test.each([
   expect((await getUnread(guardian)).classChanges).toHaveLength(expectedCount);
 });
 
+test('the cancellation of a restored class is no longer listed as a change', async () => {
+  const { guardian, classId } = await createCancellation();
+
+  await server.db.updateTable('classes').set({ status: 'scheduled' }).where('id', '=', classId).execute();
+
+  expect((await getUnread(guardian)).classChanges).toEqual([]);
+});
+
 test('a preview cannot mark a notification as seen', async () => {
   const { school, guardian, notificationId } = await createCancellation();
   const preview = { ...school.admin, previewGuardianId: guardian.guardianId };

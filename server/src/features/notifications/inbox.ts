@@ -8,7 +8,7 @@ import { requireFound } from '../../core/errors';
 import type { UserScope } from '../../core/http/implementRoute';
 import { MAX_DISPLAYED_BODY_LENGTH } from './notificationDraft';
 
-const MAX_CLASS_CHANGE_COUNT = 10;
+const MAX_CLASS_CHANGE_COUNT = 20;
 
 function isOwnNotification({ member }: MemberScope): RawBuilder<boolean> {
   return member.role === 'guardian'
@@ -60,14 +60,15 @@ export function getUnreadNotifications(
   scope: MemberScope,
   language: Language,
 ): Promise<ApiResult<'getUnreadNotifications'>> {
-  // A moved class matters until both its old and its new date have passed.
-  const hasUpcomingClass = sql<boolean>`exists (
+  // A change matters until both its dates have passed, unless a cancellation or a restore supersedes it.
+  const isStillRelevant = sql<boolean>`exists (
     select from classes
-    where classes.id = any(subject_ids) and greatest(classes.date, classes.original_date) >= ${scope.today})`;
+    where classes.id = any(subject_ids) and greatest(classes.date, classes.original_date) >= ${scope.today}
+      and (classes.status = 'cancelled') = (event = 'class_cancelled'))`;
   const classChanges = selectInboxItems(scope, language)
     .where('seenAt', 'is', null)
     .where('event', 'in', ['class_changed', 'class_cancelled'])
-    .where(hasUpcomingClass)
+    .where(isStillRelevant)
     .limit(MAX_CLASS_CHANGE_COUNT);
   return scope.db
     .selectFrom('notifications')

@@ -45,10 +45,6 @@ export function selectPostSummaries(scope: MemberScope): SelectQueryBuilder<DB, 
     .orderBy('sequenceNumber', 'desc');
 }
 
-export function listLatestPosts(scope: MemberScope, limit: number): Promise<PostSummary[]> {
-  return selectPostSummaries(scope).limit(limit).execute();
-}
-
 export function listPosts(
   scope: MemberScope,
   { type, offset }: { type: PostType | null; offset: number },

@@ -92,7 +92,7 @@ export function PostForm(props: PostFormProps): ReactElement {
       <TextField form={form} name="title" label={t('title')} />
       {type === 'event' && (
         <>
-          <Columns minColumnWidth={155}>
+          <Columns minColumnWidth={180}>
             <DateField form={form} name="eventDate" label={t('eventDate')} />
             <TimeField form={form} name="eventTime" label={t('eventTime')} isOptional />
           </Columns>

@@ -4,14 +4,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../../ui/Button';
 import { TextField } from '../../../ui/form/TextField';
 import type { SchemaForm } from '../../../ui/form/useSchemaForm';
 import { Card } from '../../../ui/layout/Card';
 import { Row, Stack } from '../../../ui/layout/Stack';
+import { spacing, typography } from '../../../ui/theme/tokens';
 import { usePostFormMessages } from './messages';
 
 export const EMPTY_QUESTION: QuestionInput = { text: '', options: ['', ''] };
+
+const FIELD_LABEL_HEIGHT = typography.secondary.lineHeight + spacing.xs;
 
 interface QuestionCardProps {
   form: SchemaForm<PostEditInput>;
@@ -34,7 +38,7 @@ function QuestionCard({ form, index, onRemove }: QuestionCardProps): ReactElemen
     <Card role="group" aria-label={label}>
       <TextField form={form} name={`questions.${index}.text`} label={label} />
       {options.map((_option, optionIndex) => (
-        <Row key={optionIndex} gap="none" align="flex-end">
+        <Row key={optionIndex} gap="none" align="flex-start">
           <Stack fills>
             <TextField
               form={form}
@@ -43,12 +47,14 @@ function QuestionCard({ form, index, onRemove }: QuestionCardProps): ReactElemen
             />
           </Stack>
           {options.length > EMPTY_QUESTION.options.length && (
-            <IconButton
-              icon={X}
-              color="muted"
-              label={t('removeOption', { number: optionIndex + 1 })}
-              onPress={() => setOptions(options.filter((_other, otherIndex) => otherIndex !== optionIndex))}
-            />
+            <View style={{ marginTop: FIELD_LABEL_HEIGHT }}>
+              <IconButton
+                icon={X}
+                color="muted"
+                label={t('removeOption', { number: optionIndex + 1 })}
+                onPress={() => setOptions(options.filter((_other, otherIndex) => otherIndex !== optionIndex))}
+              />
+            </View>
           )}
         </Row>
       ))}
