@@ -1,0 +1,7 @@
+export { parseAmountCell, parsePhoneCell } from './cells/parseNumbers';
+export { detectDateOrder, parseDateCell } from './cells/parseDate';
+export type { Cell, CellResult } from './cells/cell';
+export { matchHeadings, normalizeHeading, type TableSchema } from './columns';
+export { mapInBatches } from './mapInBatches';
+export { getCell, readTable, type Table } from './readTable';
+export type { TableRow } from './rows';
