@@ -1,3 +1,5 @@
+export * from './columns';
+
 export const importsErrors = {} as const;
 
 export const importsRoutes = {};
