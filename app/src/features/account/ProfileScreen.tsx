@@ -35,9 +35,6 @@ function ProfileCard(): ReactElement {
           <Text variant="heading" color="onHero">
             {displayName}
           </Text>
-          <Text variant="secondary" color="onHeroMuted">
-            {phone ? `${email}\n${formatPhone(phone)}` : email}
-          </Text>
         </Stack>
         <IconButton
           variant="highlight"
@@ -46,6 +43,7 @@ function ProfileCard(): ReactElement {
           onPress={() => setIsEditing(true)}
         />
       </Row>
+      <Text color="onHeroMuted">{phone ? `${email}\n${formatPhone(phone)}` : email}</Text>
       {isEditing && <ProfileDialog onClose={() => setIsEditing(false)} />}
     </HeroCard>
   );

@@ -4,9 +4,10 @@ import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useSessionState } from '../../session/useSession';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { HeroCard } from '../../ui/layout/Card';
+import { Card } from '../../ui/layout/Card';
 import { Stack } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
 import { AlternativeAction } from './AlternativeAction';
 import { useAuthMessages } from './messages';
 import { useSignOut } from './useSignOut';
@@ -28,18 +29,20 @@ export function MembershipOffer({ offer, path, acceptLabel, onAccept }: Membersh
   const sessionParams = { next: path, email: offer.email };
   return (
     <>
-      <HeroCard>
-        <Avatar name={offer.schoolName} size={56} />
+      <Card style={{ alignItems: 'center', padding: spacing.xl }}>
+        <Avatar name={offer.schoolName} size={72} />
         <Stack gap="none">
-          <Text variant="secondary" color="onHeroMuted">
+          <Text variant="secondary" color="muted" align="center">
             {t('offerCaption')}
           </Text>
-          <Text variant="title" color="onHero" headingLevel={2}>
+          <Text variant="title" align="center" headingLevel={2}>
             {offer.schoolName}
           </Text>
         </Stack>
-        <Text color="onHeroMuted">{t(`${offer.role}Offer`)}</Text>
-      </HeroCard>
+        <Text color="muted" align="center">
+          {t(`${offer.role}Offer`)}
+        </Text>
+      </Card>
       {account ? (
         <>
           <Button variant="filled" label={acceptLabel} onPress={onAccept} />

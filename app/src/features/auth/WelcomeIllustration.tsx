@@ -74,7 +74,7 @@ function Dancer(): ReactElement {
         stroke={PALETTE.lightSkin}
         strokeWidth={6.5}
       />
-      <Path d="M179 140v45M188 141l19 14-20 11" stroke={PALETTE.lightSkin} strokeWidth={8} />
+      <Path d="M179 140v45M188 141l19 14-20 11" stroke={PALETTE.white} strokeWidth={8} />
       <Path d="M179 181v6M191 164l-5 3" stroke={PALETTE.pink} strokeWidth={8.5} />
       <Path d="M182 104v22" stroke={PALETTE.pink} strokeWidth={22} />
       <Path
@@ -94,6 +94,7 @@ function Swimmer(): ReactElement {
     <G>
       <Path d="m286 168-2 35-6-1M298 168l4 41 6 2" stroke={PALETTE.darkSkin} strokeWidth={9} />
       <Path d="m300 132 18-8 7-17M284 132l-15 8-2 12" stroke={PALETTE.darkSkin} strokeWidth={7} />
+      <Path d="m286 168-.6 11M298 168l1 11M299 132l8-3M285 132l-7 3" stroke={PALETTE.mint} strokeWidth={11} />
       <Path d="M292 136v30" stroke={PALETTE.mint} strokeWidth={23} />
       <Rect x={260} y={149} width={64} height={19} rx={9.5} fill={PALETTE.coral} />
       <Path d="M275 149h10q-3 9 0 19h-10q-4-9 0-19ZM299 149h10q4 9 0 19h-10q3-9 0-19Z" fill={PALETTE.white} />

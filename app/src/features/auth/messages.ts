@@ -3,7 +3,7 @@ import { defineMessages } from '../../i18n/defineMessages';
 export const useAuthMessages = defineMessages('auth', {
   headline: {
     en: 'Classes, attendance and fees in one place',
-    pl: 'Zajęcia, obecności i\u00a0opłaty w\u00a0jednym miejscu',
+    pl: 'Zajęcia, obecności i\u00a0opłaty w\u00a0jednym\u00a0miejscu',
   },
   tagline: {
     en: 'For activity schools and clubs, their teachers and their families.',

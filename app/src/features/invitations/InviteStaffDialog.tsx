@@ -12,14 +12,19 @@ import { GroupSelectField } from '../groups/GroupSelectField';
 import { useRoleDescription } from '../members/messages';
 import { useInvitationsMessages } from './messages';
 
-export function InviteStaffDialog({ onClose }: { onClose: () => void }): ReactElement {
+interface InviteStaffDialogProps {
+  defaultGroupId?: string;
+  onClose: () => void;
+}
+
+export function InviteStaffDialog({ defaultGroupId, onClose }: InviteStaffDialogProps): ReactElement {
   const t = useInvitationsMessages();
   const common = useCommonMessages();
   const getRoleDescription = useRoleDescription();
   const write = useApiWrite();
   const form = useSchemaForm({
     schema: staffInvitationInput,
-    defaultValues: { role: 'teacher' },
+    defaultValues: { role: 'teacher', groupIds: defaultGroupId ? [defaultGroupId] : null },
     onSubmit: async (values) => {
       await write('inviteStaff', values);
       onClose();

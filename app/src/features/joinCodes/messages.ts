@@ -39,7 +39,7 @@ export const useJoinCodesMessages = defineMessages('joinCodes', {
   unlimitedHint: { en: 'Leave empty for no limit.', pl: 'Puste pole oznacza brak limitu.' },
   useCount: { en: 'Joined: {{useCount}}', pl: 'Dołączyło: {{useCount}}' },
   limitedUseCount: { en: 'Joined: {{useCount}} of {{maxUses}}', pl: 'Dołączyło: {{useCount}} z {{maxUses}}' },
-  active: { en: 'Valid until {{date}}', pl: 'Ważny do {{date}}' },
+  active: { en: 'Until {{date}}', pl: 'Do {{date}}' },
   expired: { en: 'Expired', pl: 'Wygasł' },
   exhausted: { en: 'Used up', pl: 'Wykorzystany' },
   qrLabel: { en: 'QR code for {{code}}', pl: 'Kod QR: {{code}}' },

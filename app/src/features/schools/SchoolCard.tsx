@@ -34,7 +34,7 @@ export function SchoolCard({ school }: { school: SchoolDetails }): ReactElement 
             {school.name}
           </Text>
           <Text variant="secondary" color="onHeroMuted">
-            {joinDetails('PLN', LANGUAGE_NAMES[school.language], getTimeZoneName(school.timeZone))}
+            {`${joinDetails(LANGUAGE_NAMES[school.language], 'PLN')}\n${getTimeZoneName(school.timeZone)}`}
           </Text>
         </Stack>
         <IconButton

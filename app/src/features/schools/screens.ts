@@ -3,7 +3,6 @@ import type { AppFeature } from '../../navigation/screenDefinition';
 import { SchoolPickerScreen } from './SchoolPickerScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { CreateSchoolScreen } from './setup/CreateSchoolScreen';
-import { SetupBanner } from './setup/SetupBanner';
 import { SetupWizardScreen } from './setup/SetupWizardScreen';
 
 declare module '../../navigation/screenDefinition' {
@@ -27,5 +26,4 @@ export const schoolsFeature: AppFeature = {
     { name: 'SetupWizard', path: 'setup', audiences: ['admin'], getComponent: () => SetupWizardScreen },
     { name: 'Settings', path: 'settings', audiences: ['admin'], getComponent: () => SettingsScreen },
   ],
-  Banner: SetupBanner,
 };

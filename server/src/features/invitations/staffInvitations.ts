@@ -1,5 +1,6 @@
 import type { Infer, StaffInvitation, staffInvitationInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { enqueueJobs } from '../../core/jobs/job';
 import { toLocalInstant } from '../../core/timeZone';
@@ -64,4 +65,20 @@ export async function resendInvitation(scope: SchoolScope, invitationId: string)
     .returning(['id', 'revision'])
     .execute();
   await enqueueJobs(db, sendInvitationJob, invitations);
+}
+
+/** Deletes the invitations that would restore `membershipIds`, matched by role and account address. */
+export async function revokeStaffInvitations(
+  { db }: SchoolScope,
+  membershipIds: readonly string[],
+): Promise<void> {
+  await db
+    .deleteFrom('invitations')
+    .using('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .where(isAnyId('memberships.id', membershipIds))
+    .whereRef('invitations.email', '=', 'users.email')
+    .whereRef('invitations.role', '=', 'memberships.role')
+    .where('invitations.guardianId', 'is', null)
+    .execute();
 }

@@ -46,7 +46,8 @@ test('a stranger who registers the invited address gets no membership', async ()
 });
 
 test('the invited guardian recovers an address that a stranger registered, and only they see the child', async () => {
-  const { email, token, child } = await inviteFamily();
+  const { school, email, token, child } = await inviteFamily();
+  await school.addCharge(child.id, { amount: 20_000 });
   const stranger = await server.call(null, 'register', {
     displayName: 'Obcy',
     email,
@@ -62,7 +63,10 @@ test('the invited guardian recovers an address that a stranger registered, and o
   const guardian = await server.call(null, 'signIn', { email, password: newPassword });
   const grant = await server.call(guardian, 'acceptInvitation', { token });
 
-  expect(await server.call({ ...guardian, ...grant }, 'listOwnChildren')).toMatchObject([{ id: child.id }]);
+  expect(await server.call({ ...guardian, ...grant }, 'getHome')).toMatchObject({
+    children: [{ id: child.id }],
+    balance: { balance: -20_000 },
+  });
   await expect(server.call({ ...stranger, ...grant }, 'listOwnChildren')).rejects.toMatchObject({
     status: 401,
   });
@@ -173,4 +177,15 @@ test('an invited teacher takes only those of their groups that have no teacher',
     { teacherId: teacher.membershipId },
     { teacherId: existingTeacherId },
   ]);
+});
+
+test('an unused invitation does not readmit a removed teacher', async () => {
+  const school = await server.createSchool();
+  const teacher = await school.addTeacher();
+  await server.call(school.admin, 'inviteStaff', { email: teacher.email, role: 'teacher' });
+  const token = await readMailToken(server, teacher.email, 'invitation');
+
+  await server.call(school.admin, 'removeMember', { userId: teacher.userId });
+
+  await expect(acceptAs(teacher, token)).rejects.toMatchObject(INVALID_INVITATION);
 });

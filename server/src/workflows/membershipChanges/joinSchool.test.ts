@@ -38,12 +38,13 @@ test('a code for two admits two people even if the first enters it twice', async
 test('the group of a guardian code is only suggested', async () => {
   const school = await server.createSchool();
   const group = await school.addGroup();
+  await school.addClass(group.id, school.today);
 
   const guardian = await joinAsNewUser((await createJoinCode(school, { groupId: group.id })).code);
 
   const { memberships } = await server.call(guardian, 'getAccount');
   expect(memberships).toMatchObject([{ role: 'guardian', suggestedGroupId: group.id }]);
-  expect(await server.call(guardian, 'listOwnChildren')).toEqual([]);
+  expect(await server.call(guardian, 'getHome')).toMatchObject({ children: [], classes: [] });
   expect(await server.call(school.admin, 'listGroups')).toMatchObject([
     { enrolledCount: 0, waitingCount: 0 },
   ]);

@@ -2,6 +2,7 @@ import type { Role } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { detachGuardianLogins, ensureGuardianForUser } from '../../features/families';
 import { assignTeacherIfNone, unassignTeachers } from '../../features/groups';
+import { revokeStaffInvitations } from '../../features/invitations';
 import { endMemberships, grantMembership } from '../../features/members';
 import { unassignSubstituteTeachers } from '../../features/timetable';
 
@@ -27,9 +28,10 @@ export async function grantRole(
   return { membershipId };
 }
 
-/** Ends memberships and releases what they held: groups, covered classes and guardian records. */
+/** Ends memberships and releases what they held: invitations, groups, covered classes and guardian records. */
 export async function revokeMemberships(scope: SchoolScope, membershipIds: readonly string[]): Promise<void> {
   const endedMemberships = await endMemberships(scope, membershipIds);
+  await revokeStaffInvitations(scope, membershipIds);
   await unassignTeachers(scope, membershipIds);
   await unassignSubstituteTeachers(scope, membershipIds);
   await detachGuardianLogins(

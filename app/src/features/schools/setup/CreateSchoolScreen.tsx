@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
 import { useLanguage } from '../../../i18n/defineMessages';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
+import { useHasUnsavedChanges } from '../../../ui/form/useHasUnsavedChanges';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { useMembershipEntry } from '../../auth/useMembershipEntry';
 import { useSchoolsMessages } from '../messages';
@@ -19,8 +20,13 @@ export function CreateSchoolScreen(): ReactElement {
     defaultValues: { language, timeZone: DEFAULT_TIME_ZONE },
     onSubmit: async (values) => enterMembership(await write('createSchool', values)),
   });
+  const hasUnsavedChanges = useHasUnsavedChanges(form);
   return (
-    <StepScreen step="school" nextButton={<SubmitButton form={form} submitLabel={t('createSchool')} />}>
+    <StepScreen
+      step="school"
+      hasUnsavedChanges={hasUnsavedChanges}
+      nextButton={<SubmitButton form={form} submitLabel={t('createSchool')} />}
+    >
       <SchoolFields form={form} />
     </StepScreen>
   );

@@ -8,6 +8,7 @@ import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { QueryView } from '../../../ui/state/QueryView';
 import { GroupFormDialog } from '../../groups/GroupFormDialog';
+import { GroupStripe } from '../../groups/GroupStripe';
 import { useLocationsMessages } from '../../locations/messages';
 import { useSetupMessages } from './messages';
 import { NextButton, StepScreen, type StepProps } from './StepScreen';
@@ -32,6 +33,7 @@ export function GroupsStep({ onNext, onPrevious }: StepProps): ReactElement {
               {groups.map((group) => (
                 <ListRow
                   key={group.id}
+                  leading={<GroupStripe groupId={group.id} />}
                   title={group.name}
                   subtitle={joinDetails(
                     locationText('roomCapacity', { count: group.capacity }),

@@ -7,7 +7,6 @@ import { Button } from '../../../ui/Button';
 import { IntegerField } from '../../../ui/form/ParsedField';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
 import { TextField } from '../../../ui/form/TextField';
-import { useDiscardConfirmation } from '../../../ui/form/useDiscardConfirmation';
 import { useHasUnsavedChanges } from '../../../ui/form/useHasUnsavedChanges';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { Columns } from '../../../ui/layout/Columns';
@@ -27,7 +26,6 @@ export function LocationsStep({ onNext, onPrevious }: StepProps): ReactElement {
   const t = useSetupMessages();
   const locationText = useLocationsMessages();
   const write = useApiWrite();
-  const confirmDiscard = useDiscardConfirmation();
   const query = useApiQuery('listLocations', {});
   const [isAdding, setIsAdding] = useState(false);
   const form = useSchemaForm({
@@ -46,16 +44,11 @@ export function LocationsStep({ onNext, onPrevious }: StepProps): ReactElement {
   const hasDraft = useHasUnsavedChanges(form) && !hasLocations;
   const isFormActive = hasDraft || form.formState.isSubmitting;
 
-  async function returnToPreviousStep(): Promise<void> {
-    if (!hasDraft || (await confirmDiscard())) {
-      onPrevious();
-    }
-  }
-
   return (
     <StepScreen
       step="locations"
-      onPrevious={() => void returnToPreviousStep()}
+      onPrevious={onPrevious}
+      hasUnsavedChanges={hasDraft}
       nextButton={
         isFormActive ? <SubmitButton form={form} /> : <NextButton hasData={hasLocations} onNext={onNext} />
       }

@@ -19,8 +19,16 @@ import { StepScreen, type StepProps } from './StepScreen';
 
 const CODE_ROLES = ['guardian', 'teacher'] as const;
 
+/** When exactly one group lacks a teacher, it is the default for an invitation or a teacher's code. */
+function useOnlyUnassignedGroupId(): string | undefined {
+  const { data: groups = [] } = useApiQuery('listGroups', {});
+  const unassignedGroups = groups.filter(({ teacherId }) => teacherId === null);
+  return unassignedGroups.length === 1 ? unassignedGroups[0]?.id : undefined;
+}
+
 function TeachersSection(): ReactElement {
   const t = useSetupMessages();
+  const groupId = useOnlyUnassignedGroupId();
   const { memberships } = useAccount();
   const { schoolId } = useMembership();
   const { data: teachers = [] } = useApiQuery('listTeachers', {});
@@ -43,7 +51,7 @@ function TeachersSection(): ReactElement {
           <ListRow icon={GraduationCap} title={t('teachToo')} onPress={() => setDialog('ownGroups')} />
         )}
       </List>
-      {dialog === 'invite' && <InviteStaffDialog onClose={() => setDialog(null)} />}
+      {dialog === 'invite' && <InviteStaffDialog defaultGroupId={groupId} onClose={() => setDialog(null)} />}
       {dialog === 'ownGroups' && <OwnGroupsDialog onClose={() => setDialog(null)} />}
     </Section>
   );
@@ -52,6 +60,7 @@ function TeachersSection(): ReactElement {
 function JoinCodesSection(): ReactElement {
   const t = useSetupMessages();
   const write = useApiWrite();
+  const groupId = useOnlyUnassignedGroupId();
   const joinCodes = useApiQuery('listJoinCodes', {}).data?.items ?? [];
   const rolesWithoutCode = CODE_ROLES.filter((role) => !joinCodes.some((joinCode) => joinCode.role === role));
   return (
@@ -65,7 +74,7 @@ function JoinCodesSection(): ReactElement {
             key={role}
             icon={Plus}
             title={t(`${role}CodeAction`)}
-            onPress={() => write('createJoinCode', { role })}
+            onPress={() => write('createJoinCode', { role, groupId: role === 'teacher' ? groupId : null })}
           />
         ))}
       </List>

@@ -1,11 +1,12 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { Badge } from '../../../ui/Badge';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/state/QueryView';
+import { GroupStripe } from '../../groups/GroupStripe';
 import { useWeeklyTimesText } from '../../groups/useWeeklyTimesText';
 import { AddClassesDialog } from '../../timetable/AddClassesDialog';
 import { useSetupMessages } from './messages';
@@ -34,11 +35,15 @@ export function ScheduleStep({ onNext, onPrevious }: StepProps): ReactElement {
               {groups.map(({ id, name, weeklyTimes }) => (
                 <ListRow
                   key={id}
-                  icon={weeklyTimes.length > 0 ? CircleCheck : CalendarPlus}
+                  leading={<GroupStripe groupId={id} />}
                   title={name}
-                  subtitle={getWeeklyTimesText(weeklyTimes) || t('addClasses')}
+                  subtitle={getWeeklyTimesText(weeklyTimes)}
                   onPress={() => setSelectedGroupId(id)}
-                />
+                >
+                  {weeklyTimes.length === 0 && (
+                    <Badge tone="accent" icon={CalendarPlus} label={t('addClasses')} />
+                  )}
+                </ListRow>
               ))}
             </List>
           )

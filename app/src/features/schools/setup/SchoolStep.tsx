@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
+import { useHasUnsavedChanges } from '../../../ui/form/useHasUnsavedChanges';
 import { QueryView } from '../../../ui/state/QueryView';
 import { SchoolFields } from '../SchoolFields';
 import { useSchoolUpdateForm } from '../useSchoolUpdateForm';
@@ -17,8 +18,13 @@ function SchoolForm({
 }): ReactElement {
   const common = useCommonMessages();
   const form = useSchoolUpdateForm(school, onNext);
+  const hasUnsavedChanges = useHasUnsavedChanges(form);
   return (
-    <StepScreen step="school" nextButton={<SubmitButton form={form} submitLabel={common('next')} />}>
+    <StepScreen
+      step="school"
+      hasUnsavedChanges={hasUnsavedChanges}
+      nextButton={<SubmitButton form={form} submitLabel={common('next')} />}
+    >
       <SchoolFields form={form} isTimeZoneLocked={school.hasClasses} />
     </StepScreen>
   );

@@ -1,7 +1,9 @@
 import { SETUP_STEP_COUNT } from '@attendance/contract';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Button } from '../../../ui/Button';
+import { useDiscardConfirmation } from '../../../ui/form/useDiscardConfirmation';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Screen } from '../../../ui/screen/Screen';
 import { useSetupMessages } from './messages';
@@ -16,6 +18,8 @@ interface StepScreenProps {
   step: SetupStep;
   nextButton: ReactNode;
   onPrevious?: () => void;
+  /** When true, leaving the step or the wizard asks first. */
+  hasUnsavedChanges?: boolean;
   children: ReactNode;
 }
 
@@ -38,15 +42,34 @@ export function NextButton({
   );
 }
 
-export function StepScreen({ step, nextButton, onPrevious, children }: StepScreenProps): ReactElement {
+export function StepScreen({
+  step,
+  nextButton,
+  onPrevious,
+  hasUnsavedChanges = false,
+  children,
+}: StepScreenProps): ReactElement {
   const t = useSetupMessages();
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+
+  async function leaveStep(navigate: () => void): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      navigate();
+    }
+  }
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => void leaveStep(() => navigation.dispatch(data.action)));
+
   return (
     <Screen
       title={t(`${step}Title`)}
       subtitle={t('progress', { step: SETUP_STEPS.indexOf(step) + 1, stepCount: SETUP_STEP_COUNT })}
       footer={
         <Row align="flex-end" gap="md">
-          {onPrevious && <Button variant="plain" label={t('previous')} onPress={onPrevious} />}
+          {onPrevious && (
+            <Button variant="plain" label={t('previous')} onPress={() => void leaveStep(onPrevious)} />
+          )}
           <Stack fills>{nextButton}</Stack>
         </Row>
       }

@@ -5,8 +5,6 @@ export const useSetupMessages = defineMessages('setup', {
   previous: { en: 'Previous', pl: 'Poprzedni' },
   skip: { en: 'Skip for now', pl: 'Pomiń na razie' },
   finish: { en: 'Finish', pl: 'Zakończ' },
-  bannerTitle: { en: 'Finish setting up the school', pl: 'Dokończ konfigurację szkoły' },
-  resume: { en: 'Continue', pl: 'Kontynuuj' },
 
   schoolTitle: { en: 'Your school', pl: 'Twoja szkoła' },
   schoolDescription: {
