@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { DateField } from '../../ui/form/DateField';
 import { TextField } from '../../ui/form/TextField';
@@ -7,16 +7,19 @@ import { useFamiliesMessages } from './messages';
 
 type ChildValues = FieldValues & Record<'name' | 'birthDate' | 'safetyNote', unknown>;
 
-export function ChildFields<Values extends ChildValues>({
-  form,
-}: {
+interface ChildFieldsProps<Values extends ChildValues> {
   form: SchemaForm<Values>;
-}): ReactElement {
+  /** Extra fields, shown before the safety note. */
+  children?: ReactNode;
+}
+
+export function ChildFields<Values extends ChildValues>({ form, children }: ChildFieldsProps<Values>): ReactElement {
   const t = useFamiliesMessages();
   return (
     <>
       <TextField form={form} name={'name' as Path<Values>} kind="name" label={t('childName')} />
       <DateField form={form} name={'birthDate' as Path<Values>} label={t('birthDate')} />
+{children}
       <TextField
         form={form}
         name={'safetyNote' as Path<Values>}

@@ -39,7 +39,6 @@ export const useFamiliesMessages = defineMessages('families', {
   archivedChildNotice: { en: 'This profile is archived', pl: 'Ten profil jest w archiwum' },
   deleteChildTitle: { en: 'Delete {{name}}?', pl: 'Usunąć profil: {{name}}?' },
   deleteChildMessage: { en: 'This cannot be undone.', pl: 'Tego nie można cofnąć.' },
-  enrolment: { en: 'Enrolment', pl: 'Zapis na zajęcia' },
   group: { en: 'Group', pl: 'Grupa' },
   issueFirstCharge: { en: 'Issue the first charge now', pl: 'Wystaw teraz pierwszą należność' },
   issueFirstChargeHint: {

@@ -23,7 +23,6 @@ function OccupancyMeter({ group }: { group: GroupSummary }): ReactElement {
       <Text
         variant="caption"
         isStrong
-        isTabular
         align="right"
         color={group.waitingCount > 0 ? 'warning' : 'text'}
       >

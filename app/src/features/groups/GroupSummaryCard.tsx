@@ -25,10 +25,6 @@ export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactEleme
   const t = useGroupsMessages();
   const { formatAmount, formatDate } = useFormatters();
   const getOccupancyText = useOccupancyText();
-  const firstDateText = formatDate(group.firstDate);
-  const datesText = group.lastDate
-    ? `${firstDateText} – ${formatDate(group.lastDate)}`
-    : t('startsOn', { date: firstDateText });
   return (
     <HeroCard>
       <Stack gap="none">
@@ -44,7 +40,9 @@ export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactEleme
         <LabelledValue label={t('monthlyPrice')} value={formatAmount(group.monthlyPrice)} />
       </Columns>
       <Columns minColumnWidth={120}>
-        <LabelledValue label={t('dates')} value={datesText} />
+        <LabelledValue label={t('firstDate')} value={formatDate(group.firstDate)} />
+<LabelledValue label={t('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} /></Columns><Columns minColumnWidth={120}>
+<LabelledValue label={t('category')} value={group.category ?? '—'} />
         <LabelledValue label={t('makeupWindow')} value={t('dayCount', { count: group.makeupWindowDays })} />
       </Columns>
     </HeroCard>

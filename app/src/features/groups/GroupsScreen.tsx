@@ -1,5 +1,4 @@
 import { normalizeSearchText, type GroupSummary } from '@attendance/contract';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
@@ -11,7 +10,7 @@ import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/controls/Chips';
 import { SearchInput } from '../../ui/controls/SearchInput';
-import { Stack } from '../../ui/layout/Stack';
+import { Row, Stack } from '../../ui/layout/Stack';
 import { VirtualList } from '../../ui/list/VirtualList';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/state/EmptyState';
@@ -48,27 +47,19 @@ export function GroupsScreen(): ReactElement {
       width="wide"
       scrolls={false}
       primaryAction={{ label: t('addGroup'), icon: Plus, onPress: () => setIsAdding(true) }}
-      actions={
-        <Button
-          variant="plain"
-          icon={CalendarSync}
-          label={t('newSeason')}
-          onPress={() => openScreen('NewSeason')}
-        />
-      }
       toolbar={<SearchInput label={t('search')} onSearch={setSearch} />}
     >
       <VirtualList
         header={
-          <Chips
-            label={t('title')}
+          <Row wraps justify="space-between">
+<Chips label={t('title')}
             options={[
               { value: false, label: t('current') },
               { value: true, label: t('archived') },
             ]}
             value={isArchived}
-            onChange={setIsArchived}
-          />
+            onChange={setIsArchived} />
+<Button variant="plain" label={t('newSeason')} onPress={() => openScreen('NewSeason')} /></Row>
         }
         items={query.data?.filter((group) => matchesSearch(group, search)) ?? []}
         getKey={(group) => group.id}

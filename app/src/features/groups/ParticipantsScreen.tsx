@@ -7,36 +7,25 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { joinDetails } from '../../i18n/useFormatters';
 import { useScreenParams } from '../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../session/useSchoolTime';
-import { ContactButtons } from '../../ui/ContactButtons';
-import { Row, Stack } from '../../ui/layout/Stack';
+import { Stack } from '../../ui/layout/Stack';
 import { VirtualList } from '../../ui/list/VirtualList';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/state/EmptyState';
 import { getVisibleData, QueryView } from '../../ui/state/QueryView';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
-import { useContactText } from '../families/guardians/useContactText';
+import { GuardianContacts } from '../families/guardians/GuardianContacts';
 import { useGroupsMessages } from './messages';
 import { ParticipantRow } from './ParticipantRow';
 
 function ParticipantContacts({ participant }: { participant: Participant }): ReactElement {
-  const getContactText = useContactText();
   return (
-    <Stack gap="sm" style={styles.contacts}>
+    <Stack style={styles.contacts}>
       {participant.safetyNote ? (
         <Notice tone="warning" icon={HeartPulse} title={participant.safetyNote} />
       ) : null}
       {participant.guardians.map((guardian) => (
-        <Row key={guardian.id} gap="none" style={styles.guardian}>
-          <Stack gap="none" fills>
-            <Text variant="secondary">{guardian.name}</Text>
-            <Text variant="caption" color="muted" selectable>
-              {getContactText(guardian)}
-            </Text>
-          </Stack>
-          <ContactButtons {...guardian} />
-        </Row>
+        <GuardianContacts key={guardian.id} guardian={guardian} title={guardian.name} />
       ))}
     </Stack>
   );
@@ -77,5 +66,5 @@ export function ParticipantsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   contacts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  guardian: { marginRight: -spacing.md },
+  
 });

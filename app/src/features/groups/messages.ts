@@ -24,8 +24,8 @@ export const useGroupsMessages = defineMessages('groups', {
   },
   occupancy: { en: '{{enrolledCount}} of {{capacity}}', pl: '{{enrolledCount}} z {{capacity}}' },
   occupancyWithWaiting: {
-    en: '{{enrolledCount}} of {{capacity}}, {{waitingCount}} waiting',
-    pl: '{{enrolledCount}} z {{capacity}}, {{waitingCount}} w kolejce',
+    en: '{{enrolledCount}} of {{capacity}}, {{waitingCount}}\u00a0waiting',
+    pl: '{{enrolledCount}} z {{capacity}}, {{waitingCount}}\u00a0w\u00a0kolejce',
   },
   title: { en: 'Groups', pl: 'Grupy' },
   group: { en: 'Group', pl: 'Grupa' },
@@ -45,7 +45,6 @@ export const useGroupsMessages = defineMessages('groups', {
   noWeeklyTimes: { en: 'No weekly classes', pl: 'Bez stałych terminów' },
   startsOn: { en: 'From {{date}}', pl: 'Od {{date}}' },
   ended: { en: 'Ended', pl: 'Zakończona' },
-  dates: { en: 'Dates', pl: 'Czas trwania' },
   dayCount: {
     en: { one: '{{count}} day', other: '{{count}} days' },
     pl: { one: '{{count}} dzień', few: '{{count}} dni', many: '{{count}} dni' },
@@ -56,7 +55,7 @@ export const useGroupsMessages = defineMessages('groups', {
     en: { one: '{{count}} child', other: '{{count}} children' },
     pl: { one: '{{count}} dziecko', few: '{{count}} dzieci', many: '{{count}} dzieci' },
   },
-  enrolChild: { en: 'Enrol a child', pl: 'Zapisz dziecko' },
+  enrolChild: { en: 'Enrol a child from the list', pl: 'Zapisz dziecko z listy' },
   addNewChild: { en: 'Add a new child', pl: 'Dodaj nowe dziecko' },
   participants: { en: 'Participants', pl: 'Uczestnicy' },
   participantsHint: {

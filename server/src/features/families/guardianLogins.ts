@@ -34,7 +34,8 @@ export async function claimGuardian({ db }: SchoolScope, guardianId: string, use
     .set((eb) => ({
       userId,
       email: eb.ref('users.email'),
-      phone: eb.fn.coalesce('users.phone', 'guardians.phone'),
+      // The profile's number may have been entered by someone else who registered the address.
+      phone: eb.fn.coalesce('guardians.phone', 'users.phone'),
     }))
     .where('users.id', '=', userId)
     .where('guardians.id', '=', guardianId)
@@ -69,9 +70,10 @@ export async function mergeGuardianRecords(
     .returning('phone')
     .executeTakeFirst();
   const { phone } = requireFound(source, 'Guardian');
+  // As in `claimGuardian`, the office's phone number takes precedence over a profile's.
   await db
     .updateTable('guardians')
-    .set({ phone: sql`coalesce(phone, ${phone})` })
+    .set({ phone: sql`case when user_id is null then coalesce(phone, ${phone}) else coalesce(${phone}, phone) end` })
     .where('id', '=', targetId)
     .execute();
   await db.updateTable('guardians').set({ email: null, phone: null }).where('id', '=', sourceId).execute();

@@ -20,8 +20,11 @@ export function selectAbsentees({
         array_agg(date) filter (where not is_attended) as missed_dates,
         coalesce(max(date) filter (where is_attended), '-infinity') as last_attended_date
       from recent_attendance
+      where child_id in (
+        select child_id from recent_attendance where not is_attended
+        group by child_id having count(*) >= ${MIN_MISSED_COUNT}
+      )
       group by child_id
-      having count(*) filter (where not is_attended) >= ${MIN_MISSED_COUNT}
     ) candidates, unnest(missed_dates) as missed_date
     where missed_date > last_attended_date
     group by child_id

@@ -12,7 +12,7 @@ import { dailyAttendance, summarizeAttendance, withRecentAttendance } from './re
 import { isUnmarkedClass } from './unmarkedClasses';
 
 const NEXT_CLASS_COUNT = 5;
-const GROUP_COUNT = 8;
+const GROUP_COUNT = 6;
 const CHART_MONTH_COUNT = 6;
 
 const pendingRequestCount = sql<number>`(select count(*) from enrolment_requests where status = 'pending')`;
@@ -28,14 +28,16 @@ const hasInvitedGuardians = sql<boolean>`(
 
 /** A class in progress still counts as next. */
 function selectNextClasses(scope: SchoolScope): ReturnType<typeof selectClassSummaries> {
-  return selectClassSummaries(scope)
-    .where('classes.date', '>=', scope.today)
-    .where('classes.endsAt', '>', scope.now)
-    .where('classes.status', '!=', 'cancelled')
-    .orderBy('classes.date')
-    .orderBy('classes.startsAt')
-    .orderBy('groups.name')
-    .limit(sql.lit(NEXT_CLASS_COUNT));
+  // Ordering by date alone lets the index scan stop after the first days that hold enough classes.
+  const classIds = scope.db
+    .selectFrom('classes')
+    .select('id')
+    .where('date', '>=', scope.today)
+    .where('endsAt', '>', scope.now)
+    .where('status', '!=', 'cancelled')
+    .orderBy('date')
+    .fetch(NEXT_CLASS_COUNT, 'with ties');
+  return selectClassSummaries(scope).where('classes.id', 'in', classIds).orderBy('classes.startsAt').orderBy('groups.name').limit(sql.lit(NEXT_CLASS_COUNT));
 }
 
 function selectFullestGroups(scope: SchoolScope): ReturnType<typeof selectGroupSummaries> {

@@ -46,7 +46,17 @@ export function AddChildForm({ primaryGuardian, groupId }: AddChildFormProps): R
 
   return (
     <FormScreen title={t('addChild')} form={form}>
-      <ChildFields form={form} />
+      <ChildFields form={form}>
+      <GroupSelectField form={form} name="groupId" label={t('group')} isOptional />
+      {selectedGroupId ? (
+        <SwitchField
+          form={form}
+          name="issuesFirstCharge"
+          label={t('issueFirstCharge')}
+          hint={t('issueFirstChargeHint')}
+        />
+      ) : null}
+</ChildFields>
       {fields.map((field, index) => (
         <Card key={field.id}>
           <Section
@@ -81,15 +91,6 @@ export function AddChildForm({ primaryGuardian, groupId }: AddChildFormProps): R
           hint={guardiansText('inviteHint')}
         />
       )}
-      <GroupSelectField form={form} name="groupId" label={t('group')} isOptional />
-      {selectedGroupId ? (
-        <SwitchField
-          form={form}
-          name="issuesFirstCharge"
-          label={t('issueFirstCharge')}
-          hint={t('issueFirstChargeHint')}
-        />
-      ) : null}
     </FormScreen>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from '../../../ui/Text';
 import { radius } from '../../../ui/theme/tokens';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
 
-const MAX_BAR_HEIGHT = 96;
+const MAX_BAR_HEIGHT = 72;
 const MAX_FONT_SCALE = 1.3;
 
 interface Bar {
@@ -29,7 +29,7 @@ interface BarChartProps {
 export function BarChart({ title, unit, bars, maxValue }: BarChartProps): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row wraps justify="space-between">
         <Text isStrong headingLevel={2}>
           {title}
@@ -70,7 +70,7 @@ export function BarChart({ title, unit, bars, maxValue }: BarChartProps): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
+  
   bar: {
     width: '80%',
     maxWidth: 48,

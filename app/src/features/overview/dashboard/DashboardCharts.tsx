@@ -2,7 +2,7 @@ import type { Dashboard } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useLanguage } from '../../../i18n/defineMessages';
 import { formatPercent, useFormatters } from '../../../i18n/useFormatters';
-import { Columns } from '../../../ui/layout/Columns';
+import { Stack } from '../../../ui/layout/Stack';
 import { BarChart } from './BarChart';
 import { useDashboardMessages } from './messages';
 
@@ -60,9 +60,9 @@ export function DashboardCharts({ dashboard }: { dashboard: Dashboard }): ReactE
     return null;
   }
   return (
-    <Columns minColumnWidth={380} gap="xl">
+    <Stack>
       <AttendanceChart weeks={weeklyAttendance} />
       <RevenueChart months={monthlyRevenue} />
-    </Columns>
+    </Stack>
   );
 }

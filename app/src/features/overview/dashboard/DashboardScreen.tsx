@@ -107,11 +107,8 @@ export function DashboardScreen(): ReactElement {
               <Stack gap="xl">
                 <NextStepsSection dashboard={dashboard} />
                 <AttentionSection dashboard={dashboard} />
-              </Stack>
-              <NextClassesSection classes={dashboard.nextClasses} />
-            </Columns>
-            <DashboardCharts dashboard={dashboard} />
-            <GroupsSection groups={dashboard.fullestGroups} />
+              <NextClassesSection classes={dashboard.nextClasses} /></Stack>
+<Stack gap="xl"><DashboardCharts dashboard={dashboard} /><GroupsSection groups={dashboard.fullestGroups} /></Stack></Columns>
           </>
         )}
       </QueryView>

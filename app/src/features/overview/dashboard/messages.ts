@@ -14,8 +14,8 @@ export const useDashboardMessages = defineMessages('dashboard', {
   attention: { en: 'Needs attention', pl: 'Wymaga uwagi' },
   nothingToDo: { en: 'Nothing is waiting for you', pl: 'Nic nie czeka na Twoją decyzję' },
   requestsHint: {
-    en: 'Approve, reject or put on the waiting list',
-    pl: 'Przyjmij, odrzuć lub wpisz na listę rezerwową',
+    en: 'Waiting for your decision',
+    pl: 'Czekają na decyzję',
   },
   offers: { en: 'Offers of a place', pl: 'Oferty miejsc' },
   offersHint: {
@@ -29,8 +29,8 @@ export const useDashboardMessages = defineMessages('dashboard', {
   unmarkedClasses: { en: 'Unmarked classes', pl: 'Niesprawdzona obecność' },
   unmarkedClassesHint: { en: 'In the last 14 days', pl: 'Zajęcia z ostatnich 14 dni' },
   noUnmarkedClasses: { en: 'Every class has been marked', pl: 'Obecność sprawdzono na wszystkich zajęciach' },
-  absentees: { en: 'Children missing classes', pl: 'Dzieci opuszczające zajęcia' },
-  absenteesHint: { en: 'Missed their last three classes', pl: 'Nieobecne na trzech ostatnich' },
+  absentees: { en: 'Children missing classes', pl: 'Nieobecne dzieci' },
+  absenteesHint: { en: 'Missed their last three classes', pl: 'Opuściły 3 ostatnie zajęcia' },
   noAbsentees: {
     en: 'No child has missed three classes in a row',
     pl: 'Żadne dziecko nie opuściło trzech zajęć z rzędu',

@@ -10,9 +10,10 @@ import { Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
 import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
+import { size } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { NoChildrenState } from '../../families/children/NoChildrenState';
 import { MakeupRow } from '../../makeups/MakeupRow';
-import { UnreadChanges } from '../../notifications/UnreadChanges';
 import { PostRow } from '../../posts/PostRow';
 import { LinkedSection } from '../LinkedSection';
 import { HomeBalance } from './HomeBalance';
@@ -23,6 +24,7 @@ import { useHomeMessages } from './messages';
 function HomeContent({ home }: { home: Home }): ReactElement {
   const t = useHomeMessages();
   const { openScreen } = useScreenNavigation();
+  const { isWide } = useLayout();
   const { balance, makeups, posts } = home;
   const newsSection = posts.length > 0 && (
     <LinkedSection title={t('news')} linkLabel={t('openNews')} onOpen={() => openScreen('News')}>
@@ -44,12 +46,10 @@ function HomeContent({ home }: { home: Home }): ReactElement {
     );
   }
   return (
-    <Columns minColumnWidth={380} gap="xl">
-      <Stack gap="xl">
-        <HomeClasses home={home} />
-      </Stack>
-      <Stack gap="xl">
-        <HomeBalance balance={balance} />
+    <Columns minColumnWidth={isWide ? 300 : size.column} gap="xl">
+      <HomeClasses home={home}>{!isWide && <HomeBalance balance={balance} />}</HomeClasses>
+<Stack gap="xl">
+{isWide && <HomeBalance balance={balance} />}
         {makeups.length > 0 && (
           <Section title={t('makeups')}>
             <List>
@@ -73,7 +73,7 @@ export function HomeScreen(): ReactElement {
   const query = useApiQuery('getHome', {}, { isPersisted: true });
   return (
     <Screen title={t('title')} subtitle={capitalizeText(formatDate(today, 'weekdayLong'))} width="wide">
-      <UnreadChanges />
+      
       <QueryView query={query}>{(home) => <HomeContent home={home} />}</QueryView>
     </Screen>
   );

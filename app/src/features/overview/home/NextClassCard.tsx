@@ -22,7 +22,7 @@ function useDayText({ date, startsAt }: ChildClass, now: LocalInstant): string {
   const t = useHomeMessages();
   const { formatDate } = useFormatters();
   if (date === now.date) {
-    return t(startsAt <= now.instant ? 'inProgress' : 'nextClass');
+    return t(startsAt <= now.instant ? 'inProgress' : 'today');
   }
   const dateText = formatDate(date, 'weekdayLong');
   return date === addDays(now.date, 1) ? joinDetails(t('tomorrow'), dateText) : capitalizeText(dateText);

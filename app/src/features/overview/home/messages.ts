@@ -5,7 +5,7 @@ export const useHomeMessages = defineMessages('home', {
   today: { en: 'Today', pl: 'Dzisiaj' },
   tomorrow: { en: 'Tomorrow', pl: 'Jutro' },
   inProgress: { en: 'In progress', pl: 'Trwają teraz' },
-  nextClass: { en: 'Next class', pl: 'Najbliższe zajęcia' },
+  alsoToday: { en: 'Also today', pl: 'Również dzisiaj' },
   noClassesToday: { en: 'No classes today', pl: 'Dzisiaj nie ma zajęć' },
   nextClasses: { en: 'Coming up', pl: 'Wkrótce' },
   outdatedSchedule: {
