@@ -13,13 +13,16 @@ interface ChildFieldsProps<Values extends ChildValues> {
   children?: ReactNode;
 }
 
-export function ChildFields<Values extends ChildValues>({ form, children }: ChildFieldsProps<Values>): ReactElement {
+export function ChildFields<Values extends ChildValues>({
+  form,
+  children,
+}: ChildFieldsProps<Values>): ReactElement {
   const t = useFamiliesMessages();
   return (
     <>
       <TextField form={form} name={'name' as Path<Values>} kind="name" label={t('childName')} />
       <DateField form={form} name={'birthDate' as Path<Values>} label={t('birthDate')} />
-{children}
+      {children}
       <TextField
         form={form}
         name={'safetyNote' as Path<Values>}

@@ -20,7 +20,10 @@ export function GroupChildrenSection({ group }: { group: GroupDetail }): ReactEl
   const [selectedChildId, setSelectedChildId] = useState<string | null>(null);
   const isOpen = group.isActive && (group.lastDate === null || group.lastDate >= today);
   return (
-    <Section title={t('children')} description={group.participants.length === 0 ? t('noParticipants') : undefined}>
+    <Section
+      title={t('children')}
+      description={group.participants.length === 0 ? t('noParticipants') : undefined}
+    >
       <List>
         {group.participants.map((participant) => (
           <ParticipantRow
@@ -32,10 +35,24 @@ export function GroupChildrenSection({ group }: { group: GroupDetail }): ReactEl
           />
         ))}
         {isOpen && <ListRow icon={Search} title={t('enrolChild')} onPress={() => setIsPickerOpen(true)} />}
-        {isOpen && group.enrolledCount < group.capacity && <ListRow icon={Plus} title={t('addNewChild')} onPress={() => openScreen('AddChild', { groupId: group.id })} />}
+        {isOpen && group.enrolledCount < group.capacity && (
+          <ListRow
+            icon={Plus}
+            title={t('addNewChild')}
+            onPress={() => openScreen('AddChild', { groupId: group.id })}
+          />
+        )}
       </List>
-      {isPickerOpen && <ChildPickerDialog title={t('enrolChild')} onSelect={(child) => setSelectedChildId(child.id)} onClose={() => setIsPickerOpen(false)} />}
-      {selectedChildId !== null && <PlacementDialog childId={selectedChildId} group={group} onClose={() => setSelectedChildId(null)} />}
+      {isPickerOpen && (
+        <ChildPickerDialog
+          title={t('enrolChild')}
+          onSelect={(child) => setSelectedChildId(child.id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {selectedChildId !== null && (
+        <PlacementDialog childId={selectedChildId} group={group} onClose={() => setSelectedChildId(null)} />
+      )}
     </Section>
   );
 }

@@ -68,7 +68,7 @@ export function GroupDetailScreen(): ReactElement {
   return (
     <Screen
       title={group?.name ?? t('group')}
-      
+
       width="wide"
       actions={group?.isActive && <GroupActions group={group} />}
     >

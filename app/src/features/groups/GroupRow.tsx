@@ -20,12 +20,7 @@ function OccupancyMeter({ group }: { group: GroupSummary }): ReactElement {
   const { isWide } = useLayout();
   return (
     <Stack gap="xs" style={isWide ? styles.wideMeter : styles.meter}>
-      <Text
-        variant="caption"
-        isStrong
-        align="right"
-        color={group.waitingCount > 0 ? 'warning' : 'text'}
-      >
+      <Text variant="caption" isStrong align="right" color={group.waitingCount > 0 ? 'warning' : 'text'}>
         {getOccupancyText(group)}
       </Text>
       <ProgressBar

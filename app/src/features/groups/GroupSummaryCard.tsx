@@ -41,8 +41,10 @@ export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactEleme
       </Columns>
       <Columns minColumnWidth={120}>
         <LabelledValue label={t('firstDate')} value={formatDate(group.firstDate)} />
-<LabelledValue label={t('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} /></Columns><Columns minColumnWidth={120}>
-<LabelledValue label={t('category')} value={group.category ?? '—'} />
+        <LabelledValue label={t('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} />
+      </Columns>
+      <Columns minColumnWidth={120}>
+        <LabelledValue label={t('category')} value={group.category ?? '—'} />
         <LabelledValue label={t('makeupWindow')} value={t('dayCount', { count: group.makeupWindowDays })} />
       </Columns>
     </HeroCard>

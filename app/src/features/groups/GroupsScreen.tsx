@@ -52,14 +52,17 @@ export function GroupsScreen(): ReactElement {
       <VirtualList
         header={
           <Row wraps justify="space-between">
-<Chips label={t('title')}
-            options={[
-              { value: false, label: t('current') },
-              { value: true, label: t('archived') },
-            ]}
-            value={isArchived}
-            onChange={setIsArchived} />
-<Button variant="plain" label={t('newSeason')} onPress={() => openScreen('NewSeason')} /></Row>
+            <Chips
+              label={t('title')}
+              options={[
+                { value: false, label: t('current') },
+                { value: true, label: t('archived') },
+              ]}
+              value={isArchived}
+              onChange={setIsArchived}
+            />
+            <Button variant="plain" label={t('newSeason')} onPress={() => openScreen('NewSeason')} />
+          </Row>
         }
         items={query.data?.filter((group) => matchesSearch(group, search)) ?? []}
         getKey={(group) => group.id}

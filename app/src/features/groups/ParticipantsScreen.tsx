@@ -66,5 +66,4 @@ export function ParticipantsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   contacts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  
 });

@@ -73,7 +73,9 @@ export async function mergeGuardianRecords(
   // As in `claimGuardian`, the office's phone number takes precedence over a profile's.
   await db
     .updateTable('guardians')
-    .set({ phone: sql`case when user_id is null then coalesce(phone, ${phone}) else coalesce(${phone}, phone) end` })
+    .set({
+      phone: sql`case when user_id is null then coalesce(phone, ${phone}) else coalesce(${phone}, phone) end`,
+    })
     .where('id', '=', targetId)
     .execute();
   await db.updateTable('guardians').set({ email: null, phone: null }).where('id', '=', sourceId).execute();

@@ -37,7 +37,11 @@ function selectNextClasses(scope: SchoolScope): ReturnType<typeof selectClassSum
     .where('status', '!=', 'cancelled')
     .orderBy('date')
     .fetch(NEXT_CLASS_COUNT, 'with ties');
-  return selectClassSummaries(scope).where('classes.id', 'in', classIds).orderBy('classes.startsAt').orderBy('groups.name').limit(sql.lit(NEXT_CLASS_COUNT));
+  return selectClassSummaries(scope)
+    .where('classes.id', 'in', classIds)
+    .orderBy('classes.startsAt')
+    .orderBy('groups.name')
+    .limit(sql.lit(NEXT_CLASS_COUNT));
 }
 
 function selectFullestGroups(scope: SchoolScope): ReturnType<typeof selectGroupSummaries> {

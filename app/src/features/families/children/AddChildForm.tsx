@@ -47,16 +47,16 @@ export function AddChildForm({ primaryGuardian, groupId }: AddChildFormProps): R
   return (
     <FormScreen title={t('addChild')} form={form}>
       <ChildFields form={form}>
-      <GroupSelectField form={form} name="groupId" label={t('group')} isOptional />
-      {selectedGroupId ? (
-        <SwitchField
-          form={form}
-          name="issuesFirstCharge"
-          label={t('issueFirstCharge')}
-          hint={t('issueFirstChargeHint')}
-        />
-      ) : null}
-</ChildFields>
+        <GroupSelectField form={form} name="groupId" label={t('group')} isOptional />
+        {selectedGroupId ? (
+          <SwitchField
+            form={form}
+            name="issuesFirstCharge"
+            label={t('issueFirstCharge')}
+            hint={t('issueFirstChargeHint')}
+          />
+        ) : null}
+      </ChildFields>
       {fields.map((field, index) => (
         <Card key={field.id}>
           <Section

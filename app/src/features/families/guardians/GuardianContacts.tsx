@@ -22,11 +22,17 @@ export function GuardianContacts({ guardian, title }: GuardianContactsProps): Re
       <Row gap="none" align="flex-end" style={styles.buttonRow}>
         <Stack gap="none" fills>
           <Text variant="secondary">{title}</Text>
-          <Text variant="secondary" color="muted" selectable>{phone ? formatPhone(phone) : t(email ? 'noPhone' : 'noContacts')}</Text>
+          <Text variant="secondary" color="muted" selectable>
+            {phone ? formatPhone(phone) : t(email ? 'noPhone' : 'noContacts')}
+          </Text>
         </Stack>
         <ContactButtons name={name} phone={phone} email={email} />
       </Row>
-      {email ? <Text variant="secondary" color="muted" selectable>{email}</Text> : null}
+      {email ? (
+        <Text variant="secondary" color="muted" selectable>
+          {email}
+        </Text>
+      ) : null}
     </Stack>
   );
 }

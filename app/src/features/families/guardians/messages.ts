@@ -57,6 +57,10 @@ export const useGuardiansMessages = defineMessages('guardians', {
       many: 'Wysłano {{count}} zaproszeń',
     },
   },
+  invitationLimitReached: {
+    en: 'The daily limit is reached. Sent: {{invitedCount}}. Left to invite tomorrow: {{overLimitCount}}.',
+    pl: 'Osiągnięto dzienny limit. Wysłano: {{invitedCount}}. Do zaproszenia jutro: {{overLimitCount}}.',
+  },
   nobodyToInvite: { en: 'There is nobody left to invite', pl: 'Nie ma już kogo zaprosić' },
   preview: { en: 'Guardian preview', pl: 'Podgląd opiekuna' },
   makePrimary: { en: 'Make primary guardian', pl: 'Ustaw jako głównego opiekuna' },

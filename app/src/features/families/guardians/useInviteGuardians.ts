@@ -7,8 +7,12 @@ export function useInviteGuardians(): (guardianIds?: string[]) => Promise<void> 
   const t = useGuardiansMessages();
   const write = useApiWrite();
   return async (guardianIds) => {
-    const { invitedCount } = await write('inviteGuardians', { guardianIds });
-    showToast(invitedCount > 0 ? t('invitationsSent', { count: invitedCount }) : t('nobodyToInvite'));
+    const { invitedCount, overLimitCount } = await write('inviteGuardians', { guardianIds });
+    if (overLimitCount > 0) {
+      showToast(t('invitationLimitReached', { invitedCount, overLimitCount }));
+    } else {
+      showToast(invitedCount > 0 ? t('invitationsSent', { count: invitedCount }) : t('nobodyToInvite'));
+    }
   };
 }
 

@@ -70,7 +70,6 @@ export function BarChart({ title, unit, bars, maxValue }: BarChartProps): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  
   bar: {
     width: '80%',
     maxWidth: 48,

@@ -107,8 +107,13 @@ export function DashboardScreen(): ReactElement {
               <Stack gap="xl">
                 <NextStepsSection dashboard={dashboard} />
                 <AttentionSection dashboard={dashboard} />
-              <NextClassesSection classes={dashboard.nextClasses} /></Stack>
-<Stack gap="xl"><DashboardCharts dashboard={dashboard} /><GroupsSection groups={dashboard.fullestGroups} /></Stack></Columns>
+                <NextClassesSection classes={dashboard.nextClasses} />
+              </Stack>
+              <Stack gap="xl">
+                <DashboardCharts dashboard={dashboard} />
+                <GroupsSection groups={dashboard.fullestGroups} />
+              </Stack>
+            </Columns>
           </>
         )}
       </QueryView>

@@ -29,7 +29,13 @@ function ClassSection({ title, classes, showsDate, onOpen }: ClassSectionProps):
     <Section title={title}>
       <List>
         {classes.map((item) => (
-          <ClassRow key={item.id + item.childId} item={item} childName={item.childName} showsDate={showsDate} onPress={() => onOpen(item)}>
+          <ClassRow
+            key={item.id + item.childId}
+            item={item}
+            childName={item.childName}
+            showsDate={showsDate}
+            onPress={() => onOpen(item)}
+          >
             {hasChildClassBadges(item) && <ChildClassBadges item={item} />}
           </ClassRow>
         ))}
@@ -46,19 +52,33 @@ export function HomeClasses({ home, children }: { home: Home; children: ReactNod
   const { todayClasses, upcomingClasses, featuredClass } = arrangeClasses(home.classes, now);
   const isOutdated = now.date > home.lastDate;
   const isListed = (item: ChildClass): boolean => item !== featuredClass;
-  const openClass = ({ id, childId }: ChildClass): void => openScreen('ClassDetail', { classId: id, childId });
+  const openClass = ({ id, childId }: ChildClass): void =>
+    openScreen('ClassDetail', { classId: id, childId });
 
   return (
     <Stack gap="xl">
       <Stack>
         <UnreadChanges />
         {isOutdated && <Notice tone="warning" title={t('outdatedSchedule')} />}
-        {!isOutdated && todayClasses.length === 0 && <Notice tone="neutral" icon={CalendarOff} title={t('noClassesToday')} />}
-        {featuredClass && <NextClassCard item={featuredClass} now={now} onPress={() => openClass(featuredClass)} />}
+        {!isOutdated && todayClasses.length === 0 && (
+          <Notice tone="neutral" icon={CalendarOff} title={t('noClassesToday')} />
+        )}
+        {featuredClass && (
+          <NextClassCard item={featuredClass} now={now} onPress={() => openClass(featuredClass)} />
+        )}
         {children}
       </Stack>
-      <ClassSection title={t(featuredClass?.date === now.date ? 'alsoToday' : 'today')} classes={todayClasses.filter(isListed)} onOpen={openClass} />
-      <ClassSection title={t('nextClasses')} classes={upcomingClasses.filter(isListed)} showsDate onOpen={openClass} />
+      <ClassSection
+        title={t(featuredClass?.date === now.date ? 'alsoToday' : 'today')}
+        classes={todayClasses.filter(isListed)}
+        onOpen={openClass}
+      />
+      <ClassSection
+        title={t('nextClasses')}
+        classes={upcomingClasses.filter(isListed)}
+        showsDate
+        onOpen={openClass}
+      />
     </Stack>
   );
 }

@@ -48,8 +48,8 @@ function HomeContent({ home }: { home: Home }): ReactElement {
   return (
     <Columns minColumnWidth={isWide ? 300 : size.column} gap="xl">
       <HomeClasses home={home}>{!isWide && <HomeBalance balance={balance} />}</HomeClasses>
-<Stack gap="xl">
-{isWide && <HomeBalance balance={balance} />}
+      <Stack gap="xl">
+        {isWide && <HomeBalance balance={balance} />}
         {makeups.length > 0 && (
           <Section title={t('makeups')}>
             <List>
@@ -73,7 +73,6 @@ export function HomeScreen(): ReactElement {
   const query = useApiQuery('getHome', {}, { isPersisted: true });
   return (
     <Screen title={t('title')} subtitle={capitalizeText(formatDate(today, 'weekdayLong'))} width="wide">
-      
       <QueryView query={query}>{(home) => <HomeContent home={home} />}</QueryView>
     </Screen>
   );
