@@ -9,10 +9,11 @@ import { useGroupsMessages } from './messages';
 interface ParticipantRowProps {
   participant: Participant;
   today: string;
+  details?: string;
   onPress?: () => void;
 }
 
-export function ParticipantRow({ participant, today, onPress }: ParticipantRowProps): ReactElement {
+export function ParticipantRow({ participant, today, details, onPress }: ParticipantRowProps): ReactElement {
   const t = useGroupsMessages();
   const { formatDate } = useFormatters();
   const getAgeText = useAgeText(today);
@@ -22,7 +23,7 @@ export function ParticipantRow({ participant, today, onPress }: ParticipantRowPr
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={joinDetails(getAgeText(birthDate), startText)}
+      subtitle={joinDetails(getAgeText(birthDate), details, startText)}
       onPress={onPress}
     />
   );
