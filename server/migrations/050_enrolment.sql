@@ -21,7 +21,9 @@ create table enrolments (
   check (discount_percent is null or discount_amount is null),
   check (withdrawn_at is null or last_date is not null),
   unique (school_id, id),
-  exclude using gist (child_id with =, group_id with =, daterange(first_date, last_date + 1) with &&),
+  -- The predicate keeps the planner from using this index for lookups, where B-trees are far faster.
+  exclude using gist (child_id with =, group_id with =, daterange(first_date, last_date + 1) with &&)
+    where (not isempty(daterange(first_date, last_date + 1))),
   foreign key (school_id, child_id) references children (school_id, id),
   foreign key (school_id, group_id) references groups (school_id, id),
   foreign key (school_id, previous_enrolment_id) references enrolments (school_id, id)

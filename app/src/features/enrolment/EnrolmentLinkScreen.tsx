@@ -19,8 +19,13 @@ function EnrolmentLink({ code }: { code: string }): ReactElement {
   const link = `${useServices().platform.webUrl}/apply/${code}`;
   return (
     <>
+      <PrintableQrCode
+        value={link}
+        label={t('qrLabel')}
+        poster={{ title: schoolName, lines: [t('posterLine'), link] }}
+      />
       <List>
-        <ListRow title={t('link')} subtitle={link} actions={<CopyButton name={t('link')} value={link} />} />
+        <ListRow title={t('link')} subtitle={link} />
         <ListRow
           title={t('schoolCode')}
           subtitle={code}
@@ -28,11 +33,6 @@ function EnrolmentLink({ code }: { code: string }): ReactElement {
         />
         <ListRow title={t('openForm')} onPress={() => openScreen('PublicEnrolment', { code })} />
       </List>
-      <PrintableQrCode
-        value={link}
-        label={t('qrLabel')}
-        poster={{ title: schoolName, lines: [t('posterLine'), link] }}
-      />
     </>
   );
 }

@@ -83,7 +83,7 @@ export const useEnrolmentMessages = defineMessages('enrolment', {
   firstClass: { en: 'First class: {{date}}', pl: 'Pierwsze zajęcia: {{date}}' },
   noClassesPlanned: { en: 'No classes are planned yet', pl: 'Nie ma jeszcze zaplanowanych zajęć' },
   firstCharge: { en: 'First charge', pl: 'Pierwsza opłata' },
-  chargeMonth: { en: 'For the month', pl: 'Za miesiąc' },
+  chargeMonth: { en: 'First month', pl: 'Pierwszy miesiąc' },
   fullPrice: { en: 'Full price', pl: 'Pełna cena' },
   share: {
     en: '{{remainingClassCount}} of {{classCount}} classes: {{amount}}',

@@ -40,8 +40,8 @@ test('a move keeps past attendance and shortens later rosters', async () => {
 
   await moveChild('2027-03-10');
 
-  const pastRoster = await server.call(admin, 'getRoster', { classId: firstClass!.id });
-  const laterRoster = await server.call(admin, 'getRoster', { classId: thirdClass!.id });
+  const { roster: pastRoster } = await server.call(admin, 'getRoster', { classId: firstClass!.id });
+  const { roster: laterRoster } = await server.call(admin, 'getRoster', { classId: thirdClass!.id });
   expect(pastRoster.entries.map(({ status }) => status)).toEqual(['present', 'present', 'present']);
   expect(laterRoster.entries).toHaveLength(2);
 });

@@ -35,7 +35,7 @@ export function OpenGroupRadio({ group, isChecked, onSelect }: OpenGroupRadioPro
       isChecked={isChecked}
       onChange={() => onSelect(group.id)}
     >
-      <Text variant="secondary" isStrong isTabular style={{ marginRight: spacing.xs }}>
+      <Text variant="secondary" isStrong style={{ marginRight: spacing.xs }}>
         {getPriceText(group.monthlyPrice)}
       </Text>
       {group.availableCount > 0 ? (

@@ -6,7 +6,6 @@ import { useApiWrite } from '../../../api/useApiWrite';
 import { useLanguage } from '../../../i18n/defineMessages';
 import { CheckboxField } from '../../../ui/form/ChoiceFields';
 import { DateField } from '../../../ui/form/DateField';
-import { FieldFrame } from '../../../ui/form/FieldFrame';
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { TextField } from '../../../ui/form/TextField';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
@@ -14,7 +13,7 @@ import { HeroCard } from '../../../ui/layout/Card';
 import { Section } from '../../../ui/layout/Section';
 import { Text } from '../../../ui/Text';
 import { useOpenGroupsMessages } from '../openGroups/messages';
-import { GroupChoice } from './GroupChoice';
+import { GroupSection } from './GroupSection';
 import { usePublicFormMessages } from './messages';
 
 export interface SentRequest extends RequestState {
@@ -74,13 +73,7 @@ export function RequestFormScreen({
         </Text>
         <Text color="onHeroMuted">{t('formIntro')}</Text>
       </HeroCard>
-      <Section title={t('group')}>
-        <FieldFrame form={form} name="groupId" label={t('group')} isLabelHidden>
-          {({ onChange }) => (
-            <GroupChoice label={t('group')} groups={groups} groupId={selectedGroup?.id} onChange={onChange} />
-          )}
-        </FieldFrame>
-      </Section>
+      <GroupSection form={form} groups={groups} selectedGroup={selectedGroup} />
       <Section title={t('child')}>
         <TextField form={form} name="childName" kind="name" label={t('childName')} />
         <DateField form={form} name="birthDate" label={t('birthDate')} />

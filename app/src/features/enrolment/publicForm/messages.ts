@@ -13,6 +13,7 @@ export const usePublicFormMessages = defineMessages('publicEnrolment', {
     pl: 'Wybierz grupę i zostaw kontakt. Teraz nic nie płacisz i nie potrzebujesz konta.',
   },
   group: { en: 'Group', pl: 'Grupa' },
+  changeGroup: { en: 'Change group', pl: 'Zmień grupę' },
   child: { en: 'Child', pl: 'Dziecko' },
   guardian: { en: 'Parent or guardian', pl: 'Rodzic lub opiekun' },
   childName: { en: "Child's full name", pl: 'Imię i nazwisko dziecka' },

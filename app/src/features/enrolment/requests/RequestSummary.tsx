@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { formatPhone, useFormatters } from '../../../i18n/useFormatters';
 import { IconButton } from '../../../ui/Button';
 import { ContactButtons } from '../../../ui/ContactButtons';
+import { Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { useRequestsMessages } from './messages';
@@ -40,7 +41,12 @@ export function RequestSummary({ request }: { request: EnrolmentRequest }): Reac
         <ListRow
           title={guardianName}
           subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
-          actions={<ContactButtons name={guardianName} phone={phone} email={email} />}
+          actions={
+            <Stack gap="none">
+              <ContactButtons name={guardianName} phone={phone} />
+              <ContactButtons name={guardianName} email={email} />
+            </Stack>
+          }
         />
       )}
     </List>

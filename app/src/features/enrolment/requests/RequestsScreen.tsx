@@ -47,6 +47,7 @@ export function RequestsScreen(): ReactElement {
 
   function changeFilter(nextFilter: RequestFilter): void {
     setFilter(nextFilter);
+    setOpenedId(null);
     setCheckedIds(null);
   }
 

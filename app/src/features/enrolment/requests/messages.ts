@@ -45,6 +45,7 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   familyQuestion: { en: 'Is this family already at the school?', pl: 'Czy ta rodzina jest już w szkole?' },
   sameChild: { en: 'Same child: {{name}}', pl: 'To samo dziecko: {{name}}' },
   alreadyInGroup: { en: 'already in this group', pl: 'już w tej grupie' },
+  sameGuardians: { en: 'guardians stay the same', pl: 'opiekunowie bez zmian' },
   sameFamily: { en: 'New child of {{name}}', pl: 'Nowe dziecko w rodzinie: {{name}}' },
   hasLogin: {
     en: 'Has an account and will see the child at once. Make sure it is the same person.',
@@ -60,7 +61,7 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   approve: { en: 'Approve', pl: 'Przyjmij' },
   reject: { en: 'Reject', pl: 'Odrzuć' },
   moveToWaitingList: { en: 'Move to waiting list', pl: 'Na listę rezerwową' },
-  cancelForFamily: { en: 'The family has resigned', pl: 'Rodzina rezygnuje' },
+  cancelForFamily: { en: 'Family declined', pl: 'Rodzina rezygnuje' },
   cancelTitle: { en: 'Cancel this request?', pl: 'Wycofać to zgłoszenie?' },
   cancelMessage: {
     en: 'It loses its position, and the family gets no message.',

@@ -20,6 +20,7 @@ export function useMatchOptions({ childMatches, guardianMatches, email }: Enrolm
       birthDate && t('bornOn', { date: formatDate(birthDate) }),
       guardianName,
       isEnrolled && t('alreadyInGroup'),
+      t('sameGuardians'),
     ),
     link: { childId: id },
     isDefault: false,

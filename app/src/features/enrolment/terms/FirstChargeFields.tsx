@@ -36,7 +36,6 @@ export function FirstChargeFields({ form, preview, price }: FirstChargeFieldsPro
   return (
     <Stack gap="xs">
       <Columns minColumnWidth={150}>
-        {!isCharged && <AmountField form={form} name="amount" label={t('firstCharge')} />}
         <SelectField
           form={form}
           name="month"
@@ -47,6 +46,7 @@ export function FirstChargeFields({ form, preview, price }: FirstChargeFieldsPro
             label: capitalizeText(formatDate(option.month, 'month')),
           }))}
         />
+        {!isCharged && <AmountField form={form} name="amount" label={t('firstCharge')} />}
       </Columns>
       {!isCharged && share < price && (
         <Chips

@@ -42,12 +42,17 @@ function loadRequests({ db, today }: SchoolScope, keys: readonly RequestKey[]): 
 }
 
 /** Leaves a valid invitation alone, because resending it would void its link. */
-async function invitePrimaryGuardians(scope: SchoolScope, childIds: string[]): Promise<void> {
+async function invitePrimaryGuardians(
+  scope: SchoolScope,
+  childIds: string[],
+  newGuardianIds: string[],
+): Promise<void> {
+  const uninvitedIds = [...newGuardianIds, ...(await listUninvitedGuardianIds(scope))];
   const children = await scope.db
     .selectFrom('children')
     .select('primaryGuardianId')
     .where(isAnyId('id', childIds))
-    .where(isAnyId('primaryGuardianId', await listUninvitedGuardianIds(scope)))
+    .where(isAnyId('primaryGuardianId', uninvitedIds))
     .execute();
   await inviteGuardians(
     scope,
@@ -63,11 +68,11 @@ async function admitApplicants(
   { guardianId = null, firstDate, ...firstCharge }: ApprovalOptions = {},
 ): Promise<string[]> {
   const visitorRequestIds = requests.filter(({ childId }) => childId === null).map(({ id }) => id);
-  const newChildIds = await createApplicants(scope, visitorRequestIds, guardianId);
+  const { childIdByRequestId, newGuardianIds } = await createApplicants(scope, visitorRequestIds, guardianId);
   const drafts = requests.map((request) => {
     return {
       ...request,
-      childId: requireFound(request.childId ?? newChildIds.get(request.id), 'Child'),
+      childId: requireFound(request.childId ?? childIdByRequestId.get(request.id), 'Child'),
       firstDate,
       firstCharge,
     };
@@ -87,7 +92,7 @@ async function admitApplicants(
     );
     return buildEnrolledText(request, enrolment?.firstClassDate ?? null);
   });
-  await invitePrimaryGuardians(scope, childIds);
+  await invitePrimaryGuardians(scope, childIds, newGuardianIds);
   await recordDecision(scope, 'enrolment_created', enrolments);
   return childIds;
 }

@@ -4,7 +4,6 @@ import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { requireFound } from '../../../core/errors';
 import { createChildren, createGuardians } from '../../families';
-import { inviteGuardians } from '../../invitations';
 import { defaultGuardianId } from './matches';
 
 /** Creates one record per distinct key, and returns a function that gives an item's record id. */
@@ -20,14 +19,14 @@ async function createDistinctRecords<Item>(
 }
 
 /**
- * Creates the children of visitors' requests, and creates and invites the guardians who are new.
- * `linkedGuardianId` is the family that the admin chose. Returns the child ids by request id.
+ * Creates the children of visitors' requests, and the guardians who are new.
+ * `linkedGuardianId` is the family that the admin chose.
  */
 export async function createApplicants(
   scope: SchoolScope,
   requestIds: readonly string[],
   linkedGuardianId: string | null,
-): Promise<Map<string, string>> {
+): Promise<{ childIdByRequestId: Map<string, string>; newGuardianIds: string[] }> {
   const rows = await scope.db
     .selectFrom('enrolmentRequests')
     .select([
@@ -54,7 +53,6 @@ export async function createApplicants(
         distinctRequests.map(({ guardianName, email, phone }) => ({ name: guardianName, email, phone })),
       ),
   );
-  await inviteGuardians(scope, requestsOfNewFamilies.map(getNewGuardianId));
 
   const children = requests.map((request) => ({
     requestId: request.id,
@@ -68,5 +66,8 @@ export async function createApplicants(
       `${primaryGuardianId} ${birthDate} ${normalizeSearchText(name)}`,
     (distinctChildren) => createChildren(scope, distinctChildren),
   );
-  return new Map(children.map((child) => [child.requestId, getChildId(child)]));
+  return {
+    childIdByRequestId: new Map(children.map((child) => [child.requestId, getChildId(child)])),
+    newGuardianIds: requestsOfNewFamilies.map(getNewGuardianId),
+  };
 }
