@@ -21,6 +21,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/../test/app'],
+    setupFilesAfterEnv: ['<rootDir>/../test/app/setup.ts'],
     testMatch: ['**/*.test.tsx'],
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

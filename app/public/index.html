@@ -26,7 +26,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid var(--focus-color);
         outline-offset: -2px;
       }

@@ -35,12 +35,12 @@ begin
 end $$;
 
 -- Security definer: the scoped role can add jobs but cannot read other schools' payloads.
-create function enqueue_jobs(job_name text, payloads json) returns void
+create function enqueue_jobs(job_name text, payloads json, priority integer) returns void
 language plpgsql security definer set search_path = pg_catalog as $$
 begin
   perform graphile_worker.add_jobs(array(
     select json_populate_record(null::graphile_worker.job_spec,
-      json_build_object('identifier', job_name, 'payload', payload))
+      json_build_object('identifier', job_name, 'payload', payload, 'priority', priority))
     from json_array_elements(payloads) payload
   ));
 end $$;

@@ -63,7 +63,6 @@ test.each(Object.entries(routes) as [RouteName, RouteDefinition][])(
         : []),
       ...UNKNOWN_KEY_PATHS.map((path) => [path, 'x'] as const),
     ];
-    await server.db.deleteFrom('rateLimits').execute();
 
     let expectedHash = await hashSchoolData(scenario.school);
     for (const [path, value] of mutations) {

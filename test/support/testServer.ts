@@ -34,7 +34,10 @@ export async function startTestServer(variableOverrides: Record<string, string> 
   const { app, services } = server;
   await app.listen({ host: settings.host, port: settings.port });
 
-  beforeEach(() => void clock.setInstant(INITIAL_INSTANT));
+  beforeEach(async () => {
+    clock.setInstant(INITIAL_INSTANT);
+    await services.unscopedDb.deleteFrom('rateLimits').execute();
+  });
   afterAll(async () => {
     await server.close();
     await environment.close();

@@ -22,5 +22,9 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Formats a plain date (YYYY-MM-DD) or a month (YYYY-MM). */
 export function formatDate(date: string, style: DateStyle, language: Language): string {
-  return dayjs(date).locale(language).format(DATE_PATTERNS[style]);
+  // The Polish abbreviation of May is a whole word, so it must be declined after a day.
+  return dayjs(date)
+    .locale(language)
+    .format(DATE_PATTERNS[style])
+    .replace(/(\d) maj\b/, '$1 maja');
 }

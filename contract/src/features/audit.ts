@@ -13,6 +13,8 @@ export const AUDIT_ACTIONS = [
   'role_revoked',
   'guardian_linked',
   'guardian_unlinked',
+  'guardians_merged',
+  'primary_guardian_changed',
   'enrolment_created',
   'enrolment_rejected',
   'enrolment_waitlisted',

@@ -54,7 +54,7 @@ export function createBrowserPlatform(serverUrl: string): Platform {
       openDocument: async (url) => void window.open(url, '_blank', 'noopener'),
     },
     files: browserFiles,
-    EmbeddedDocument,
+    EmbeddedDocument: navigator.pdfViewerEnabled ? EmbeddedDocument : undefined,
     fetch: (url, init) => fetch(url, { ...init, credentials: 'include' }),
     generateId: () => crypto.randomUUID(),
     restartApp: () => window.location.assign('/'),

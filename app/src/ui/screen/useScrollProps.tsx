@@ -16,6 +16,8 @@ export function useScrollProps(): ScrollViewProps {
   const refresh = useAsyncAction(() => queryClient.invalidateQueries());
   return {
     contentContainerStyle: [frameStyle, { paddingTop: spacing.sm, paddingBottom: spacing.xl }],
+    // Lets a keyboard scroll content that has no focusable control.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: (
       <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} tintColor={colors.muted} />

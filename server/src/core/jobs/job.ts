@@ -22,6 +22,8 @@ export function defineSweep(name: string, run: Sweep['run']): Sweep {
   return { name, run };
 }
 
+const URGENT_BATCH_SIZE = 50;
+
 /** Adds one job per payload in the transaction of `db`, so a rollback discards them. */
 export async function enqueueJobs<Payload>(
   db: Database,
@@ -29,6 +31,8 @@ export async function enqueueJobs<Payload>(
   payloads: readonly Payload[],
 ): Promise<void> {
   if (payloads.length > 0) {
-    await sql`select enqueue_jobs(${job.name}, ${JSON.stringify(payloads)})`.execute(db);
+    // A mass mailing yields to small batches, such as a password reset or one class's cancellation.
+    const priority = payloads.length > URGENT_BATCH_SIZE ? 1 : 0;
+    await sql`select enqueue_jobs(${job.name}, ${JSON.stringify(payloads)}, ${priority})`.execute(db);
   }
 }

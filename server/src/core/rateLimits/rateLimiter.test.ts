@@ -69,3 +69,23 @@ test('a second server on the same database shares the counters', async () => {
   expect(response.statusCode).toBe(429);
   expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
 });
+
+test('wrong join codes are refused after sixty guesses', async () => {
+  const guessCode = async () =>
+    (await server.sendRequest(null, 'previewJoinCode', { code: 'AAAAAAAA' })).statusCode;
+  const statuses = await Promise.all(Array.from({ length: 61 }, guessCode));
+
+  expect(statuses.filter((status) => status === 429)).toHaveLength(1);
+});
+
+test('one address receives at most five reset mails an hour', async () => {
+  const { email } = await addUser(server.services);
+
+  const responses = await Promise.all(
+    Array.from({ length: 6 }, (_, index) =>
+      server.sendRequest(null, 'requestPasswordReset', { email }, createProxyOptions(`192.0.2.${index}`)),
+    ),
+  );
+
+  expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([204, 204, 204, 204, 204, 429]);
+});

@@ -31,11 +31,35 @@ const PASSWORD_ATTEMPTS: RateLimitRule[] = [
   { name: 'passwordsByEmail', key: ['email'], maxCount: 100, windowMs: HOUR_MS, countsFailuresOnly: true },
 ];
 
+function limitNetwork(name: string, maxCount: number, windowMs: number): RateLimitRule {
+  return { name, key: ['network'], maxCount, windowMs };
+}
+
+const CODE_GUESSES = { ...limitNetwork('codeGuesses', 60, QUARTER_HOUR_MS), countsFailuresOnly: true };
+const PASSWORD_CONFIRMATIONS = {
+  ...limitNetwork('passwordConfirmations', 20, QUARTER_HOUR_MS),
+  countsFailuresOnly: true,
+};
+
 // Limits by network leave room for a hall full of parents on one Wi-Fi.
 export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
   signIn: PASSWORD_ATTEMPTS,
-  register: [
-    { name: 'registrations', key: ['network'], maxCount: 200, windowMs: DAY_MS },
-    ...PASSWORD_ATTEMPTS,
+  register: [limitNetwork('registrations', 100, HOUR_MS), ...PASSWORD_ATTEMPTS],
+  changePassword: [PASSWORD_CONFIRMATIONS],
+  requestPasswordReset: [
+    limitNetwork('resetsByNetwork', 30, HOUR_MS),
+    { name: 'resetsByEmail', key: ['email'], maxCount: 5, windowMs: HOUR_MS },
   ],
+  resetPassword: [CODE_GUESSES],
+  previewJoinCode: [CODE_GUESSES],
+  joinSchool: [CODE_GUESSES],
+  getPublicEnrolmentForm: [CODE_GUESSES],
+  sendPublicRequest: [
+    CODE_GUESSES,
+    limitNetwork('publicRequestsByNetwork', 100, HOUR_MS),
+    { name: 'publicRequestsByEmail', key: ['email'], maxCount: 30, windowMs: HOUR_MS },
+  ],
+  createSchool: [limitNetwork('newSchools', 30, DAY_MS)],
+  startPayment: [limitNetwork('paymentOrders', 200, QUARTER_HOUR_MS)],
+  checkOperatorKeys: [limitNetwork('operatorKeyChecks', 30, HOUR_MS)],
 };

@@ -1,0 +1,22 @@
+import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { createRequire } from 'node:module';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// React Native's WebSocket is a native module. Node's resolver selects the Node build of ws.
+globalThis.WebSocket = createRequire(__filename)('ws');
+
+// Cache timers last for weeks and must not keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+configure({ asyncUtilTimeout: 30_000 });
