@@ -5,6 +5,8 @@ create table class_series (
   school_id uuid not null,
   group_id uuid not null,
   room_id uuid not null,
+  -- Set on a part that an edit split off: the id of the first part, which may since have been deleted.
+  root_id uuid,
   -- ISO numbering: 1 is Monday.
   weekday integer not null check (weekday between 1 and 7),
   start_time time not null,

@@ -26,24 +26,30 @@ async function openFullSchedule(page: Page) {
   await getScreen(page).getByRole('tab', { name: 'All' }).click();
 }
 
-test('a cancelled class reaches the guardian as a push and is struck through', { tag: '@check-10' }, async ({ demo, openDevice }) => {
-  const tomorrow = addDays(demo.school.today, 1);
-  const guardian = await openDevice(demo.guardian);
-  await openFullSchedule(guardian);
-  const admin = await openDevice(demo.admin, LAPTOP);
-  await admin.goto(`/timetable?date=${tomorrow}`);
+test(
+  'a cancelled class reaches the guardian as a push and is struck through',
+  { tag: '@check-10' },
+  async ({ demo, openDevice }) => {
+    const tomorrow = addDays(demo.school.today, 1);
+    const guardian = await openDevice(demo.guardian);
+    await openFullSchedule(guardian);
+    const admin = await openDevice(demo.admin, LAPTOP);
+    await admin.goto(`/timetable?date=${tomorrow}`);
 
-  await pressButton(admin, new RegExp(`^Balet 7–9 lat · ${formatDate(tomorrow, 'weekdayLong', 'en')}`));
-  await pressButton(admin, 'Cancel class');
-  await fillFields(getDialog(admin), { Reason: 'The heating is broken' });
-  await pressButton(getDialog(admin), 'Cancel class');
+    await pressButton(admin, new RegExp(`^Balet 7–9 lat · ${formatDate(tomorrow, 'weekdayLong', 'en')}`));
+    await pressButton(admin, 'Cancel class');
+    await fillFields(getDialog(admin), { Reason: 'The heating is broken' });
+    await pressButton(getDialog(admin), 'Cancel class');
 
-  await expect(guardian.getByRole('alert').filter({ hasText: 'Class cancelled: Balet 7–9 lat' })).toBeVisible();
-  const row = getScreen(guardian).getByRole('button', { name: /The heating is broken/ });
-  await expect(row).toContainText('Cancelled');
-  await expect(row.getByText('Balet 7–9 lat')).toHaveCSS('text-decoration-line', 'line-through');
-  await expect(admin.getByRole('button', { name: 'Call Anna Nowak' })).toBeVisible();
-});
+    await expect(
+      guardian.getByRole('alert').filter({ hasText: 'Class cancelled: Balet 7–9 lat' }),
+    ).toBeVisible();
+    const row = getScreen(guardian).getByRole('button', { name: /The heating is broken/ });
+    await expect(row).toContainText('Cancelled');
+    await expect(row.getByText('Balet 7–9 lat')).toHaveCSS('text-decoration-line', 'line-through');
+    await expect(admin.getByRole('button', { name: 'Call Anna Nowak' })).toBeVisible();
+  },
+);
 
 test('an admin adds a weekly series after accepting a clash', async ({ school, openDevice }) => {
   const monday = getNextMonday(school);

@@ -61,6 +61,11 @@ export function AddClassesDialog({ groupId, date, onClose }: AddClassesDialogPro
   useSuggestedValue(form, 'firstDate', firstDate);
   useSuggestedValue(form, 'lastDate', lastDate);
 
+  function changeRepetition(repeatsWeekly: boolean): void {
+    form.clearErrors();
+    setIsWeekly(repeatsWeekly);
+  }
+
   return (
     <FormDialog
       title={groupId && group ? `${t('addClasses')}: ${group.name}` : t('addClasses')}
@@ -74,7 +79,7 @@ export function AddClassesDialog({ groupId, date, onClose }: AddClassesDialogPro
           { value: false, label: t('once') },
         ]}
         value={isWeekly}
-        onChange={setIsWeekly}
+        onChange={changeRepetition}
       />
       {!groupId && <GroupSelectField form={form} name="groupId" label={t('group')} />}
       {isWeekly ? (

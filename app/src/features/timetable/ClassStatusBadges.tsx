@@ -11,19 +11,18 @@ export const useClassStatusMessages = defineMessages('classStatus', {
   cancelled: { en: 'Cancelled', pl: 'Odwołane' },
   changed: { en: 'Changed', pl: 'Zmiana' },
   covered: { en: 'Substitute', pl: 'Zastępstwo' },
-  movedFrom: { en: 'Moved from {{start}}', pl: 'Przeniesione z {{start}}' },
   substitute: { en: 'Substitute: {{name}}', pl: 'Zastępstwo: {{name}}' },
 });
 
 function useChangeLabel({ date, startTime, originalDate, originalStartTime }: ClassSummary): string {
   const t = useClassStatusMessages();
-  const { formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
   if (originalDate === null || originalStartTime === null) {
     return t('changed');
   }
   return originalDate === date
     ? `${originalStartTime} → ${startTime}`
-    : t('movedFrom', { start: formatDateTime({ date: originalDate, time: originalStartTime }) });
+    : `${formatDate(originalDate, 'short')} → ${formatDate(date, 'short')}`;
 }
 
 export function hasStatusBadges({ status, hasSubstitute }: ClassSummary): boolean {

@@ -29,6 +29,8 @@ const seriesSummaryShape = shape.object({
   endTime: shape.time,
   firstDate: shape.date,
   lastDate: shape.date,
+  /** Later than `lastDate` when the series continues at another time or in another room. */
+  finalDate: shape.date,
   roomId: shape.id,
   roomName: shape.string,
   locationName: shape.string,

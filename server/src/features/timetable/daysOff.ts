@@ -69,7 +69,11 @@ export async function removeDayOff(scope: SchoolScope, dayOff: DayOffRow): Promi
     .selectFrom('classSeries')
     .innerJoin('groups', 'groups.id', 'classSeries.groupId')
     .innerJoin('rooms', 'rooms.id', 'classSeries.roomId')
-    .selectAll('classSeries')
+    .select(['classSeries.id', 'groupId', 'roomId', 'weekday', 'startTime', 'endTime'])
+    .select([
+      sql<string>`greatest(class_series.first_date, groups.first_date)`.as('firstDate'),
+      sql<string>`least(class_series.last_date, groups.last_date)`.as('lastDate'),
+    ])
     .where('classSeries.firstDate', '<=', dayOff.lastDate)
     .where('classSeries.lastDate', '>=', dayOff.firstDate)
     .where('groups.isActive', '=', true)

@@ -4,6 +4,7 @@ import { requireFound } from '../../core/errors';
 import type { Serializable } from '../../core/http/implementRoute';
 import { HEADCOUNT_COLUMNS, selectClassSummaries } from './classSummaries';
 import { isClassDeletable } from './removeClasses';
+import { SERIES_FINAL_DATE } from './seriesParts';
 
 export async function getManagedClass(
   scope: SchoolScope,
@@ -15,7 +16,7 @@ export async function getManagedClass(
     .select([
       'groups.teacherId as groupTeacherId',
       'classes.seriesId',
-      'classSeries.lastDate as seriesLastDate',
+      SERIES_FINAL_DATE.$castTo<string | null>().as('seriesLastDate'),
       isClassDeletable(scope.now).as('canDelete'),
     ])
     .where('classes.id', '=', classId)

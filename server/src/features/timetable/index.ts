@@ -19,6 +19,7 @@ export { lockSeriesTail, moveSeriesTail } from './moveSeries';
 export { assertClassDeletable, assertSeriesDeletable, deleteOrCancelClasses } from './removeClasses';
 export { getIds, type ClassRow, type DayOffRow, type SeriesRow } from './rows';
 export { assertValidSeriesEnd, extendSeries, truncateSeries } from './seriesDates';
+export { listSeriesParts } from './seriesParts';
 export { assignSubstitute, lockCoveredClasses, lockTeacher, unassignSubstituteTeachers } from './substitutes';
 
 export const timetableFeature: Feature = { routes: timetableRoutes };

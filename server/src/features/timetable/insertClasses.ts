@@ -14,7 +14,8 @@ export interface ClassSlot {
   roomId: string;
 }
 
-type SeriesDraft = Omit<SeriesRow, 'id' | 'schoolId'>;
+export type SeriesPattern = Omit<SeriesRow, 'schoolId' | 'rootId'>;
+type SeriesDraft = Omit<SeriesPattern, 'id'>;
 type ClassDraft = ClassSlot & { groupId: string; seriesId: string | null };
 
 /** Serializes `slots` for `json_to_recordset`, adding the instants `startsAt` and `endsAt`. */
@@ -54,7 +55,7 @@ export async function insertClasses(scope: SchoolScope, drafts: ClassDraft[]): P
   return getIds(rows);
 }
 
-export function listOccurrences(series: SeriesRow): ClassDraft[] {
+export function listOccurrences(series: SeriesPattern): ClassDraft[] {
   const { id: seriesId, groupId, roomId, weekday, startTime, endTime, firstDate, lastDate } = series;
   const firstOccurrenceDate = addDays(firstDate, (weekday - getWeekday(firstDate) + 7) % 7);
   const occurrences = [];

@@ -2,6 +2,7 @@ import type { SeriesSummary } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { HAS_HISTORY } from './removeClasses';
+import { SERIES_FINAL_DATE } from './seriesParts';
 
 export function listGroupSeries({ db, now, today }: SchoolScope, groupId: string): Promise<SeriesSummary[]> {
   const seriesClasses = sql`classes where series_id = class_series.id`;
@@ -18,6 +19,7 @@ export function listGroupSeries({ db, now, today }: SchoolScope, groupId: string
       'endTime',
       'firstDate',
       'lastDate',
+      SERIES_FINAL_DATE.as('finalDate'),
       'roomId',
       'rooms.name as roomName',
       'locations.name as locationName',

@@ -13,9 +13,12 @@ import {
   type WeeklySlot,
 } from './moveClasses';
 import { getIds, type ClassRow, type SeriesRow } from './rows';
+import { truncateSeries } from './seriesDates';
+import { getRootId, listSeriesParts } from './seriesParts';
 
 export interface SeriesTail {
   series: SeriesRow;
+  laterParts: SeriesRow[];
   firstClass: ClassRow;
   /** `firstClass` and every later class of the series, cancelled ones included. */
   classes: ClassRow[];
@@ -26,35 +29,35 @@ export async function lockSeriesTail(scope: SchoolScope, firstClass: ClassRow): 
     throw new ApiError('class_not_editable', `Class ${firstClass.id} is cancelled or has started`);
   }
   const series = await lockSeries(scope, requireFound(firstClass.seriesId, 'Series'));
+  const laterParts = (await listSeriesParts(scope, series)).filter(
+    ({ firstDate }) => firstDate > series.firstDate,
+  );
   const classes = await lockClasses(
     scope,
-    sql`series_id = ${series.id} and coalesce(original_date, date) >= ${getSeriesWeekStart(firstClass)}`,
+    sql`${isAnyId('seriesId', getIds([series, ...laterParts]))}
+      and coalesce(original_date, date) >= ${getSeriesWeekStart(firstClass)}`,
   );
-  return { series, firstClass, classes };
+  return { series, laterParts, firstClass, classes };
 }
 
-/** Gives the tail a series of its own with `values`, unless the tail is the whole series. */
-async function splitSeries(
-  { db }: SchoolScope,
-  { series, firstClass, classes }: SeriesTail,
+/** Makes the tail one part with `values`, and ends or deletes the parts that it replaces. */
+async function replaceTailParts(
+  scope: SchoolScope,
+  { series, laterParts, firstClass, classes }: SeriesTail,
   values: WeeklySlot & Pick<SeriesRow, 'firstDate' | 'lastDate'>,
 ): Promise<void> {
-  const previousDate = addDays(planMoveToWeeklySlot(firstClass, series).slot.date, -7);
-  if (previousDate < series.firstDate) {
-    await db.updateTable('classSeries').set(values).where('id', '=', series.id).execute();
-    return;
-  }
-  await db.updateTable('classSeries').set({ lastDate: previousDate }).where('id', '=', series.id).execute();
-  const { id: seriesId } = await db
+  const { id: seriesId } = await scope.db
     .insertInto('classSeries')
-    .values({ ...values, groupId: series.groupId })
+    .values({ ...values, groupId: series.groupId, rootId: getRootId(series) })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await db
+  await scope.db
     .updateTable('classes')
     .set({ seriesId })
     .where(isAnyId('id', getIds(classes)))
     .execute();
+  const previousDate = addDays(planMoveToWeeklySlot(firstClass, series).slot.date, -7);
+  await truncateSeries(scope, [series, ...laterParts], previousDate);
 }
 
 /** A class that would land on a day off, or after the group's last date, is cancelled. */
@@ -63,7 +66,7 @@ export async function moveSeriesTail(
   tail: SeriesTail,
   weeklySlot: WeeklySlot,
 ): Promise<{ movedIds: string[]; cancelledIds: string[] }> {
-  const { series, firstClass, classes } = tail;
+  const { series, laterParts, firstClass, classes } = tail;
   const firstMove = planMoveToWeeklySlot(firstClass, weeklySlot);
   if (!isUpcomingSlot(scope, firstMove.slot)) {
     throw new ApiError('class_time_in_past', `The new start of class ${firstClass.id} has passed`);
@@ -84,9 +87,9 @@ export async function moveSeriesTail(
   if (changedIds.length > 0) {
     const lastDate = moves.reduce(
       (latest, { slot }) => (slot.date > latest ? slot.date : latest),
-      series.lastDate,
+      (laterParts.at(-1) ?? series).lastDate,
     );
-    await splitSeries(scope, tail, { ...weeklySlot, firstDate: firstMove.slot.date, lastDate });
+    await replaceTailParts(scope, tail, { ...weeklySlot, firstDate: firstMove.slot.date, lastDate });
   }
   const closedIds = await cancelClassesOnDaysOff(scope, changedIds);
   const endedIds = await cancelClasses(

@@ -5,7 +5,7 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { createValidationError } from '../../core/errors';
 import { restoreClasses } from './cancelClasses';
-import { insertClasses, listOccurrences } from './insertClasses';
+import { insertClasses, listOccurrences, type SeriesPattern } from './insertClasses';
 import { lockClasses } from './locks';
 import { getSeriesWeekStart, isUpcomingSlot } from './moveClasses';
 import { getIds, type SeriesRow } from './rows';
@@ -13,7 +13,7 @@ import { getIds, type SeriesRow } from './rows';
 /** Inserts the upcoming occurrences in `range` whose week has no class of their series. */
 export async function insertMissingOccurrences(
   scope: SchoolScope,
-  seriesList: SeriesRow[],
+  seriesList: SeriesPattern[],
   range: ScheduleRange,
 ): Promise<string[]> {
   const existingClasses = await scope.db
@@ -71,7 +71,14 @@ export async function truncateSeries(
   lastDate: string,
 ): Promise<void> {
   const emptyIds = getIds(seriesList.filter(({ firstDate }) => firstDate > lastDate));
-  await db.updateTable('classes').set({ seriesId: null }).where(isAnyId('seriesId', emptyIds)).execute();
+  // Cancelled classes of a deleted part pass to the last remaining part, so that extending it restores them.
+  await sql`
+    update classes set series_id = (
+      select part.id from class_series part, class_series deleted
+      where deleted.id = classes.series_id and part.group_id = classes.group_id and part.first_date <= ${lastDate}
+        and coalesce(part.root_id, part.id) = coalesce(deleted.root_id, deleted.id)
+      order by part.first_date desc limit 1)
+    where ${isAnyId('seriesId', emptyIds)}`.execute(db);
   await db.deleteFrom('classSeries').where(isAnyId('id', emptyIds)).execute();
   await db
     .updateTable('classSeries')

@@ -41,11 +41,14 @@ export async function setSeriesEnd(
   series: timetable.SeriesRow,
   input: SeriesEndInput,
 ): Promise<void> {
-  timetable.assertValidSeriesEnd(scope, series, input.lastDate);
-  if (input.lastDate < series.lastDate) {
-    await endSeries(scope, series, input.lastDate);
-  } else if (input.lastDate > series.lastDate) {
-    const classIds = await timetable.extendSeries(scope, series, input.lastDate);
+  const parts = await timetable.listSeriesParts(scope, series);
+  const [firstPart = series] = parts;
+  const lastPart = parts.at(-1) ?? series;
+  timetable.assertValidSeriesEnd(scope, firstPart, input.lastDate);
+  if (input.lastDate < lastPart.lastDate) {
+    await endSeries(scope, parts, input.lastDate);
+  } else if (input.lastDate > lastPart.lastDate) {
+    const classIds = await timetable.extendSeries(scope, lastPart, input.lastDate);
     await completeRestoration(scope, classIds, SERIES_ADDED, input);
   }
 }

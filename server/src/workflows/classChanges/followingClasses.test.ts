@@ -146,3 +146,13 @@ test("a class restored after the edit returns at the series' new time", async ()
 
   expect(await listStartTimes()).toEqual(['17:00', '18:00', '18:00', '18:00']);
 });
+
+test('an edit from an earlier class also replaces a later edit', async () => {
+  const { admin, groupId, listHeldDates, moveFollowing } = await createWeeklyClasses();
+  await moveFollowing('2027-01-26', 4);
+
+  await moveFollowing('2027-01-12', 3);
+
+  expect(await listHeldDates()).toEqual(['2027-01-13', '2027-01-20', '2027-01-27', '2027-02-03']);
+  expect(await server.call(admin, 'listGroupSeries', { groupId })).toMatchObject([{ weekday: 3 }]);
+});

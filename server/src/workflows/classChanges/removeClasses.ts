@@ -1,6 +1,7 @@
 import { addDays } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
 import { returnMakeupsOfCancelledClasses } from '../../features/attendance';
 import * as timetable from '../../features/timetable';
 import { announceChange } from './announceChange';
@@ -35,15 +36,15 @@ export async function deleteSeries(scope: SchoolScope, series: timetable.SeriesR
 
 export async function endSeries(
   scope: SchoolScope,
-  series: timetable.SeriesRow,
+  parts: timetable.SeriesRow[],
   lastDate: string,
 ): Promise<void> {
   const classes = await timetable.lockClasses(
     scope,
-    sql`series_id = ${series.id} and date > ${lastDate} and starts_at > ${scope.now}`,
+    sql`${isAnyId('seriesId', timetable.getIds(parts))} and date > ${lastDate} and starts_at > ${scope.now}`,
   );
   await removeClasses(scope, classes, CLASSES_ENDED);
-  await timetable.truncateSeries(scope, [series], lastDate);
+  await timetable.truncateSeries(scope, parts, lastDate);
 }
 
 /** Removes a group's upcoming classes after `lastDate` and ends its series, with one notification. */

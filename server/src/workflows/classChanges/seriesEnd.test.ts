@@ -101,3 +101,46 @@ test('a series with a booked make-up cannot be deleted', async () => {
     code: 'series_has_history',
   });
 });
+
+/** The classes from 26 January are at 18:00. */
+async function createEditedSeries() {
+  const scenario = await createWeeklyClasses();
+  const classId = await scenario.getClassId('2027-01-26');
+  await server.call(scenario.admin, 'updateFollowingClasses', {
+    classId,
+    weekday: 2,
+    ...scenario.laterTimes,
+  });
+  return scenario;
+}
+
+test('ending a series also drops the classes after a later edit', async () => {
+  const { listHeldDates, setEnd } = await createEditedSeries();
+
+  await setEnd('2027-01-15');
+
+  expect(await listHeldDates()).toEqual(['2027-01-12']);
+});
+
+test('an edited series is extended at its latest time', async () => {
+  const { listClasses, setEnd } = await createEditedSeries();
+
+  await setEnd('2027-02-09');
+
+  expect((await listClasses()).map(({ startTime }) => startTime)).toEqual([
+    '17:00',
+    '17:00',
+    '18:00',
+    '18:00',
+    '18:00',
+  ]);
+});
+
+test('extending past a dropped edit leaves no cancelled duplicate', async () => {
+  const { listClasses, setEnd } = await createEditedSeries();
+  await setEnd('2027-01-20');
+
+  await setEnd('2027-02-02');
+
+  expect((await listClasses()).map(({ startTime }) => startTime)).toEqual(Array(4).fill('17:00'));
+});

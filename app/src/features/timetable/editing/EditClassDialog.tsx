@@ -16,7 +16,7 @@ import { WeekdayField } from './WeekdayField';
 
 interface EditClassDialogProps {
   item: Pick<ClassSummary, 'id' | 'date' | 'startTime' | 'endTime' | 'roomId'>;
-  /** Null offers no "This and following". */
+  /** The end of the whole series. Null offers no "This and following". */
   seriesLastDate: string | null;
   initialScope?: 'single' | 'following';
   onClose: () => void;

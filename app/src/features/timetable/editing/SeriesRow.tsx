@@ -22,7 +22,7 @@ export function SeriesRow({ series }: { series: SeriesSummary }): ReactElement {
   const write = useApiWrite();
   const today = useSchoolTime().date;
   const [dialog, setDialog] = useState<'edit' | 'end' | null>(null);
-  const { id: seriesId, firstDate, lastDate, nextClassId, nextClassDate } = series;
+  const { id: seriesId, firstDate, lastDate, finalDate, nextClassId, nextClassDate } = series;
   const title = `${capitalizeText(formatWeekday(series.weekday))}, ${formatTimeRange(series)}`;
   const period =
     firstDate > today
@@ -47,7 +47,8 @@ export function SeriesRow({ series }: { series: SeriesSummary }): ReactElement {
         title={title}
         subtitle={[
           joinDetails(series.locationName, series.roomName),
-          joinDetails(period, t('upcomingClassCount', { count: series.upcomingClassCount })),
+          period,
+          t('upcomingClassCount', { count: series.upcomingClassCount }),
         ].join('\n')}
         actions={
           <ActionMenu
@@ -72,13 +73,13 @@ export function SeriesRow({ series }: { series: SeriesSummary }): ReactElement {
       {dialog === 'edit' && nextClassId !== null && nextClassDate !== null && (
         <EditClassDialog
           item={{ ...series, id: nextClassId, date: nextClassDate }}
-          seriesLastDate={lastDate}
+          seriesLastDate={finalDate}
           initialScope="following"
           onClose={() => setDialog(null)}
         />
       )}
       {dialog === 'end' && (
-        <SeriesEndDialog seriesId={seriesId} lastDate={lastDate} onClose={() => setDialog(null)} />
+        <SeriesEndDialog seriesId={seriesId} lastDate={finalDate} onClose={() => setDialog(null)} />
       )}
     </>
   );

@@ -73,9 +73,9 @@ export const useEditingMessages = defineMessages('classEditing', {
   upcomingClassCount: {
     en: { one: '{{count}} class left', other: '{{count}} classes left' },
     pl: {
-      one: 'został {{count}} termin',
-      few: 'zostały {{count}} terminy',
-      many: 'zostało {{count}} terminów',
+      one: 'Został {{count}} termin',
+      few: 'Zostały {{count}} terminy',
+      many: 'Zostało {{count}} terminów',
     },
   },
   setSeriesEnd: { en: 'End or extend series', pl: 'Zakończ lub przedłuż cykl' },

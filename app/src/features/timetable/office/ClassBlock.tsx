@@ -16,13 +16,27 @@ import { useClassStatusMessages } from '../ClassStatusBadges';
 import { formatTimeRange } from '../times';
 
 const STATUS_ICONS = { cancelled: CalendarX, changed: CalendarClock, covered: UserRound };
-const DEFAULT_LINE_COUNT = 3;
 
 function getStatusKey({ status, hasSubstitute }: ClassSummary): keyof typeof STATUS_ICONS | null {
   if (status !== 'scheduled') {
     return status;
   }
   return hasSubstitute ? 'covered' : null;
+}
+
+/** After the time and the name, lines go to the status, the room, a longer name and the teacher. */
+function allocateLines(
+  height: number | undefined,
+  hasStatus: boolean,
+): { nameLineCount: number; detailLineCount: number } {
+  const essentialDetailCount = hasStatus ? 2 : 1;
+  if (height === undefined) {
+    return { nameLineCount: 2, detailLineCount: essentialDetailCount };
+  }
+  const freeLineCount = Math.floor(Math.round(height - spacing.sm) / typography.caption.lineHeight) - 2;
+  return freeLineCount > essentialDetailCount
+    ? { nameLineCount: 2, detailLineCount: freeLineCount - 1 }
+    : { nameLineCount: 1, detailLineCount: freeLineCount };
 }
 
 /** A class in the week grid. With `height`, it shows as many lines as fit. */
@@ -40,11 +54,8 @@ export function ClassBlock({ item, height }: { item: ClassSummary; height?: numb
   const statusText = statusKey && t(statusKey);
   const textColor = isCancelled ? 'muted' : 'text';
   const statusColor = isCancelled ? 'negative' : 'text';
-  const lineCount = height
-    ? Math.floor(Math.round(height - spacing.sm) / typography.caption.lineHeight)
-    : DEFAULT_LINE_COUNT;
-  // The time and the name take the first two lines.
-  const detailLines = [statusText, item.roomName, item.teacherName].filter(Boolean).slice(0, lineCount - 2);
+  const { nameLineCount, detailLineCount } = allocateLines(height, statusText !== null);
+  const detailLines = [statusText, item.roomName, item.teacherName].filter(Boolean).slice(0, detailLineCount);
   const dateText = formatDate(item.date, 'weekdayLong');
   return (
     <Touchable
@@ -70,7 +81,7 @@ export function ClassBlock({ item, height }: { item: ClassSummary; height?: numb
         color={textColor}
         isStrong
         isStruckThrough={isCancelled}
-        numberOfLines={lineCount - 1 - detailLines.length}
+        numberOfLines={nameLineCount}
       >
         {item.groupName}
       </Text>
