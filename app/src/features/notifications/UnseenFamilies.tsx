@@ -28,7 +28,7 @@ function RecipientRow({ recipient }: { recipient: CancellationRecipient }): Reac
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(phoneText, childNames.join(', '), !hasLogin && t('noLogin'))}
+      subtitle={`${childNames.join(', ')}\n${joinDetails(phoneText, !hasLogin && t('noLogin'))}`.trim()}
       actions={
         <>
           <ContactButtons name={name} phone={phone} email={phone ? null : email} />
@@ -52,7 +52,10 @@ function RecipientList({ recipients }: { recipients: CancellationRecipient[] }):
   const awareCount = recipients.filter(({ status }) => status !== 'unseen').length;
   const summary = t('awareCount', { awareCount, totalCount });
   return (
-    <Section title={t(awareCount === totalCount ? 'everyoneAware' : 'unseenTitle')} description={summary}>
+    <Section
+      title={t(awareCount === totalCount ? 'everyoneAware' : 'unseenTitle')}
+      description={awareCount === totalCount ? summary : `${summary} ${t('informedHint')}`}
+    >
       <ProgressBar tone="positive" label={summary} value={awareCount} max={totalCount} />
       <List>
         {recipients

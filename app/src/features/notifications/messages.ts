@@ -31,13 +31,14 @@ export const useNotificationsMessages = defineMessages('notifications', {
   turnOn: { en: 'Turn on notifications', pl: 'Włącz powiadomienia' },
   unseenTitle: { en: 'Not seen yet', pl: 'Jeszcze nie wiedzą' },
   awareCount: {
-    en: 'Guardians who know about the cancellation: {{awareCount}} of {{totalCount}}',
-    pl: 'Opiekunowie, którzy wiedzą o odwołaniu: {{awareCount}} z {{totalCount}}',
+    en: 'Guardians who know about the cancellation: {{awareCount}} of {{totalCount}}.',
+    pl: 'Opiekunowie, którzy wiedzą o odwołaniu: {{awareCount}} z {{totalCount}}.',
   },
   everyoneAware: {
     en: 'Every family knows about the cancellation',
     pl: 'Wszystkie rodziny wiedzą o odwołaniu',
   },
+  informedHint: { en: 'Tick those you have told.', pl: 'Odhacz osoby już powiadomione.' },
   noLogin: { en: 'No account', pl: 'Bez konta' },
   noPhone: { en: 'No phone number', pl: 'Brak numeru telefonu' },
   informed: { en: 'Told by the office', pl: 'Przekazano' },
