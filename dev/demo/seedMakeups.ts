@@ -1,9 +1,7 @@
 import { addDays } from '@attendance/contract';
 import type { MemberScope } from '../../server/src/core/access/memberScope';
-import { reportAbsence } from '../../server/src/features/absences/reportAbsences';
-import { selectMakeups } from '../../server/src/features/makeups';
-import { bookMakeup } from '../../server/src/features/makeups/bookings';
-import { grantMakeups } from '../../server/src/features/makeups/issueMakeups';
+import { reportAbsence } from '../../server/src/features/absences';
+import { bookMakeup, grantMakeups, selectMakeups } from '../../server/src/features/makeups';
 import type { DemoSchool } from './demoSchool';
 
 async function findClassId({ db }: MemberScope, groupId: string, firstDate: string): Promise<string> {

@@ -5,12 +5,20 @@ import type { KeyValueStorage } from '../platform/platform';
 import { getCacheKeyPrefix } from '../session/storageKeys';
 import { readJsonByPrefix } from './readJsonByPrefix';
 
-/** Maps class ids to their unsaved marks, one for each child at most. */
-export type DraftState = Record<string, Mark[] | undefined>;
+/** Maps child ids to the unsaved marks of one class. */
+export type ClassDraft = Record<string, Mark>;
+
+/** Maps class ids to their drafts. */
+export type DraftState = Record<string, ClassDraft | undefined>;
 
 interface StoredDraft {
   classId: string;
-  marks: Mark[];
+  draft: ClassDraft;
+}
+
+/** Of several marks for one child, the last is kept. A class without marks has no draft. */
+function buildClassDraft(marks: Mark[]): ClassDraft | undefined {
+  return marks.length > 0 ? Object.fromEntries(marks.map((mark) => [mark.childId, mark])) : undefined;
 }
 
 /** The taps that are not saved yet. They survive leaving the screen and restarting, and are never sent. */
@@ -26,20 +34,16 @@ export class AttendanceDrafts {
 
   async restore(): Promise<void> {
     const drafts = await readJsonByPrefix<StoredDraft>(this.storage, this.keyPrefix);
-    const storedState = Object.fromEntries(drafts.map(({ classId, marks }) => [classId, marks]));
+    const storedState = Object.fromEntries(drafts.map(({ classId, draft }) => [classId, draft]));
     this.store.setState((state) => ({ ...storedState, ...state }));
   }
 
   getMarks(classId: string): Mark[] {
-    return this.store.getState()[classId] ?? [];
+    return Object.values(this.store.getState()[classId] ?? {});
   }
 
   addMarks(classId: string, marks: Mark[]): void {
-    const childIds = new Set(marks.map(({ childId }) => childId));
-    this.setMarks(classId, [
-      ...this.getMarks(classId).filter(({ childId }) => !childIds.has(childId)),
-      ...marks,
-    ]);
+    this.setMarks(classId, [...this.getMarks(classId), ...marks]);
   }
 
   /** Compares by identity, so a tap made while `marks` were being saved is kept. */
@@ -52,9 +56,9 @@ export class AttendanceDrafts {
 
   private setMarks(classId: string, marks: Mark[]): void {
     const key = this.keyPrefix + classId;
-    const draft: StoredDraft = { classId, marks };
-    this.store.setState({ [classId]: marks });
-    const write = marks.length > 0 ? writeJson(this.storage, key, draft) : this.storage.removeItem(key);
+    const draft = buildClassDraft(marks);
+    this.store.setState({ [classId]: draft });
+    const write = draft ? writeJson(this.storage, key, { classId, draft } satisfies StoredDraft) : this.storage.removeItem(key);
     // The draft stays in memory. Save reports a full disk to the user.
     write.catch(console.warn);
   }

@@ -3,10 +3,11 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useCommonMessages } from '../../i18n/commonMessages';
-import { capitalizeText, formatPercent, useFormatters } from '../../i18n/useFormatters';
+import { capitalizeText, formatPercent, joinDetails, useFormatters } from '../../i18n/useFormatters';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Card } from '../../ui/layout/Card';
 import { Section } from '../../ui/layout/Section';
 import { Row } from '../../ui/layout/Stack';
@@ -15,7 +16,7 @@ import { ListRow } from '../../ui/list/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { QueryView } from '../../ui/state/QueryView';
 import { Text } from '../../ui/Text';
-import { StatusBadge } from '../attendance/StatusBadge';
+import { STATUS_APPEARANCES, useStatusMessages } from '../attendance/attendanceStatus';
 import { MakeupRow } from '../makeups/MakeupRow';
 import { AbsenceRangeDialog } from './AbsenceRangeDialog';
 import { useAbsencesMessages } from './messages';
@@ -31,20 +32,20 @@ interface SectionProps {
 interface RecordRowProps {
   childId: string;
   record: ChildAttendanceRecord;
-  isUpcoming?: boolean;
 }
 
-function RecordRow({ childId, record, isUpcoming }: RecordRowProps): ReactElement {
+function RecordRow({ childId, record }: RecordRowProps): ReactElement {
   const { formatDate } = useFormatters();
   const { openScreen } = useScreenNavigation();
+  const statusText = useStatusMessages();
+  const { icon, tone } = STATUS_APPEARANCES[record.attendanceStatus];
   return (
     <ListRow
+ leading={<Icon source={icon} color={tone} />}
       title={`${capitalizeText(formatDate(record.date, 'weekdayShort'))}, ${record.startTime}`}
-      subtitle={record.groupName}
+      subtitle={joinDetails(statusText(record.attendanceStatus), record.groupName)}
       onPress={() => openScreen('ClassDetail', { classId: record.id, childId })}
-    >
-      <StatusBadge status={isUpcoming ? 'reported' : record.attendanceStatus} />
-    </ListRow>
+    />
   );
 }
 
@@ -65,7 +66,7 @@ function AbsencesSection({ childId, attendance }: SectionProps): ReactElement {
           <MakeupRow key={makeup.id} makeup={makeup} />
         ))}
         {attendance.upcomingAbsences.map((record) => (
-          <RecordRow key={record.id} childId={childId} record={record} isUpcoming />
+          <RecordRow key={record.id} childId={childId} record={record} />
         ))}
       </List>
       {isReporting && (

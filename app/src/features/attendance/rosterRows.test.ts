@@ -47,15 +47,15 @@ test('an unsent "All present" does not hide a report', () => {
 test('"All present" marks only the rows that are neither reported nor present', () => {
   const rows = [buildRow(REPORT), buildRow({ status: 'makeup', isGuest: true }), buildRow({})];
 
-  expect(createAllPresentMarks(rows, [], NOW)).toEqual([{ ...PRESENT_MARK, isAllPresent: true }]);
+  expect(createAllPresentMarks(rows, undefined, NOW)).toEqual([{ ...PRESENT_MARK, isAllPresent: true }]);
 });
 
 test('a tap on the saved status is not a change', () => {
-  expect(findChange(buildRow({ status: 'present', markedAt: EARLIER }), [PRESENT_MARK])).toBeUndefined();
+  expect(findChange(buildRow({ status: 'present', markedAt: EARLIER }), { child: PRESENT_MARK })).toBeUndefined();
 });
 
 test('a tap changes the record on screen even when the device clock is behind it', () => {
   const row = buildRow({ status: 'absent', markedAt: LATER });
 
-  expect(findChange(row, [createMark(row, 'present', NOW)])).toMatchObject({ status: 'present' });
+  expect(findChange(row, { child: createMark(row, 'present', NOW) })).toMatchObject({ status: 'present' });
 });

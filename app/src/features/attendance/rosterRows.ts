@@ -6,6 +6,7 @@ import type {
   RosterChild,
   RosterEntry,
 } from '@attendance/contract';
+import type { ClassDraft } from '../../offline/attendanceDrafts';
 
 /** A roster entry as it will be once the journal has been sent. */
 export interface RosterRow {
@@ -53,13 +54,13 @@ export function buildRosterRows(roster: Roster, children: RosterChild[], unsentM
 }
 
 /** Returns the draft mark that would change `row` if it were saved. */
-export function findChange(row: RosterRow, draftMarks: Mark[] = []): Mark | undefined {
-  const mark = draftMarks.find(({ childId }) => childId === row.child.id);
+export function findChange(row: RosterRow, draft: ClassDraft | undefined): Mark | undefined {
+  const mark = draft?.[row.child.id];
   return mark && mark.status !== row.status && overridesRow(mark, row) ? mark : undefined;
 }
 
-export function getDisplayedStatus(row: RosterRow, draftMarks?: Mark[]): MarkStatus | null {
-  return findChange(row, draftMarks)?.status ?? row.status;
+export function getDisplayedStatus(row: RosterRow, draft: ClassDraft | undefined): MarkStatus | null {
+  return findChange(row, draft)?.status ?? row.status;
 }
 
 export function createMark(row: RosterRow, status: MarkStatus, now: Date): Mark {
@@ -68,8 +69,8 @@ export function createMark(row: RosterRow, status: MarkStatus, now: Date): Mark 
   return { classId: row.classId, childId: row.child.id, status, markedAt, isAllPresent: false };
 }
 
-export function createAllPresentMarks(rows: RosterRow[], draftMarks: Mark[], now: Date): Mark[] {
+export function createAllPresentMarks(rows: RosterRow[], draft: ClassDraft | undefined, now: Date): Mark[] {
   return rows
-    .filter((row) => !row.entry.isReported && getDisplayedStatus(row, draftMarks) !== 'present')
+    .filter((row) => !row.entry.isReported && getDisplayedStatus(row, draft) !== 'present')
     .map((row) => ({ ...createMark(row, 'present', now), isAllPresent: true }));
 }

@@ -25,7 +25,7 @@ interface BookingCardProps {
 function BookingActions({ makeup, actions }: Omit<BookingCardProps, 'targetClass'>): ReactElement {
   const t = useMakeupsMessages();
   const { formatDate } = useFormatters();
-  const { replaceScreen } = useScreenNavigation();
+  const { openScreen } = useScreenNavigation();
   const write = useApiWrite();
   const makeupId = makeup.id;
 
@@ -43,11 +43,11 @@ function BookingActions({ makeup, actions }: Omit<BookingCardProps, 'targetClass
   }
 
   return (
-    <Columns minColumnWidth={150} gap="sm">
+    <Columns minColumnWidth={140} gap="sm">
       {actions.includes('change') && (
         <Button
           label={t(actions.includes('cancel') ? 'change' : 'changeOrCancel')}
-          onPress={() => replaceScreen('BookMakeup', { makeupId })}
+          onPress={() => openScreen('BookMakeup', { makeupId })}
         />
       )}
       {actions.includes('cancel') && (

@@ -8,8 +8,9 @@ export {
   releaseBookings,
   type StoredMark,
 } from './attendanceEffects';
+export { bookMakeup } from './bookings';
 export { buildLocalInstantJson, getNoticeDeadline } from './expressions';
-export { issueEarnedMakeups } from './issueMakeups';
+export { grantMakeups, issueEarnedMakeups } from './issueMakeups';
 export {
   cancelGrantsOfRestoredClasses,
   cancelMakeupsWithoutReport,

@@ -13,15 +13,16 @@ type SlotConditions = Record<NoSlotReason, RawBuilder<boolean>>;
 function buildSlotConditions({ now, today }: SchoolScope, makeup: Makeup): SlotConditions {
   const { childId, missedClass, targetClass, lastDate } = makeup;
   const ownClassIds = [missedClass.id, ...(targetClass ? [targetClass.id] : [])];
+  const missedGroup = sql`groups g where g.id = ${missedClass.groupId}`;
   return {
-    no_matching_group: sql`groups.id = any(array(
-      select g.id from groups g
-      join groups missed on missed.id = ${missedClass.groupId}
-      where g.is_active and g.monthly_price = missed.monthly_price
-        and (missed.category is null or lower(g.category) = lower(missed.category))
-        and g.id not in (
-          select group_id from enrolments
-          where child_id = ${childId} and (last_date is null or last_date >= greatest(first_date, ${today}::date)))))`,
+    no_matching_group: sql`(groups.is_active
+      and groups.monthly_price = (select g.monthly_price from ${missedGroup})
+      and ((select g.category is null from ${missedGroup})
+        or lower(groups.category) = (select lower(g.category) from ${missedGroup}))
+      and groups.id not in (
+        select e.group_id from enrolments e
+        where e.child_id = ${childId}
+          and (e.last_date is null or e.last_date >= greatest(e.first_date, ${today}::date))))`,
     no_class_in_window: sql`(classes.date between ${today} and ${lastDate} and classes.starts_at > ${now}
       and classes.status <> 'cancelled' and classes.id <> all(${ownClassIds}::uuid[]))`,
     schedule_clash: sql`not tstzrange(classes.starts_at, classes.ends_at) && any(array(

@@ -58,7 +58,7 @@ export function HistoryHeader({ classes }: { classes: HistoryClasses }): ReactEl
           onPress={() => openScreen('Attendance', { classId: id })}
           style={styles.column}
         >
-          <Text isStrong isTabular color="accent" maxFontSizeMultiplier={1.5}>
+          <Text isStrong color="accent" maxFontSizeMultiplier={1.5}>
             {Number(date.slice(-2))}
           </Text>
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>

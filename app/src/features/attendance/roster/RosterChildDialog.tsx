@@ -13,7 +13,7 @@ import { ListRow } from '../../../ui/list/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { Text } from '../../../ui/Text';
-import { spacing } from '../../../ui/theme/tokens';
+import { size, spacing } from '../../../ui/theme/tokens';
 import { useContactText } from '../../families/guardians/useContactText';
 import type { RosterRow } from '../rosterRows';
 import { StatusBadge } from '../StatusBadge';
@@ -68,17 +68,17 @@ export function RosterChildDialog({ row, onClose }: RosterChildDialogProps): Rea
         <Notice tone="negative" icon={HeartPulse} title={t('safetyNote')} message={child.safetyNote} />
       ) : null}
       <Section title={t('guardians')}>
-        <Card style={{ paddingRight: spacing.xs }}>
+        <Card style={{ paddingTop: spacing.xs }}>
           {child.guardians.map((guardian, index) => (
-            <Row key={index} gap="none">
-              <Stack gap="none" fills>
+            <Stack key={index} gap="none">
+              <Row justify="space-between" style={{ minHeight: size.target }}>
                 <Text isStrong>{guardian.name}</Text>
-                <Text variant="caption" color="muted" selectable>
-                  {getContactText(guardian)}
-                </Text>
-              </Stack>
-              <ContactButtons {...guardian} />
-            </Row>
+                <ContactButtons {...guardian} />
+              </Row>
+              <Text variant="secondary" color="muted" selectable>
+                {getContactText(guardian)}
+              </Text>
+            </Stack>
           ))}
         </Card>
       </Section>

@@ -24,17 +24,17 @@ interface RosterFooterProps {
 /** Returns the draft marks that change a row, and discards the others. */
 function useChangedMarks(classId: string, rows: RosterRow[]): Mark[] {
   const { drafts } = useUserStores();
-  const draftMarks = useDraftState((state) => state[classId]);
+  const draft = useDraftState((state) => state[classId]);
   const changedMarks = useMemo(
-    () => rows.flatMap((row) => findChange(row, draftMarks) ?? []),
-    [rows, draftMarks],
+    () => rows.flatMap((row) => findChange(row, draft) ?? []),
+    [rows, draft],
   );
   useEffect(() => {
-    const obsoleteMarks = draftMarks?.filter((mark) => !changedMarks.includes(mark)) ?? [];
+    const obsoleteMarks = Object.values(draft ?? {}).filter((mark) => !changedMarks.includes(mark));
     if (obsoleteMarks.length > 0) {
       drafts.removeMarks(classId, obsoleteMarks);
     }
-  }, [drafts, classId, draftMarks, changedMarks]);
+  }, [drafts, classId, draft, changedMarks]);
   return changedMarks;
 }
 

@@ -1,10 +1,7 @@
-import type { MarkStatus } from '@attendance/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
-import { useServices } from '../../../services';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
@@ -13,13 +10,14 @@ import { Text } from '../../../ui/Text';
 import { size, spacing } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { STATUS_APPEARANCES } from '../attendanceStatus';
-import { createMark, getDisplayedStatus, type RosterRow } from '../rosterRows';
+import type { RosterRow } from '../rosterRows';
 import { StatusBadge } from '../StatusBadge';
 import { useRosterMessages } from './messages';
 import { StatusSegments } from './StatusSegments';
 import { useMarkAuthorText } from './useMarkAuthorText';
 
-const MIN_NAME_WIDTH = 120;
+const MIN_NAME_WIDTH = 96;
+const NARROW_SCREEN_WIDTH = 350;
 
 interface RosterRowViewProps {
   row: RosterRow;
@@ -71,35 +69,25 @@ export function ReadOnlyRosterRow({ row, showsAuthor, onOpenChild }: RosterRowVi
   );
 }
 
-/** Each row subscribes to its own draft, so a tap re-renders one row however long the roster is. */
 export const EditableRosterRow = memo(function EditableRosterRow({
   row,
   showsAuthor,
   onOpenChild,
 }: RosterRowViewProps): ReactElement {
   const t = useRosterMessages();
-  const { clock, platform } = useServices();
-  const { drafts } = useUserStores();
-  const { fontScale } = useWindowDimensions();
-  const status = useDraftState((state) => getDisplayedStatus(row, state[row.classId]));
+  const { width, fontScale } = useWindowDimensions();
   const { id, name } = row.child;
-
-  function selectStatus(selectedStatus: MarkStatus): void {
-    platform.playSelectionFeedback();
-    drafts.addMarks(row.classId, [createMark(row, selectedStatus, clock.now())]);
-  }
-
   return (
     <Stack gap="xs" style={styles.row}>
-      <Row wraps>
+      <Row wraps gap="xs">
         <Touchable
           aria-label={t('openChild', { name })}
           onPress={() => onOpenChild(id)}
           style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
-          <Text isStrong>{name}</Text>
+          <Text variant={width < NARROW_SCREEN_WIDTH ? 'secondary' : 'body'} isStrong>{name}</Text>
         </Touchable>
-        <StatusSegments childName={name} status={status} onSelect={selectStatus} />
+        <StatusSegments row={row} />
       </Row>
       <RowNotes row={row} showsAuthor={showsAuthor} />
     </Stack>

@@ -35,7 +35,7 @@ export function RosterToolbar({ classId, rows }: RosterToolbarProps): ReactEleme
 
   function markAllPresent(): void {
     platform.playSelectionFeedback();
-    drafts.addMarks(classId, createAllPresentMarks(rows, drafts.getMarks(classId), clock.now()));
+    drafts.addMarks(classId, createAllPresentMarks(rows, drafts.store.getState()[classId], clock.now()));
   }
 
   return (

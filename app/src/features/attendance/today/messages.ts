@@ -18,11 +18,11 @@ export const useTodayMessages = defineMessages('teacherToday', {
   },
   awayCount: {
     en: { one: '{{count}} away', other: '{{count}} away' },
-    pl: { one: '{{count}} nieobecność', few: '{{count}} nieobecności', many: '{{count}} nieobecności' },
+    pl: { one: '{{count}}\u00a0nieobecność', few: '{{count}}\u00a0nieobecności', many: '{{count}}\u00a0nieobecności' },
   },
   guestCount: {
     en: { one: '{{count}} guest', other: '{{count}} guests' },
-    pl: { one: '{{count}} odrabia', few: '{{count}} odrabiają', many: '{{count}} odrabia' },
+    pl: { one: '{{count}}\u00a0odrabia', few: '{{count}}\u00a0odrabiają', many: '{{count}}\u00a0odrabia' },
   },
   readyOffline: { en: 'Ready offline until {{date}}', pl: 'Listy dostępne offline do {{date}}' },
   notReadyOffline: { en: 'Not ready offline yet', pl: 'Listy nie są jeszcze dostępne offline' },
