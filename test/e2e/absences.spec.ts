@@ -3,12 +3,10 @@ import { getDialog, getScreen, pressButton } from './support/actions';
 import { getText } from './support/attendance';
 import { expect, test } from './support/fixtures';
 
-/** Opens a child's first class on Home. */
-async function openChildClass(page: Page, groupName: string, childName: string) {
-  await getScreen(page)
-    .getByRole('button', { name: new RegExp(`${groupName}.*${childName}`) })
-    .first()
-    .click();
+const BALLET_CLASS_PATTERN = /16:30.*Balet 7–9 lat.*Zosia Nowak/;
+
+async function openClassFromHome(page: Page, name: RegExp) {
+  await getScreen(page).getByRole('button', { name }).first().click();
 }
 
 function getSlots(page: Page) {
@@ -20,7 +18,7 @@ test(
   { tag: '@check-4' },
   async ({ demo, openDevice }) => {
     const page = await openDevice(demo.guardian);
-    await openChildClass(page, 'Balet 7–9 lat', 'Zosia Nowak');
+    await openClassFromHome(page, BALLET_CLASS_PATTERN);
     await expect(getText(page, /^Report by 14:30 .*to keep a make-up$/)).toBeVisible();
 
     await pressButton(page, 'Report absence');
@@ -31,9 +29,18 @@ test(
 );
 
 test('a class that has started cannot be reported', { tag: '@check-5' }, async ({ demo, openDevice }) => {
+  const { startTime } = await demo.school.runInScope(({ db, now, today }) =>
+    db
+      .selectFrom('classes')
+      .select('startTime')
+      .where('groupId', '=', demo.groupIds.rhythmics)
+      .where('date', '=', today)
+      .where('startsAt', '<=', now)
+      .executeTakeFirstOrThrow(),
+  );
   const page = await openDevice(demo.guardian);
 
-  await openChildClass(page, 'Rytmika', 'Jan Nowak');
+  await openClassFromHome(page, new RegExp(`${startTime}.*Rytmika.*Jan Nowak`));
 
   await expect(page.getByRole('button', { name: 'Report absence' })).toBeDisabled();
   await expect(getText(page, 'Class already started')).toBeVisible();
@@ -61,7 +68,7 @@ test('a guardian books a make-up, moves it and cancels the booking', async ({ de
 
 test('a report made offline is refused and is not sent later', async ({ demo, openDevice }) => {
   const page = await openDevice(demo.guardian);
-  await openChildClass(page, 'Balet 7–9 lat', 'Zosia Nowak');
+  await openClassFromHome(page, BALLET_CLASS_PATTERN);
   await expect(page.getByRole('button', { name: 'Report absence' })).toBeEnabled();
   await page.context().setOffline(true);
 

@@ -58,7 +58,9 @@ export class AttendanceDrafts {
     const key = this.keyPrefix + classId;
     const draft = buildClassDraft(marks);
     this.store.setState({ [classId]: draft });
-    const write = draft ? writeJson(this.storage, key, { classId, draft } satisfies StoredDraft) : this.storage.removeItem(key);
+    const write = draft
+      ? writeJson(this.storage, key, { classId, draft } satisfies StoredDraft)
+      : this.storage.removeItem(key);
     // The draft stays in memory. Save reports a full disk to the user.
     write.catch(console.warn);
   }

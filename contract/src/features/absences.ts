@@ -24,6 +24,7 @@ const classParticipationShape = shape.object({
   childName: shape.string,
   status: shape.nullable(attendanceStatusShape),
   isReported: shape.boolean,
+  isReportLate: shape.boolean,
   /** The make-up for missing this class. */
   makeup: shape.nullable(makeupShape),
   /** The make-up that is booked in this class, when the child is a guest. */

@@ -41,7 +41,7 @@ function RecordRow({ childId, record }: RecordRowProps): ReactElement {
   const { icon, tone } = STATUS_APPEARANCES[record.attendanceStatus];
   return (
     <ListRow
- leading={<Icon source={icon} color={tone} />}
+      leading={<Icon source={icon} color={tone} />}
       title={`${capitalizeText(formatDate(record.date, 'weekdayShort'))}, ${record.startTime}`}
       subtitle={joinDetails(statusText(record.attendanceStatus), record.groupName)}
       onPress={() => openScreen('ClassDetail', { classId: record.id, childId })}

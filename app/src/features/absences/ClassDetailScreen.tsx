@@ -29,12 +29,25 @@ interface ParticipationProps {
   participation: ClassParticipation;
 }
 
-function Participation({ familyClass, participation }: ParticipationProps): ReactElement {
+function MissedClassMakeup({ participation }: { participation: ClassParticipation }): ReactElement | null {
   const t = useAbsencesMessages();
   const makeupText = useMakeupsMessages();
+  const { isReported, isReportLate, makeup } = participation;
+  if (makeup && makeup.status !== 'cancelled') {
+    return <MakeupPanel makeup={makeup} />;
+  }
+  if (!isReported) {
+    return null;
+  }
+  const reason = makeup && !isReportLate ? makeupText('cancelled') : t('lateReport');
+  return <Notice tone="neutral" title={makeupText('none')} message={reason} />;
+}
+
+function Participation({ familyClass, participation }: ParticipationProps): ReactElement {
+  const t = useAbsencesMessages();
   const isAdmin = useAudience() === 'admin';
   const grantMakeups = useGrantMakeups();
-  const { childId, childName, status, isReported, makeup, booking } = participation;
+  const { childId, childName, status, makeup, booking } = participation;
   const isHeld = familyClass.status !== 'cancelled';
   const hasValidMakeup = makeup !== null && makeup.status !== 'cancelled' && makeup.status !== 'expired';
   return (
@@ -49,13 +62,10 @@ function Participation({ familyClass, participation }: ParticipationProps): Reac
         {isHeld && status !== null && <StatusBadge status={status} />}
       </Row>
       {booking?.targetClass && (
-        <BookingCard makeup={booking} targetClass={booking.targetClass} actions={['change']} />
+        <BookingCard makeup={booking} targetClass={booking.targetClass} subject="targetClass" />
       )}
       {isHeld && <ReportPanel familyClass={familyClass} participation={participation} />}
-      {makeup && (hasValidMakeup || isReported) && <MakeupPanel makeup={makeup} />}
-      {isHeld && isReported && !makeup && !booking && (
-        <Notice tone="neutral" title={makeupText('none')} message={t('lateReport')} />
-      )}
+      {!booking && <MissedClassMakeup participation={participation} />}
       {isAdmin && !hasValidMakeup && !booking && (
         <Button icon={Repeat} label={t('grant')} onPress={() => grantMakeups(familyClass.id, childId)} />
       )}

@@ -51,7 +51,9 @@ test('"All present" marks only the rows that are neither reported nor present', 
 });
 
 test('a tap on the saved status is not a change', () => {
-  expect(findChange(buildRow({ status: 'present', markedAt: EARLIER }), { child: PRESENT_MARK })).toBeUndefined();
+  expect(
+    findChange(buildRow({ status: 'present', markedAt: EARLIER }), { child: PRESENT_MARK }),
+  ).toBeUndefined();
 });
 
 test('a tap changes the record on screen even when the device clock is behind it', () => {

@@ -67,7 +67,7 @@ function SlotList({ makeup, query }: { makeup: Makeup; query: SlotsQuery }): Rea
       renderRow={(slot) => <SlotRow makeupId={makeup.id} slot={slot} />}
       header={
         <>
-          {targetClass && <BookingCard makeup={makeup} targetClass={targetClass} actions={['cancel']} />}
+          {targetClass && <BookingCard makeup={makeup} targetClass={targetClass} subject="makeup" />}
           <Section title={t(targetClass ? 'otherSlots' : 'slots')} description={t('useBy', { date })} />
         </>
       }

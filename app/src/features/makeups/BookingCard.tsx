@@ -18,14 +18,14 @@ import { useIsBookable } from './useIsBookable';
 interface BookingCardProps {
   makeup: Makeup;
   targetClass: MakeupClass;
-  /** 'change' opens the make-up's own screen, which lists other slots and offers 'cancel'. */
-  actions: ('change' | 'cancel')[];
+  /** The subject of the screen that shows the card. */
+  subject: 'makeup' | 'missedClass' | 'targetClass';
 }
 
-function BookingActions({ makeup, actions }: Omit<BookingCardProps, 'targetClass'>): ReactElement {
+function BookingActions({ makeup, subject }: Omit<BookingCardProps, 'targetClass'>): ReactElement {
   const t = useMakeupsMessages();
   const { formatDate } = useFormatters();
-  const { openScreen } = useScreenNavigation();
+  const { openScreen, replaceScreen } = useScreenNavigation();
   const write = useApiWrite();
   const makeupId = makeup.id;
 
@@ -42,22 +42,21 @@ function BookingActions({ makeup, actions }: Omit<BookingCardProps, 'targetClass
     }
   }
 
+  // A change ends the family's access to the target class, so its screen must leave the stack.
+  if (subject === 'targetClass') {
+    return <Button label={t('changeOrCancel')} onPress={() => replaceScreen('BookMakeup', { makeupId })} />;
+  }
   return (
     <Columns minColumnWidth={140} gap="sm">
-      {actions.includes('change') && (
-        <Button
-          label={t(actions.includes('cancel') ? 'change' : 'changeOrCancel')}
-          onPress={() => openScreen('BookMakeup', { makeupId })}
-        />
+      {subject === 'missedClass' && (
+        <Button label={t('change')} onPress={() => openScreen('BookMakeup', { makeupId })} />
       )}
-      {actions.includes('cancel') && (
-        <Button variant="plain" label={t('cancelBooking')} onPress={cancelBooking} />
-      )}
+      <Button variant="plain" label={t('cancelBooking')} onPress={cancelBooking} />
     </Columns>
   );
 }
 
-export function BookingCard({ makeup, targetClass, actions }: BookingCardProps): ReactElement {
+export function BookingCard({ makeup, targetClass, subject }: BookingCardProps): ReactElement {
   const t = useMakeupsMessages();
   const { formatDate, formatDateTime } = useFormatters();
   const isChangeable = useIsBookable(makeup);
@@ -86,7 +85,7 @@ export function BookingCard({ makeup, targetClass, actions }: BookingCardProps):
           {isChangeable ? t('changeUntil', { deadline: formatDateTime(changeDeadline) }) : t('changeClosed')}
         </Text>
       )}
-      {isChangeable && <BookingActions makeup={makeup} actions={actions} />}
+      {isChangeable && <BookingActions makeup={makeup} subject={subject} />}
     </Card>
   );
 }

@@ -66,7 +66,7 @@ function NearestSlots({ makeup }: { makeup: Makeup }): ReactElement {
 export function MakeupPanel({ makeup }: { makeup: Makeup }): ReactElement {
   const { status, targetClass } = makeup;
   if (targetClass) {
-    return <BookingCard makeup={makeup} targetClass={targetClass} actions={['change', 'cancel']} />;
+    return <BookingCard makeup={makeup} targetClass={targetClass} subject="missedClass" />;
   }
   if (status === 'expired' || status === 'cancelled') {
     return <NoMakeupNotice makeup={makeup} reason={status} />;

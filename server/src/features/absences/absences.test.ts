@@ -22,7 +22,11 @@ test.each([
 
   await reportAbsence();
 
-  expect(await getParticipation()).toMatchObject({ status: 'excused', makeup });
+  expect(await getParticipation()).toMatchObject({
+    status: 'excused',
+    isReportLate: makeup === null,
+    makeup,
+  });
 });
 
 test('a report at the start of the class is refused', async () => {

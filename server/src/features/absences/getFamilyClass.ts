@@ -15,6 +15,7 @@ export async function getFamilyClass(
   summary: ClassSummaryRow,
   childId: string | null,
 ): Promise<Serializable<FamilyClass>> {
+  const deadline = getNoticeDeadline(summary.startsAt);
   const childMakeups = selectMakeups(scope).where(
     'makeups.childId',
     '=',
@@ -33,6 +34,7 @@ export async function getFamilyClass(
       sql<boolean>`attendance.reported_at is not null and attendance.status in ('excused', 'absent')`.as(
         'isReported',
       ),
+      sql<boolean>`(attendance.reported_at > ${deadline}) is true`.as('isReportLate'),
       jsonObjectFrom(childMakeups.where('makeups.missedClassId', '=', summary.id)).as('makeup'),
       jsonObjectFrom(childMakeups.where('makeups.targetClassId', '=', summary.id)).as('booking'),
     ])
@@ -42,6 +44,6 @@ export async function getFamilyClass(
     .orderBy('children.name')
     .execute();
   requireFound(participations[0], 'Child');
-  const makeupDeadline = toLocalInstant(getNoticeDeadline(summary.startsAt), scope.school.timeZone);
+  const makeupDeadline = toLocalInstant(deadline, scope.school.timeZone);
   return { ...summary, makeupDeadline, participations };
 }

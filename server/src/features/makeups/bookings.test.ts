@@ -158,3 +158,15 @@ test('a grant renews an expired make-up for 7 days', async () => {
 
   expect(await getMakeup(makeupId)).toMatchObject({ status: 'available', lastDate: '2027-03-08' });
 });
+
+test('the sweep stores a booking as used once its class has started', async () => {
+  const { addSlot, earnBookedMakeup } = await createAttendanceScenario(server);
+  const makeupId = await earnBookedMakeup((await addSlot()).id);
+  server.clock.setWarsawTime('2027-01-21', '17:00');
+
+  await server.runSweeps();
+
+  expect(await server.db.selectFrom('makeups').select('status').where('id', '=', makeupId).execute()).toEqual(
+    [{ status: 'used' }],
+  );
+});

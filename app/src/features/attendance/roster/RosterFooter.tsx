@@ -25,10 +25,7 @@ interface RosterFooterProps {
 function useChangedMarks(classId: string, rows: RosterRow[]): Mark[] {
   const { drafts } = useUserStores();
   const draft = useDraftState((state) => state[classId]);
-  const changedMarks = useMemo(
-    () => rows.flatMap((row) => findChange(row, draft) ?? []),
-    [rows, draft],
-  );
+  const changedMarks = useMemo(() => rows.flatMap((row) => findChange(row, draft) ?? []), [rows, draft]);
   useEffect(() => {
     const obsoleteMarks = Object.values(draft ?? {}).filter((mark) => !changedMarks.includes(mark));
     if (obsoleteMarks.length > 0) {

@@ -85,7 +85,9 @@ export const EditableRosterRow = memo(function EditableRosterRow({
           onPress={() => onOpenChild(id)}
           style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
-          <Text variant={width < NARROW_SCREEN_WIDTH ? 'secondary' : 'body'} isStrong>{name}</Text>
+          <Text variant={width < NARROW_SCREEN_WIDTH ? 'secondary' : 'body'} isStrong>
+            {name}
+          </Text>
         </Touchable>
         <StatusSegments row={row} />
       </Row>

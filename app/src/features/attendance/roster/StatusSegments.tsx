@@ -47,7 +47,11 @@ function StatusSegment({ row, status }: { row: RosterRow; status: MarkStatus }):
 export function StatusSegments({ row }: { row: RosterRow }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={row.child.name} style={[styles.track, { backgroundColor: colors.background }]}>
+    <View
+      role="radiogroup"
+      aria-label={row.child.name}
+      style={[styles.track, { backgroundColor: colors.background }]}
+    >
       {MARK_STATUSES.map((status) => (
         <StatusSegment key={status} row={row} status={status} />
       ))}

@@ -18,7 +18,11 @@ export const useTodayMessages = defineMessages('teacherToday', {
   },
   awayCount: {
     en: { one: '{{count}} away', other: '{{count}} away' },
-    pl: { one: '{{count}}\u00a0nieobecność', few: '{{count}}\u00a0nieobecności', many: '{{count}}\u00a0nieobecności' },
+    pl: {
+      one: '{{count}}\u00a0nieobecność',
+      few: '{{count}}\u00a0nieobecności',
+      many: '{{count}}\u00a0nieobecności',
+    },
   },
   guestCount: {
     en: { one: '{{count}} guest', other: '{{count}} guests' },
