@@ -28,7 +28,7 @@ test('an admin records a mistyped cash payment from the arrears list and voids i
 
   await pressButton(page, 'Record payment: Anna Nowak');
   await fillFields(getDialog(page), { Amount: '128,20' });
-  await pressButton(getDialog(page), 'Save');
+  await pressButton(getDialog(page), /^Save 128.20/);
   await expect(familyRow).toContainText('71.80 PLN');
 
   await pressButton(page, /^Cash/);
@@ -43,7 +43,7 @@ test('an admin cancels a paid charge and refunds the credit', async ({ school, o
   const page = await openDevice(school.admin);
   await page.goto(`/billing/statements/${guardian.guardianId}`);
   await pressButton(page, 'Record payment');
-  await pressButton(getDialog(page), 'Save');
+  await pressButton(getDialog(page), /^Save 200.00/);
 
   await pressButton(page, /^Strój na występ/);
   await pressButton(getDialog(page), 'Cancel charge');

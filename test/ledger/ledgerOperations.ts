@@ -10,7 +10,7 @@ export interface LedgerContext {
 }
 
 /** Random values. Each operation uses those it needs; an index wraps around the list it selects from. */
-export interface OperationValues {
+interface OperationValues {
   index: number;
   chargeIndex: number | null;
   amount: number;

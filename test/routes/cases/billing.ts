@@ -6,7 +6,7 @@ const month = '2027-01';
 async function addFlaggedPayment({ school, guardian }: Scenario) {
   const payment = await school.insertRow('payments', {
     guardianId: guardian.guardianId,
-    amount: 5000,
+    amount: 25_000,
     method: 'cash',
     status: 'succeeded',
     flag: 'duplicate',

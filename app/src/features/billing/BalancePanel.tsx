@@ -16,6 +16,33 @@ function getBalanceStatus({ balance }: Balance): 'toPay' | 'credit' | 'allPaid' 
   return balance < 0 ? 'toPay' : 'credit';
 }
 
+export function BalanceBadges({ balance }: { balance: Balance }): ReactElement | null {
+  const t = useBillingMessages();
+  const { formatAmount } = useFormatters();
+  const { overdueAmount, pendingAmount } = balance;
+  if (overdueAmount === 0 && pendingAmount === 0) {
+    return null;
+  }
+  return (
+    <Row wraps gap="xs">
+      {overdueAmount > 0 && (
+        <Badge
+          tone="negative"
+          icon={CircleAlert}
+          label={t('overdueAmount', { amount: formatAmount(overdueAmount) })}
+        />
+      )}
+      {pendingAmount > 0 && (
+        <Badge
+          tone="warning"
+          icon={Clock}
+          label={t('pendingAmount', { amount: formatAmount(pendingAmount) })}
+        />
+      )}
+    </Row>
+  );
+}
+
 /** `children` are the panel's buttons. */
 export function BalancePanel({
   balance,
@@ -26,7 +53,7 @@ export function BalancePanel({
 }): ReactElement {
   const t = useBillingMessages();
   const { formatAmount, formatDate } = useFormatters();
-  const { overdueAmount, pendingAmount, firstDueDate } = balance;
+  const { overdueAmount, firstDueDate } = balance;
   const status = getBalanceStatus(balance);
   return (
     <HeroCard>
@@ -45,24 +72,7 @@ export function BalancePanel({
           )}
         </Text>
       </Stack>
-      {(overdueAmount > 0 || pendingAmount > 0) && (
-        <Row wraps gap="xs">
-          {overdueAmount > 0 && (
-            <Badge
-              tone="negative"
-              icon={CircleAlert}
-              label={t('overdueAmount', { amount: formatAmount(overdueAmount) })}
-            />
-          )}
-          {pendingAmount > 0 && (
-            <Badge
-              tone="warning"
-              icon={Clock}
-              label={t('pendingAmount', { amount: formatAmount(pendingAmount) })}
-            />
-          )}
-        </Row>
-      )}
+      <BalanceBadges balance={balance} />
       {children}
     </HeroCard>
   );

@@ -1,7 +1,6 @@
 import { buildTransferQrPayload, formatAccountNumber, type BankTransfer } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useApiQuery } from '../../api/useApiQuery';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CopyButton } from '../../ui/CopyButton';
 import { createAmountCodec } from '../../ui/form/textCodecs';
@@ -14,6 +13,7 @@ import { QueryView } from '../../ui/state/QueryView';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { useBillingMessages } from './messages';
+import { useOwnBilling } from './useOwnBilling';
 
 // Polish banks' forms take a decimal comma in every language.
 const bankAmountCodec = createAmountCodec(',');
@@ -79,7 +79,7 @@ function TransferSection({ transfer, amount }: { transfer: BankTransfer; amount:
 /** The signed-in guardian's transfer details. `amount` defaults to everything that is due. */
 export function TransferDetails({ amount }: { amount?: number }): ReactElement {
   const t = useBillingMessages();
-  const query = useApiQuery('getOwnBilling', {});
+  const query = useOwnBilling();
   return (
     <QueryView query={query}>
       {({ transfer, balance }) =>

@@ -55,8 +55,8 @@ export const useBillingMessages = defineMessages('billing', {
 
   payByTransfer: { en: 'Pay by transfer', pl: 'Zapłać przelewem' },
   transferHint: {
-    en: 'The title tells the school who paid.',
-    pl: 'Szkoła rozpozna wpłatę po tytule.',
+    en: 'The title tells the school who paid. A transfer covers the oldest charges first.',
+    pl: 'Szkoła rozpozna wpłatę po tytule. Przelew pokrywa najpierw najstarsze należności.',
   },
   recipient: { en: 'Recipient', pl: 'Odbiorca' },
   accountNumber: { en: 'Account number', pl: 'Numer rachunku' },

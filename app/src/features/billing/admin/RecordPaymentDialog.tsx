@@ -59,7 +59,12 @@ export function RecordPaymentDialog({
   }
 
   return (
-    <FormDialog title={t('recordPayment')} form={form} onClose={onClose}>
+    <FormDialog
+      title={t('recordPayment')}
+      submitLabel={amount > 0 ? t('saveAmount', { amount: formatAmount(amount) }) : undefined}
+      form={form}
+      onClose={onClose}
+    >
       <QueryView query={query}>
         {({ guardianName, openCharges }) => (
           <Section

@@ -33,7 +33,7 @@ function StatementRow({ guardianId, entry, onPress }: StatementRowProps): ReactE
   const { charge, payment, change, date, balanceAfter } = entry;
   const amountProps = {
     isSigned: true,
-    isStruckThrough: change === 0,
+    isStruckThrough: change === 0 && payment?.status !== 'pending',
     caption: t('balanceAfter', { amount: formatAmount(balanceAfter) }),
   };
   return (
@@ -56,7 +56,7 @@ function StatementRow({ guardianId, entry, onPress }: StatementRowProps): ReactE
             <AmountText
               {...amountProps}
               amount={change || payment.amount}
-              color={change > 0 ? 'positive' : 'text'}
+              color={change > 0 ? 'positive' : 'muted'}
             />
           }
           onPress={onPress}

@@ -131,6 +131,7 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
     en: 'Tick what is being paid, or type an amount to cover the oldest charges.',
     pl: 'Zaznacz, za co jest wpłata, albo wpisz kwotę, a pokryje najstarsze należności.',
   },
+  saveAmount: { en: 'Save {{amount}}', pl: 'Zapisz {{amount}}' },
   surplusHint: { en: '{{amount}} will become credit.', pl: '{{amount}} zostanie jako nadpłata.' },
   paymentRecorded: { en: 'Payment of {{amount}} recorded', pl: 'Zapisano wpłatę {{amount}}' },
   refund: { en: 'Refund', pl: 'Zwrot' },

@@ -1,32 +1,19 @@
 import type { Payment } from '@attendance/contract';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
-import { useApiPagedQuery, useApiQuery } from '../../../api/useApiQuery';
+import { useApiPagedQuery } from '../../../api/useApiQuery';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { PagedList } from '../../../ui/list/VirtualList';
 import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
-import { ChargeRow } from '../ChargeRow';
 import { useBillingMessages } from '../messages';
+import { useOwnBilling } from '../useOwnBilling';
+import { ChargeHistory } from './ChargeHistory';
 import { DueCharges } from './DueCharges';
 import { OwnPaymentRow } from './OwnPaymentRow';
 
 const VIEWS = ['due', 'charges', 'transactions'] as const;
-
-function ChargeHistory(): ReactElement {
-  const t = useBillingMessages();
-  const query = useApiPagedQuery('listOwnCharges', {});
-  return (
-    <PagedList
-      query={query}
-      getKey={(charge) => charge.id}
-      renderRow={(charge) => <ChargeRow charge={charge} />}
-      empty={{ icon: ReceiptText, title: t('noCharges'), message: t('noChargesHint') }}
-    />
-  );
-}
 
 function TransactionHistory({ unsettledPayments }: { unsettledPayments: Payment[] }): ReactElement {
   const t = useBillingMessages();
@@ -50,7 +37,7 @@ export function PaymentsScreen(): ReactElement {
   const t = useBillingMessages();
   const { setParams } = useScreenNavigation();
   const params = useScreenParams<'Payments'>();
-  const query = useApiQuery('getOwnBilling', {});
+  const query = useOwnBilling();
   const view = VIEWS.find((name) => name === params.view) ?? 'due';
   return (
     <Screen

@@ -70,6 +70,18 @@ test("a payment cannot name another family's charge", async () => {
   ).rejects.toMatchObject({ code: 'not_found' });
 });
 
+test('a payment of a merged guardian goes to the record that replaced them', async () => {
+  const { school, guardian, recordPayment, getBalance } = await createBillingScenario(server);
+  const mergedGuardian = await school.addGuardianRecord({
+    mergedIntoId: guardian.guardianId,
+    archivedAt: school.now,
+  });
+
+  await recordPayment(5000, { guardianId: mergedGuardian.id });
+
+  expect(await getBalance()).toMatchObject({ balance: 5000 });
+});
+
 test('a payment cannot be dated in the future', async () => {
   const scenario = await createBillingScenario(server);
 

@@ -26,14 +26,18 @@ interface OpeningBalance {
   dueDate?: string;
 }
 
-/** Records money that has been received, and returns the payments' ids in the order of `drafts`. */
+/**
+ * Records money that has been received, and returns the payments' ids in the order of `drafts`.
+ * A payment of a merged guardian goes to the record that replaced them.
+ */
 export async function recordPayments(scope: SchoolScope, drafts: readonly PaymentDraft[]): Promise<string[]> {
   const payments = drafts.map((draft) => ({ ...draft, id: randomUUID() }));
   const paymentIds = payments.map(({ id }) => id);
   await lockLedger(scope);
   await sql`
     insert into payments (id, guardian_id, amount, method, status, charge_ids, note, created_at, paid_at)
-    select id, "guardianId", amount, method, 'succeeded', coalesce("chargeIds", '{}'), note, ${scope.now}, "paidAt"
+    select id, (select coalesce(merged_into_id, id) from guardians where id = "guardianId"),
+      amount, method, 'succeeded', coalesce("chargeIds", '{}'), note, ${scope.now}, "paidAt"
     from json_to_recordset(${JSON.stringify(payments)}) as draft (
       id uuid, "guardianId" uuid, amount integer, method payment_method,
       "chargeIds" uuid[], note text, "paidAt" timestamptz)`.execute(scope.db);
