@@ -26,8 +26,9 @@ export const useFamiliesMessages = defineMessages('families', {
   },
   noChildrenMessage: {
     en: 'If your child already attends, open the school’s e-mailed invitation or ask the office to link you. Otherwise add your child here.',
-    pl: 'Jeśli dziecko już chodzi na zajęcia, otwórz zaproszenie z e-maila lub poproś biuro o połączenie. Jeśli nie, dodaj je tutaj.',
+    pl: 'Jeśli dziecko już chodzi na zajęcia, otwórz zaproszenie z e-maila lub zgłoś się do biura. Jeśli nie, dodaj je tutaj.',
   },
+  joinWithCode: { en: 'Join with code', pl: 'Dołącz z kodem' },
   archive: { en: 'Archive', pl: 'Zarchiwizuj' },
   archived: { en: 'Archived', pl: 'Archiwum' },
   restore: { en: 'Restore', pl: 'Przywróć' },

@@ -55,4 +55,4 @@ export function GroupRow({ group, onPress }: { group: GroupSummary; onPress: () 
   );
 }
 
-const styles = StyleSheet.create({ meter: { width: 76 }, wideMeter: { width: 136 } });
+const styles = StyleSheet.create({ meter: { minWidth: 52, maxWidth: 76 }, wideMeter: { width: 136 } });

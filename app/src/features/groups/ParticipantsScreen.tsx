@@ -25,7 +25,7 @@ function ParticipantContacts({ participant }: { participant: Participant }): Rea
         <Notice tone="warning" icon={HeartPulse} title={participant.safetyNote} />
       ) : null}
       {participant.guardians.map((guardian) => (
-        <GuardianContacts key={guardian.id} guardian={guardian} title={guardian.name} />
+        <GuardianContacts key={guardian.id} guardian={guardian} showsName />
       ))}
     </Stack>
   );

@@ -72,4 +72,5 @@ export async function setPrimaryGuardian(
     .set({ primaryGuardianId: guardianId })
     .where('id', '=', childId)
     .execute();
+  await recordAuditEvent(scope, { action: 'primary_guardian_changed', childId, guardianId });
 }

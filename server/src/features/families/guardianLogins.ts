@@ -79,6 +79,11 @@ export async function mergeGuardianRecords(
     .where('id', '=', targetId)
     .execute();
   await db.updateTable('guardians').set({ email: null, phone: null }).where('id', '=', sourceId).execute();
+  await db
+    .updateTable('guardians')
+    .set({ mergedIntoId: targetId })
+    .where('mergedIntoId', '=', sourceId)
+    .execute();
 
   await sql`
     insert into child_guardians (child_id, guardian_id)

@@ -92,6 +92,22 @@ test('a merge leaves one record with all the children and payments', async () =>
   expect(await server.call(father, 'getHome')).toMatchObject({ balance: { balance: 5000 } });
 });
 
+test('after two successive merges both duplicates refer to the remaining record', async () => {
+  const { school, admin, father } = await createFamilyScenario(server);
+  const first = await school.addGuardianRecord();
+  const second = await school.addGuardianRecord();
+  await server.call(admin, 'mergeGuardian', { guardianId: first.id, targetGuardianId: second.id });
+
+  await server.call(admin, 'mergeGuardian', { guardianId: second.id, targetGuardianId: father.guardianId });
+
+  const duplicates = await server.db
+    .selectFrom('guardians')
+    .select('id')
+    .where('mergedIntoId', '=', father.guardianId)
+    .execute();
+  expect(duplicates).toHaveLength(2);
+});
+
 test('of two opposite merges at once, one record survives', async () => {
   const school = await server.createSchool();
   const first = await school.addGuardianRecord();

@@ -15,5 +15,5 @@ export async function mergeGuardians(
   await transferGuardianPayments(scope, sourceId, targetId);
   await transferNotifications(scope, sourceId, targetId);
   await transferSurveyAnswers(scope, sourceId, targetId);
-  await recordAuditEvent(scope, { action: 'guardian_linked', guardianId: targetId });
+  await recordAuditEvent(scope, { action: 'guardians_merged', guardianId: targetId });
 }

@@ -6,6 +6,8 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/layout/Card';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { FamilyMenu } from './FamilyMenu';
 import { GuardianContacts } from './GuardianContacts';
 import { LoginStatusBadge } from './LoginStatusBadge';
@@ -15,21 +17,24 @@ import { useInviteGuardians } from './useInviteGuardians';
 export function GuardianCard({ family }: { family: Family }): ReactElement {
   const t = useGuardiansMessages();
   const inviteGuardians = useInviteGuardians();
+  const { isWide } = useLayout();
   const { guardian, isArchived } = family;
   const isInvitable = !isArchived && guardian.loginStatus !== 'active' && guardian.email !== null;
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={guardian.name} size={56} />
-        <Stack gap="xs" align="flex-start" fills>
+      <Row gap="md" style={{ marginRight: -spacing.md }}>
+        {isWide && <Avatar name={guardian.name} size={56} />}
+        <Stack gap="xs" fills>
           <Text variant="heading" headingLevel={2}>
             {guardian.name}
           </Text>
-          <LoginStatusBadge status={guardian.loginStatus} />
+          <Row>
+            <LoginStatusBadge status={guardian.loginStatus} />
+          </Row>
         </Stack>
         {!isArchived && <FamilyMenu guardian={guardian} />}
       </Row>
-      <GuardianContacts guardian={guardian} title={t('contact')} />
+      <GuardianContacts guardian={guardian} />
       {isInvitable && (
         <Button
           icon={MailPlus}

@@ -10,18 +10,18 @@ import { useGuardiansMessages } from './messages';
 
 interface GuardianContactsProps {
   guardian: Pick<Guardian, 'name' | 'phone' | 'email'>;
-  title: string;
+  showsName?: boolean;
 }
 
 /** The e-mail address is under the buttons, because it needs the full width of a phone. */
-export function GuardianContacts({ guardian, title }: GuardianContactsProps): ReactElement {
+export function GuardianContacts({ guardian, showsName }: GuardianContactsProps): ReactElement {
   const t = useGuardiansMessages();
   const { name, phone, email } = guardian;
   return (
     <Stack gap="none">
       <Row gap="none" align="flex-end" style={styles.buttonRow}>
         <Stack gap="none" fills>
-          <Text variant="secondary">{title}</Text>
+          {showsName && <Text variant="secondary">{name}</Text>}
           <Text variant="secondary" color="muted" selectable>
             {phone ? formatPhone(phone) : t(email ? 'noPhone' : 'noContacts')}
           </Text>

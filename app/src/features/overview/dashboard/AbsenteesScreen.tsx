@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useApiPagedQuery } from '../../../api/useApiQuery';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
-import { Badge } from '../../../ui/Badge';
 import { ContactButtons } from '../../../ui/ContactButtons';
 import { ListRow } from '../../../ui/list/ListRow';
 import { PagedList } from '../../../ui/list/VirtualList';
 import { Screen } from '../../../ui/screen/Screen';
+import { Text } from '../../../ui/Text';
 import { useDashboardMessages } from './messages';
 
 export function AbsenteesScreen(): ReactElement {
@@ -27,10 +27,9 @@ export function AbsenteesScreen(): ReactElement {
             actions={<ContactButtons name={guardianName} phone={phone} email={email} />}
             onPress={() => openScreen('ChildProfile', { childId })}
           >
-            <Badge
-              tone="warning"
-              label={t('missedClasses', { count: missedCount, date: formatDate(firstMissedDate, 'short') })}
-            />
+            <Text variant="caption" isStrong color="warning">
+              {t('missedClasses', { count: missedCount, date: formatDate(firstMissedDate, 'short') })}
+            </Text>
           </ListRow>
         )}
         empty={{ icon: UserCheck, title: t('noAbsentees') }}

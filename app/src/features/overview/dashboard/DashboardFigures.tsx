@@ -1,5 +1,6 @@
 import type { Dashboard } from '@attendance/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatPercent, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { HeroCard } from '../../../ui/layout/Card';
@@ -20,7 +21,7 @@ interface FigureProps {
 
 function Figure({ label, value, variant, isHighlighted, onPress }: FigureProps): ReactElement {
   return (
-    <Touchable onPress={onPress} style={{ minHeight: size.target }}>
+    <Touchable onPress={onPress} style={styles.figure}>
       <Text variant="secondary" color="onHeroMuted">
         {label}
       </Text>
@@ -76,3 +77,7 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }): React
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, justifyContent: 'space-between', minHeight: size.target },
+});

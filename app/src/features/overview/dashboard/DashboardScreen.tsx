@@ -1,4 +1,4 @@
-import type { ClassSummary, GroupSummary } from '@attendance/contract';
+import { MINUTE_MS, type ClassSummary, type GroupSummary } from '@attendance/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -23,6 +23,9 @@ import { DashboardCharts } from './DashboardCharts';
 import { DashboardFigures } from './DashboardFigures';
 import { useDashboardMessages } from './messages';
 import { NextStepsSection } from './NextStepsSection';
+
+// The next and the unmarked classes change with the time of day, without any write.
+const REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 
 function NextClassesSection({ classes }: { classes: ClassSummary[] }): ReactElement {
   const t = useDashboardMessages();
@@ -83,7 +86,11 @@ export function DashboardScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const { openScreen } = useScreenNavigation();
   const today = useSchoolTime().date;
-  const query = useApiQuery('getDashboard', {}, { isPersisted: true });
+  const query = useApiQuery(
+    'getDashboard',
+    {},
+    { isPersisted: true, refetchIntervalMs: REFETCH_INTERVAL_MS },
+  );
   const PreviewButton = useLayout().isWide ? Button : IconButton;
   return (
     <Screen

@@ -6,17 +6,17 @@ import { Section } from '../../../ui/layout/Section';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { ChildRequestRow } from '../../enrolment/ChildRequestRow';
+import { ChildRow } from '../../families/children/ChildRow';
 import { useHomeMessages } from './messages';
 
-/** Open requests and offers, and the children who have neither a group nor a request. */
+/** Open requests and offers, and the children who have neither a planned class nor a request. */
 export function HomeEnrolment({ home }: { home: Home }): ReactElement | null {
   const t = useHomeMessages();
   const { openScreen } = useScreenNavigation();
-  const { children, requests } = home;
-  const unenrolledChildren = children.filter(
-    ({ id, groupNames }) => groupNames.length === 0 && !requests.some((request) => request.childId === id),
-  );
-  if (requests.length === 0 && unenrolledChildren.length === 0) {
+  const { children, classes, requests } = home;
+  const shownChildIds = new Set([...classes, ...requests].map((item) => item.childId));
+  const otherChildren = children.filter((child) => !shownChildIds.has(child.id));
+  if (requests.length === 0 && otherChildren.length === 0) {
     return null;
   }
   return (
@@ -25,15 +25,19 @@ export function HomeEnrolment({ home }: { home: Home }): ReactElement | null {
         {requests.map((request) => (
           <ChildRequestRow key={request.id} request={request} />
         ))}
-        {unenrolledChildren.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={name} />}
-            title={name}
-            subtitle={t('chooseGroup')}
-            onPress={() => openScreen('Enrol', { childId: id })}
-          />
-        ))}
+        {otherChildren.map((child) =>
+          child.groupNames.length > 0 ? (
+            <ChildRow key={child.id} child={child} />
+          ) : (
+            <ListRow
+              key={child.id}
+              leading={<Avatar name={child.name} />}
+              title={child.name}
+              subtitle={t('chooseGroup')}
+              onPress={() => openScreen('Enrol', { childId: child.id })}
+            />
+          ),
+        )}
       </List>
     </Section>
   );
