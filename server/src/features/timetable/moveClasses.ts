@@ -8,7 +8,7 @@ import { getIds, type ClassRow, type SeriesRow } from './rows';
 
 export type WeeklySlot = Pick<SeriesRow, 'weekday' | 'startTime' | 'endTime' | 'roomId'>;
 
-export interface ClassMove {
+interface ClassMove {
   current: ClassRow;
   slot: ClassSlot;
 }

@@ -16,7 +16,7 @@ import { getIds, type ClassRow, type SeriesRow } from './rows';
 import { truncateSeries } from './seriesDates';
 import { getRootId, listSeriesParts } from './seriesParts';
 
-export interface SeriesTail {
+interface SeriesTail {
   series: SeriesRow;
   laterParts: SeriesRow[];
   firstClass: ClassRow;
