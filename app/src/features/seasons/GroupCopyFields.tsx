@@ -54,10 +54,10 @@ export function GroupCopyFields({ form }: { form: SchemaForm<SeasonInput> }): Re
         canAddAll && <Button variant="plain" label={t('allGroups')} onPress={() => addCopies(otherGroups)} />
       }
     >
-      <Button icon={ListChecks} label={t('chooseGroups')} onPress={() => setIsPickerOpen(true)} />
       {form.formState.isSubmitted && isCountInvalid && (
         <Notice tone="negative" title={t('groupCountRange', { max: MAX_COPIED_GROUP_COUNT })} />
       )}
+      <Button icon={ListChecks} label={t('chooseGroups')} onPress={() => setIsPickerOpen(true)} />
       {copies.map(({ id, groupId }, index) => {
         const source = options.find(({ value }) => value === groupId);
         return (

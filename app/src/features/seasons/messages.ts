@@ -13,7 +13,7 @@ export const useSeasonsMessages = defineMessages('seasons', {
     en: 'Each gets a pending request and keeps any discount. Nothing is charged until you approve.',
     pl: 'Każde dostanie oczekujące zgłoszenie i zachowa zniżkę. Opłatę naliczymy dopiero po przyjęciu.',
   },
-  groups: { en: 'Groups to copy', pl: 'Grupy do skopiowania' },
+  groups: { en: 'Groups', pl: 'Grupy' },
   chooseGroups: { en: 'Choose groups', pl: 'Wybierz grupy' },
   allGroups: { en: 'Add all', pl: 'Dodaj wszystkie' },
   groupCountRange: { en: 'Choose from 1 to {{max}} groups', pl: 'Wybierz od 1 do {{max}} grup' },

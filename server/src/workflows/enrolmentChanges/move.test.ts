@@ -160,3 +160,17 @@ test('after an early withdrawal from the old group, the new group bills the mont
 
   expect(await listAmounts()).toEqual([24_000]);
 });
+
+test('a make-up survives a move until the child is withdrawn from the new group', async () => {
+  const { admin, child, sourceClasses, moveChild, getLatestEnrolmentId } = await createMove();
+  const listMakeups = () =>
+    server.db.selectFrom('makeups').select('status').where('childId', '=', child.id).execute();
+  await server.call(admin, 'reportAbsence', { classId: sourceClasses[1]!.id, childId: child.id });
+  server.clock.setWarsawTime('2027-03-10');
+
+  await moveChild('2027-03-10');
+  expect(await listMakeups()).toEqual([{ status: 'available' }]);
+
+  await server.call(admin, 'withdrawEnrolment', { enrolmentId: await getLatestEnrolmentId() });
+  expect(await listMakeups()).toEqual([{ status: 'cancelled' }]);
+});

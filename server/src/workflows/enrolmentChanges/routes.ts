@@ -10,6 +10,7 @@ import {
   authorizeRequest,
   authorizeRequestList,
   cancelScheduledMove,
+  listFormerGroupIds,
   moveEnrolment,
   placeChild,
   withdrawEnrolment,
@@ -51,7 +52,9 @@ export const enrolmentChangesRoutes = [
     authorize: authorizeEnrolment,
     handle: async (context, enrolment) => {
       if (await withdrawEnrolment(context, enrolment)) {
-        await cancelUnusedMakeups(context, enrolment.childId, enrolment.groupId);
+        for (const groupId of await listFormerGroupIds(context, enrolment)) {
+          await cancelUnusedMakeups(context, enrolment.childId, groupId);
+        }
         await reconcileChildAttendance(context, [enrolment.childId]);
       }
     },

@@ -68,13 +68,11 @@ test('a withdrawal cancels unused make-ups and upcoming absence reports', async 
 });
 
 test('a child who enrols again is charged for the cancelled months, and for this month once', async () => {
-  const { admin, group, child, withdrawChild, billMonths, listUncancelledCharges } =
-    await createBilledEnrolment();
+  const { admin, group, child, withdrawChild, listUncancelledCharges } = await createBilledEnrolment();
   server.clock.setWarsawTime('2027-01-07', '17:30');
   await withdrawChild();
 
   await server.call(admin, 'placeChild', { childId: child.id, groupId: group.id });
-  await billMonths('2027-01', '2027-02');
 
   expect(await listUncancelledCharges()).toMatchObject([
     { month: '2026-12-01' },

@@ -31,10 +31,10 @@ export const usePublicFormMessages = defineMessages('publicEnrolment', {
   mailStep: { en: 'A confirmation by e-mail', pl: 'Potwierdzenie e-mailem' },
   pendingStep: { en: 'The school decides', pl: 'Decyzja szkoły' },
   pendingStepDetail: { en: 'We will write as soon as it has.', pl: 'Napiszemy, gdy tylko zapadnie.' },
-  waitlistStep: { en: 'A place becomes available', pl: 'Wolne miejsce' },
+  waitlistStep: { en: 'Waiting for a place', pl: 'Oczekiwanie na miejsce' },
   waitlistStepDetail: {
     en: 'Places go to children in the order of the list. We will write when it is your turn.',
-    pl: 'Miejsca przydzielamy w kolejności z listy. Napiszemy, gdy przyjdzie Wasza kolej.',
+    pl: 'Szkoła przydziela miejsca w kolejności z listy. Napiszemy, gdy przyjdzie Wasza kolej.',
   },
   invitationStep: { en: 'An invitation to the app', pl: 'Zaproszenie do aplikacji' },
   invitationStepDetail: {

@@ -1,7 +1,6 @@
 import type { BulkApproval } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useCommonMessages } from '../../../i18n/commonMessages';
-import { joinDetails } from '../../../i18n/useFormatters';
 import { Notice } from '../../../ui/Notice';
 import { useRequestsMessages } from './messages';
 
@@ -14,15 +13,15 @@ export function BulkApprovalNotice({ approval, onClose }: BulkApprovalNoticeProp
   const t = useRequestsMessages();
   const common = useCommonMessages();
   const { approvedCount, refusedCount, duplicateCount } = approval;
-  const skippedText = joinDetails(
+  const skippedLines = [
     refusedCount > 0 && t('refusedCount', { count: refusedCount }),
     duplicateCount > 0 && t('duplicateCount', { count: duplicateCount }),
-  );
+  ].filter(Boolean);
   return (
     <Notice
-      tone={skippedText ? 'warning' : 'positive'}
+      tone={skippedLines.length > 0 ? 'warning' : 'positive'}
       title={t('approvedCount', { count: approvedCount })}
-      message={skippedText}
+      message={skippedLines.join('\n')}
       action={{ label: common('close'), onPress: onClose }}
     />
   );

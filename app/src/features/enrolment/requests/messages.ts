@@ -89,7 +89,7 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   approvedChild: { en: 'Approved: {{name}}', pl: 'Przyjęto: {{name}}' },
   rejectedCount: { en: 'Rejected: {{count}}', pl: 'Odrzucono: {{count}}' },
   waitlisted: { en: 'Moved to the waiting list', pl: 'Przeniesiono na listę rezerwową' },
-  refusedCount: { en: 'No place available: {{count}}', pl: 'Brak dostępnego miejsca: {{count}}' },
+  refusedCount: { en: 'No place available: {{count}}', pl: 'Brak miejsca: {{count}}' },
   duplicateCount: {
     en: 'Likely duplicates to open one by one: {{count}}',
     pl: 'Możliwe duplikaty do sprawdzenia osobno: {{count}}',

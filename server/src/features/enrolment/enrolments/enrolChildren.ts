@@ -1,38 +1,11 @@
-import { addMonths, calculateDiscountedPrice, getMonth } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { ApiError, createValidationError } from '../../../core/errors';
-import { issueMonthlyCharges, type MonthlyChargeDraft } from '../../billing';
+import { ApiError } from '../../../core/errors';
 import { requireOpenGroup, type OccupancyByGroupId } from '../capacity/occupancy';
 import { changeOccupancy } from '../capacity/waitingList';
-import { assertEnrollable, planEnrolments, type EnrolmentPlan } from './planEnrolments';
-
-const MAX_DEFERRED_MONTH_COUNT = 3;
-
-interface EnrolmentDraft {
-  childId: string;
-  groupId: string;
-  firstDate?: string | null;
-  discountPercent?: number | null;
-  discountAmount?: number | null;
-  /** Null issues no charge. The defaults are the month of the first class and the discounted price. */
-  firstCharge: { month?: string | null; amount?: number | null } | null;
-  previousEnrolmentId?: string;
-  /** YYYY-MM. The monthly run skips earlier months. */
-  firstBilledMonth?: string | null;
-}
-
-type NewEnrolment = EnrolmentDraft & EnrolmentPlan;
-
-/** The months that a first charge can be issued for. */
-export function listFirstChargeMonths({ firstDate, firstMonth, groupLastDate }: EnrolmentPlan): string[] {
-  const lastMonth = addMonths(firstMonth, MAX_DEFERRED_MONTH_COUNT);
-  const months = [];
-  for (let month = getMonth(firstDate); month <= lastMonth; month = addMonths(month, 1)) {
-    months.push(month);
-  }
-  return months.filter((month) => month <= firstMonth || !groupLastDate || month <= getMonth(groupLastDate));
-}
+import type { EnrolmentDraft, NewEnrolment } from './enrolmentDraft';
+import { getFirstBilledMonth, issueFirstCharges } from './firstCharges';
+import { assertEnrollable, planEnrolments } from './planEnrolments';
 
 function assertCapacity(occupancies: OccupancyByGroupId, enrolments: NewEnrolment[]): void {
   const countByGroupId = new Map<string, number>();
@@ -46,33 +19,6 @@ function assertCapacity(occupancies: OccupancyByGroupId, enrolments: NewEnrolmen
     }
     countByGroupId.set(groupId, count);
   }
-}
-
-/** A first charge for a later month also exempts the months before it from the monthly run. */
-function getFirstBilledMonth({ firstCharge, firstMonth, firstBilledMonth }: NewEnrolment): string | null {
-  return firstCharge?.month && firstCharge.month > firstMonth
-    ? firstCharge.month
-    : (firstBilledMonth ?? null);
-}
-
-function buildFirstCharge(enrolment: NewEnrolment): MonthlyChargeDraft | null {
-  const {
-    childId,
-    groupId,
-    firstCharge,
-    firstBilledMonth,
-    discountPercent = null,
-    discountAmount = null,
-  } = enrolment;
-  const month = firstCharge?.month ?? enrolment.firstMonth;
-  if (!firstCharge || (firstBilledMonth && month < firstBilledMonth)) {
-    return null;
-  }
-  if (!listFirstChargeMonths(enrolment).includes(month)) {
-    throw createValidationError('month');
-  }
-  const price = calculateDiscountedPrice(enrolment.monthlyPrice, { discountPercent, discountAmount });
-  return { childId, groupId, month, amount: firstCharge.amount ?? price };
 }
 
 async function storeEnrolments({ db, now }: SchoolScope, enrolments: NewEnrolment[]): Promise<void> {
@@ -108,10 +54,7 @@ export async function createEnrolments(
   enrolments.forEach(assertEnrollable);
 
   await storeEnrolments(scope, enrolments);
-  const charges = enrolments.map(buildFirstCharge).filter((charge) => charge !== null);
-  if (charges.length > 0) {
-    await issueMonthlyCharges(scope, charges);
-  }
+  await issueFirstCharges(scope, enrolments);
   return enrolments;
 }
 
@@ -131,6 +74,7 @@ export async function createEnrolment(
 /**
  * Enrols children and closes their open requests for those groups. It skips a child who is already
  * in the group, and throws `group_full` unless all the others fit. Returns the new enrolments.
+ * For children who may have booked make-ups, call `reconcileChildAttendance` afterwards.
  */
 export function enrolChildren(
   scope: SchoolScope,

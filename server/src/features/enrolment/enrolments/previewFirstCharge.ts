@@ -1,7 +1,7 @@
 import type { FirstChargePreview } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { listFirstChargeMonths } from './enrolChildren';
+import { listFirstChargeMonths } from './firstCharges';
 import { assertNotPastFirstDate, planEnrolment, type EnrolmentTarget } from './planEnrolments';
 
 export async function previewFirstCharge(
