@@ -9,6 +9,14 @@ import { backend, renderApp } from './renderApp';
 
 const visitsByAudience = Object.entries(SCREEN_VISITS) as [Audience, string[]][];
 
+/** A browser shows a string outside <Text>, but a phone does not. */
+function findUnwrappedText(node): string[] {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findUnwrappedText);
+}
+
 test('every registered screen has a visit', () => {
   const screens = [...publicScreens, ...appFeatures.flatMap((feature) => feature.screens)];
 
@@ -29,6 +37,7 @@ describe.each(visitsByAudience)('as %s', (audience, paths) => {
     const { crashes } = await renderApp(audience, fillPlaceholders(path, backend.pathValues), 'pl');
 
     expect(crashes).toEqual([]);
+    expect([screen.toJSON()].flat().flatMap(findUnwrappedText)).toEqual([]);
     expect(screen.queryAllByText(/^(Spróbuj ponownie|Jesteś offline)$|\{\{/)).toHaveLength(0);
     expect(screen.getAllByRole('heading')).not.toHaveLength(0);
   });

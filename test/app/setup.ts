@@ -8,6 +8,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-camera', () => ({ useCameraPermissions: () => [{ granted: false }] }));
+
 // React Native's WebSocket is a native module. Node's resolver selects the Node build of ws.
 globalThis.WebSocket = createRequire(__filename)('ws');
 

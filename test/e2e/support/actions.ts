@@ -55,3 +55,9 @@ export async function waitForMailLink({ mail }: StandIns, email: string, path: s
   await expect.poll(findLink).toBeDefined();
   return findLink()!;
 }
+
+/** Waits until the screen in front has loaded its data. */
+export async function waitForScreen(page: Page) {
+  await expect(getScreen(page)).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Wczytywanie)$/ })).toHaveCount(0);
+}
