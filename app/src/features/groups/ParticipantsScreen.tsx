@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/state/EmptyState';
 import { getVisibleData, QueryView } from '../../ui/state/QueryView';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { GuardianContacts } from '../families/guardians/GuardianContacts';
 import { useGroupsMessages } from './messages';
@@ -25,7 +26,9 @@ function ParticipantContacts({ participant }: { participant: Participant }): Rea
         <Notice tone="warning" icon={HeartPulse} title={participant.safetyNote} />
       ) : null}
       {participant.guardians.map((guardian) => (
-        <GuardianContacts key={guardian.id} guardian={guardian} showsName />
+        <GuardianContacts key={guardian.id} guardian={guardian}>
+          <Text variant="secondary">{guardian.name}</Text>
+        </GuardianContacts>
       ))}
     </Stack>
   );

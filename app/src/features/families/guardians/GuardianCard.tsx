@@ -24,17 +24,18 @@ export function GuardianCard({ family }: { family: Family }): ReactElement {
     <Card>
       <Row gap="md" style={{ marginRight: -spacing.md }}>
         {isWide && <Avatar name={guardian.name} size={56} />}
-        <Stack gap="xs" fills>
+        <Stack fills>
           <Text variant="heading" headingLevel={2}>
             {guardian.name}
           </Text>
-          <Row>
-            <LoginStatusBadge status={guardian.loginStatus} />
-          </Row>
         </Stack>
         {!isArchived && <FamilyMenu guardian={guardian} />}
       </Row>
-      <GuardianContacts guardian={guardian} />
+      <GuardianContacts guardian={guardian}>
+        <Row style={{ marginBottom: spacing.sm }}>
+          <LoginStatusBadge status={guardian.loginStatus} />
+        </Row>
+      </GuardianContacts>
       {isInvitable && (
         <Button
           icon={MailPlus}

@@ -1,5 +1,5 @@
 import type { Guardian } from '@attendance/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatPhone } from '../../../i18n/useFormatters';
 import { ContactButtons } from '../../../ui/ContactButtons';
@@ -10,18 +10,19 @@ import { useGuardiansMessages } from './messages';
 
 interface GuardianContactsProps {
   guardian: Pick<Guardian, 'name' | 'phone' | 'email'>;
-  showsName?: boolean;
+  /** Shown above the phone number. */
+  children: ReactNode;
 }
 
 /** The e-mail address is under the buttons, because it needs the full width of a phone. */
-export function GuardianContacts({ guardian, showsName }: GuardianContactsProps): ReactElement {
+export function GuardianContacts({ guardian, children }: GuardianContactsProps): ReactElement {
   const t = useGuardiansMessages();
   const { name, phone, email } = guardian;
   return (
     <Stack gap="none">
       <Row gap="none" align="flex-end" style={styles.buttonRow}>
         <Stack gap="none" fills>
-          {showsName && <Text variant="secondary">{name}</Text>}
+          {children}
           <Text variant="secondary" color="muted" selectable>
             {phone ? formatPhone(phone) : t(email ? 'noPhone' : 'noContacts')}
           </Text>

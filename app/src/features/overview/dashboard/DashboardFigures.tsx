@@ -1,6 +1,6 @@
 import type { Dashboard } from '@attendance/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPercent, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { HeroCard } from '../../../ui/layout/Card';
@@ -36,48 +36,48 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }): React
   const t = useDashboardMessages();
   const { formatAmount } = useFormatters();
   const { openScreen } = useScreenNavigation();
-  const { isWide, hasSidebar, gutter } = useLayout();
+  const { hasSidebar, gutter } = useLayout();
   const { monthRevenue, attendancePercent, pendingRequestCount, trialDaysLeft } = dashboard;
   const variant = hasSidebar ? 'figure' : 'title';
-  const revenueFigure = (
-    <Figure
-      variant={isWide ? variant : 'figure'}
-      label={t('revenue')}
-      value={formatAmount(monthRevenue)}
-      onPress={() => openScreen('Billing', { view: 'payments' })}
-    />
-  );
   return (
-    <HeroCard style={{ padding: gutter, gap: spacing.lg }}>
-      {!isWide && revenueFigure}
-      <Columns minColumnWidth={120} gap="lg">
-        {isWide && revenueFigure}
-        <Figure
-          variant={variant}
-          label={t('attendance')}
-          value={formatPercent(attendancePercent)}
-          onPress={() => openScreen('GroupAttendance')}
-        />
-        <Figure
-          variant={variant}
-          label={t('pendingRequests')}
-          value={String(pendingRequestCount)}
-          isHighlighted={pendingRequestCount > 0}
-          onPress={() => openScreen('Requests')}
-        />
-        {trialDaysLeft !== null && (
+    <HeroCard style={[styles.card, { padding: gutter }]}>
+      <Figure
+        variant="figure"
+        label={t('revenue')}
+        value={formatAmount(monthRevenue)}
+        onPress={() => openScreen('Billing', { view: 'payments' })}
+      />
+      <View style={styles.otherFigures}>
+        <Columns minColumnWidth={120} gap="lg">
           <Figure
             variant={variant}
-            label={t('trial')}
-            value={trialDaysLeft > 0 ? t('trialDaysLeft', { count: trialDaysLeft }) : t('trialEnded')}
-            onPress={() => openScreen('Trial')}
+            label={t('attendance')}
+            value={formatPercent(attendancePercent)}
+            onPress={() => openScreen('GroupAttendance')}
           />
-        )}
-      </Columns>
+          <Figure
+            variant={variant}
+            label={t('pendingRequests')}
+            value={String(pendingRequestCount)}
+            isHighlighted={pendingRequestCount > 0}
+            onPress={() => openScreen('Requests')}
+          />
+          {trialDaysLeft !== null && (
+            <Figure
+              variant={variant}
+              label={t('trial')}
+              value={trialDaysLeft > 0 ? t('trialDaysLeft', { count: trialDaysLeft }) : t('trialEnded')}
+              onPress={() => openScreen('Trial')}
+            />
+          )}
+        </Columns>
+      </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, justifyContent: 'space-between', minHeight: size.target },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  otherFigures: { flexGrow: 4, flexShrink: 1, flexBasis: size.column },
+  figure: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between', minHeight: size.target },
 });

@@ -1,12 +1,9 @@
 import type { Balance } from '@attendance/contract';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
-import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Card } from '../../../ui/layout/Card';
 import { Row } from '../../../ui/layout/Stack';
@@ -15,6 +12,7 @@ import { ListRow } from '../../../ui/list/ListRow';
 import { Text } from '../../../ui/Text';
 import { size } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { BalanceBadges } from '../../billing/BalancePanel';
 import { useBillingMessages } from '../../billing/messages';
 import { PayButton } from '../../payments/PayButton';
 
@@ -22,7 +20,7 @@ export function HomeBalance({ balance }: { balance: Balance }): ReactElement {
   const t = useBillingMessages();
   const { formatAmount, formatDate } = useFormatters();
   const { openScreen } = useScreenNavigation();
-  const { dueAmount, overdueAmount, pendingAmount, firstDueDate } = balance;
+  const { dueAmount, overdueAmount, firstDueDate } = balance;
 
   if (dueAmount === 0) {
     return (
@@ -49,24 +47,7 @@ export function HomeBalance({ balance }: { balance: Balance }): ReactElement {
         </Touchable>
         <PayButton amount={dueAmount} />
       </Row>
-      {(overdueAmount > 0 || pendingAmount > 0) && (
-        <Row wraps gap="xs">
-          {overdueAmount > 0 && (
-            <Badge
-              tone="negative"
-              icon={CircleAlert}
-              label={t('overdueAmount', { amount: formatAmount(overdueAmount) })}
-            />
-          )}
-          {pendingAmount > 0 && (
-            <Badge
-              tone="warning"
-              icon={Clock}
-              label={t('pendingAmount', { amount: formatAmount(pendingAmount) })}
-            />
-          )}
-        </Row>
-      )}
+      <BalanceBadges balance={balance} />
     </Card>
   );
 }
