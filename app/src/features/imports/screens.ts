@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { FamilyImportScreen } from './FamilyImportScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,13 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const importsFeature: AppFeature = { screens: [] };
+export const importsFeature: AppFeature = {
+  screens: [
+    {
+      name: 'FamilyImport',
+      path: 'import/families',
+      audiences: ['admin'],
+      getComponent: () => FamilyImportScreen,
+    },
+  ],
+};

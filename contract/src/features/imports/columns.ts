@@ -44,7 +44,7 @@ export const FAMILY_HEADINGS = {
   debt: { en: 'Amount owed', pl: 'Zaległość' },
   credit: { en: 'Credit', pl: 'Nadpłata' },
   balance: { en: 'Balance', pl: 'Saldo' },
-  safetyNote: { en: 'Safety note', pl: 'Informacje o zdrowiu' },
+  safetyNote: { en: 'Safety note', pl: 'Ważne informacje' },
 } as const satisfies Record<string, Record<Language, string>>;
 export type FamilyField = keyof typeof FAMILY_HEADINGS;
 

@@ -1,5 +1,4 @@
 export * from './columns';
-
-export const importsErrors = {} as const;
-
-export const importsRoutes = {};
+export * from './options';
+export * from './preview';
+export * from './routes';

@@ -5,6 +5,7 @@ export { deactivateGroup } from './archiveGroup';
 export { createGroups } from './createGroups';
 export { assignTeacherIfNone, unassignTeachers } from './groupTeachers';
 export { lockGroup, lockGroups } from './lockGroups';
+export { raiseGroupCapacities } from './raiseGroupCapacities';
 export { selectGroupSummaries } from './selectGroupSummaries';
 export { updateGroup } from './updateGroup';
 

@@ -1,5 +1,6 @@
 export { parseAmountCell, parsePhoneCell } from './cells/parseNumbers';
 export { detectDateOrder, parseDateCell } from './cells/parseDate';
+export { validateText } from './cells/validateText';
 export type { Cell, CellResult } from './cells/cell';
 export { matchHeadings, normalizeHeading, type TableSchema } from './columns';
 export { mapInBatches } from './mapInBatches';

@@ -70,7 +70,7 @@ function matchUnambiguousDate(text: string): string | null {
 
 /** Returns the order that a column's dates with slashes prove, or null if they prove neither or both. */
 export function detectDateOrder(cells: readonly Cell[]): DateOrder | null {
-  const candidates = cells
+  const candidates = [...new Set(cells)]
     .filter((cell) => String(cell).includes('/'))
     .map((cell) => matchSlashedDate(normalizeDateText(cell)));
   const isDayFirst = candidates.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);

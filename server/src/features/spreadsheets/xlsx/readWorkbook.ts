@@ -42,11 +42,17 @@ function listSheetNames(parts: Map<string, Buffer>): string[] {
   return workbook.sheets.sheet.slice(0, TABLE_LIMITS.sheetCount).map((sheet) => String(sheet['@_name']));
 }
 
+/** The parser returns an error cell such as #REF! as empty, which would lose an amount unnoticed. */
+function convertErrorCellsToText(xml: Buffer): Buffer {
+  return xml.includes(' t="e"') ? Buffer.from(xml.toString().replaceAll(' t="e"', ' t="str"')) : xml;
+}
+
 /** Repacks the checked parts, so that the parser sees no content that the checks did not. */
 async function buildCheckedArchive(parts: Map<string, Buffer>): Promise<Buffer> {
-  for (const xml of parts.values()) {
+  for (const [path, xml] of parts) {
     if (xml.includes('sheetData')) {
       await assertReferencesInRange(xml);
+      parts.set(path, convertErrorCellsToText(xml));
     }
   }
   return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }).buffer);

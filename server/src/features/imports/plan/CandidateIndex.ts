@@ -1,0 +1,20 @@
+// Bounds a lookup when thousands of rows share a value, such as the office's own e-mail address.
+const MAX_CANDIDATES_PER_KEY = 50;
+
+/** A multimap from text keys to the records that may match them. */
+export class CandidateIndex<Candidate> {
+  private readonly candidatesByKey = new Map<string, Candidate[]>();
+
+  addCandidate(keys: string[], candidate: Candidate): void {
+    for (const key of keys) {
+      const candidates = this.candidatesByKey.get(key) ?? [];
+      if (candidates.length < MAX_CANDIDATES_PER_KEY && !candidates.includes(candidate)) {
+        this.candidatesByKey.set(key, [...candidates, candidate]);
+      }
+    }
+  }
+
+  listCandidates(keys: string[]): Candidate[] {
+    return [...new Set(keys.flatMap((key) => this.candidatesByKey.get(key) ?? []))];
+  }
+}

@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+import type { SchoolScope } from '../../../core/access/schoolScope';
+import { selectActiveEnrolments } from '../../../core/db/queryHelpers';
+import { mapInBatches } from '../../spreadsheets';
+import { getPersonKey } from '../nameKeys';
+import { linkGuardian, type ChildRecord, type GroupRecord, type GuardianRecord } from './records';
+
+// Each table is read once and joined in memory, so the cost does not depend on planner statistics.
+
+export interface SchoolFamilies {
+  guardians: GuardianRecord[];
+  children: ChildRecord[];
+}
+
+async function loadGuardiansById({ db }: SchoolScope): Promise<Map<string, GuardianRecord>> {
+  const rows = await db
+    .selectFrom('guardians')
+    .select(['id', 'name', 'email', 'phone', sql<boolean>`archived_at is not null`.as('isArchived')])
+    .select(sql<boolean>`user_id is not null`.as('hasLogin'))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const guardians = await mapInBatches(rows, (row) => ({
+    ...row,
+    nameKey: getPersonKey(row.name),
+    isNameGenerated: false,
+    children: [],
+  }));
+  return new Map(guardians.map((guardian) => [guardian.id, guardian]));
+}
+
+export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> {
+  const { db } = scope;
+  const childRows = await db
+    .selectFrom('children')
+    .select(['id', 'name', 'birthDate', 'safetyNote', 'primaryGuardianId'])
+    .select(sql<boolean>`archived_at is not null`.as('isArchived'))
+    .orderBy('isArchived')
+    .orderBy('id')
+    .execute();
+  const guardiansById = await loadGuardiansById(scope);
+  const links = await db.selectFrom('childGuardians').select(['childId', 'guardianId']).execute();
+  const enrolments = await db.selectFrom('enrolments').select(['childId', 'groupId']).execute();
+
+  const childrenById = new Map<string, ChildRecord>();
+  await mapInBatches(childRows, ({ primaryGuardianId, ...row }) => {
+    const primaryGuardian = guardiansById.get(primaryGuardianId);
+    if (primaryGuardian) {
+      childrenById.set(row.id, {
+        ...row,
+        nameKey: getPersonKey(row.name),
+        primaryGuardian,
+        guardians: [],
+        groupIds: [],
+      });
+    }
+  });
+  for (const { childId, guardianId } of links) {
+    const child = childrenById.get(childId);
+    const guardian = guardiansById.get(guardianId);
+    if (child && guardian) {
+      linkGuardian(child, guardian);
+    }
+  }
+  for (const { childId, groupId } of enrolments) {
+    childrenById.get(childId)?.groupIds.push(groupId);
+  }
+  return { guardians: [...guardiansById.values()], children: [...childrenById.values()] };
+}
+
+/** Loads the groups that take enrolments. */
+export async function loadOpenGroups({ db, today }: SchoolScope): Promise<GroupRecord[]> {
+  const groups = await db
+    .selectFrom('groups')
+    .select(['id', 'name', 'monthlyPrice', 'capacity'])
+    .where('isActive', '=', true)
+    .where((eb) => eb('lastDate', 'is', null).or('lastDate', '>=', today))
+    .execute();
+  const counts = await db
+    .selectFrom(selectActiveEnrolments(today).as('enrolments'))
+    .select((eb) => ['groupId', eb.fn.countAll<number>().as('count')])
+    .groupBy('groupId')
+    .execute();
+  const countsByGroupId = new Map(counts.map(({ groupId, count }) => [groupId, count]));
+  return groups.map((group) => ({ ...group, enrolledCount: countsByGroupId.get(group.id) ?? 0 }));
+}
+
+/** Maps each child with a charge, and each guardian with a payment, to their opening balance or 0. */
+export async function loadOpeningAmounts({ db }: SchoolScope): Promise<Map<string, number>> {
+  const { rows } = await sql<{ id: string; amount: number }>`
+    select child_id as id, coalesce(sum(amount) filter (where kind = 'opening_balance'), 0) as amount
+    from charges group by child_id
+    union all
+    select guardian_id, coalesce(sum(amount) filter (where method = 'opening_balance'), 0)
+    from payments group by guardian_id`.execute(db);
+  return new Map(rows.map(({ id, amount }) => [id, amount]));
+}
