@@ -38,7 +38,8 @@ export async function createBillingScenario(server: TestServer) {
       const query = server.db.selectFrom('charges').select('id').where('childId', '=', childId);
       return (await query.orderBy('entryNumber', 'desc').executeTakeFirstOrThrow()).id;
     },
-    cancelCharge: (chargeId: string) => server.call(admin, 'cancelCharge', { chargeId }),
+    cancelCharge: (chargeId: string) =>
+      server.call(admin, 'cancelCharge', { chargeId, appliesToGroup: false }),
     async recordPayment(amount: number, args: Partial<ApiArgs<'recordPayment'>> = {}) {
       return (
         await server.call(admin, 'recordPayment', {
@@ -46,6 +47,7 @@ export async function createBillingScenario(server: TestServer) {
           amount,
           method: 'cash',
           date: school.today,
+          chargeIds: [],
           ...args,
         })
       ).id;

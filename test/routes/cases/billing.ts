@@ -35,7 +35,10 @@ export const billingCases: RouteCases<typeof billingRoutes> = {
   listOwnPayments: { target: 'caller', buildArgs: buildPaymentListArgs },
   getGuardianBilling: { target: 'object', buildArgs: buildGuardianArgs },
   listStatementEntries: { target: 'object', buildArgs: buildGuardianArgs },
-  recordPayment: { target: 'object', buildArgs: buildCashArgs },
+  recordPayment: {
+    target: 'object',
+    buildArgs: (scenario) => ({ ...buildCashArgs(scenario), chargeIds: [scenario.charge.id] }),
+  },
   recordRefund: {
     target: 'object',
     buildArgs: async (scenario) => {
@@ -59,7 +62,10 @@ export const billingCases: RouteCases<typeof billingRoutes> = {
     }),
   },
   getChargeDetails: { target: 'object', buildArgs: ({ charge }) => ({ chargeId: charge.id }) },
-  cancelCharge: { target: 'object', buildArgs: ({ charge }) => ({ chargeId: charge.id }) },
+  cancelCharge: {
+    target: 'object',
+    buildArgs: ({ charge }) => ({ chargeId: charge.id, appliesToGroup: false }),
+  },
   listPayments: { target: 'caller', buildArgs: buildPaymentListArgs },
   listFlaggedPayments: { target: 'caller', buildArgs: buildPaymentListArgs },
   getPaymentDetails: { target: 'object', buildArgs: addFlaggedPayment },

@@ -66,6 +66,7 @@ test('after the trial, a payment can still be recorded', async () => {
     guardianId: children[0]!.primaryGuardianId,
     amount: 8000,
     method: 'cash',
+    chargeIds: [],
     date: school.today,
   });
 
