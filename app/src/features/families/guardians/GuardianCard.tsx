@@ -23,7 +23,7 @@ export function GuardianCard({ family }: { family: Family }): ReactElement {
   return (
     <Card>
       <Row gap="md" style={{ marginRight: -spacing.md }}>
-        {isWide && <Avatar name={guardian.name} size={56} />}
+        {isWide && <Avatar name={guardian.name} />}
         <Stack fills>
           <Text variant="heading" headingLevel={2}>
             {guardian.name}
