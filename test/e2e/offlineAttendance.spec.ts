@@ -55,7 +55,8 @@ test('marks survive two restarts without a network and are then sent', async ({ 
 
 test('marks survive closing the app with their request in flight', async ({ school, openDevice }) => {
   const { teacher, listMarks } = await addTeacherWithClass(school);
-  const page = await openDevice(teacher);
+  // Playwright cannot reliably intercept the requests of a page that a service worker controls.
+  const page = await openDevice(teacher, { serviceWorkers: 'block' });
   await page.route(MARK_ROUTE_PATTERN, () => undefined);
   await openTodayClass(page, 'Balet');
   await Promise.all([page.waitForRequest(MARK_ROUTE_PATTERN), saveAllPresent(page)]);
