@@ -1,8 +1,43 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { FieldFrame, type FieldProps } from '../../ui/form/FieldFrame';
+import { SelectButton } from '../../ui/form/SelectField';
 import { ChildPickerDialog } from './ChildPickerDialog';
-import { PersonPickerField, type PickerFieldProps } from './PersonPickerField';
 
-export function ChildPickerField<Values extends FieldValues>(props: PickerFieldProps<Values>): ReactElement {
-  return <PersonPickerField {...props} PickerDialog={ChildPickerDialog} />;
+interface ChildPickerFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** The name of the child whose id is the field's default value. */
+  defaultName?: string;
+}
+
+/** A field whose value is a child's id. */
+export function ChildPickerField<Values extends FieldValues>({
+  defaultName,
+  ...props
+}: ChildPickerFieldProps<Values>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [selectedName, setSelectedName] = useState(defaultName);
+  return (
+    <FieldFrame {...props}>
+      {({ value, onChange }, isInvalid) => (
+        <>
+          <SelectButton
+            label={props.label}
+            valueText={value ? selectedName : undefined}
+            isInvalid={isInvalid}
+            onPress={() => setIsOpen(true)}
+          />
+          {isOpen && (
+            <ChildPickerDialog
+              title={props.label}
+              onSelect={(child) => {
+                setSelectedName(child.name);
+                onChange(child.id);
+              }}
+              onClose={() => setIsOpen(false)}
+            />
+          )}
+        </>
+      )}
+    </FieldFrame>
+  );
 }

@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/list/ListRow';
 import { PagedList } from '../../ui/list/VirtualList';
 import { useFamiliesMessages } from './messages';
 
-export interface Person {
+interface Person {
   id: string;
   name: string;
 }

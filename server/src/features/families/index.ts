@@ -6,7 +6,7 @@ export { archiveFamilyRecords } from './archiveFamilyRecords';
 export { resolveGuardianChoice } from './guardianDetails';
 export { addGuardianLink, removeGuardianLink } from './guardianLinks';
 export { selectCurrentChildren } from './listChildren';
-export { createChildren, createGuardians, insertGuardianLinks } from './createRecords';
+export { createChildren, createGuardians } from './createRecords';
 export {
   claimGuardian,
   detachGuardianLogins,
