@@ -24,6 +24,7 @@ interface ClassHeroProps {
 }
 
 export function ClassHero({ item, caption, title, details, badge, children }: ClassHeroProps): ReactElement {
+  const isCancelled = item.status === 'cancelled';
   const lines = [{ icon: MapPin, text: joinDetails(item.locationName, item.roomName) }, ...details];
   return (
     <HeroCard>
@@ -31,10 +32,17 @@ export function ClassHero({ item, caption, title, details, badge, children }: Cl
         <Text variant="secondary" isStrong color="highlight">
           {caption}
         </Text>
-        <Text variant="figure" color="onHero" isStruckThrough={item.status === 'cancelled'}>
-          {item.startTime}
-          <Text variant="heading" color="onHeroMuted">{` – ${item.endTime}`}</Text>
-        </Text>
+        <Row wraps align="baseline">
+          <Text variant="figure" color="onHero" isStruckThrough={isCancelled}>
+            {item.startTime}
+          </Text>
+          <Text variant="heading" color="onHeroMuted">
+            –
+          </Text>
+          <Text variant="heading" color="onHeroMuted" isStruckThrough={isCancelled}>
+            {item.endTime}
+          </Text>
+        </Row>
         {title ? (
           <Text variant="heading" color="onHero" headingLevel={2}>
             {title}
