@@ -6,3 +6,4 @@ export { matchHeadings, normalizeHeading, type TableSchema } from './columns';
 export { mapInBatches } from './mapInBatches';
 export { getCell, readTable, type Table } from './readTable';
 export type { TableRow } from './rows';
+export { writeTable, type OutputColumn, type OutputTable } from './writing/writeTable';
