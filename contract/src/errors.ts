@@ -7,6 +7,7 @@ import { authErrors } from './features/auth';
 import { bankStatementsErrors } from './features/bankStatements';
 import { billingErrors } from './features/billing';
 import { enrolmentErrors } from './features/enrolment';
+import { exportsErrors } from './features/exports';
 import { familiesErrors } from './features/families';
 import { filesErrors } from './features/files';
 import { groupsErrors } from './features/groups';
@@ -36,6 +37,7 @@ export const ERROR_STATUSES = {
   ...bankStatementsErrors,
   ...billingErrors,
   ...enrolmentErrors,
+  ...exportsErrors,
   ...familiesErrors,
   ...filesErrors,
   ...groupsErrors,

@@ -6,6 +6,7 @@ import { authErrorMessages } from '../features/auth/errorMessages';
 import { bankStatementsErrorMessages } from '../features/bankStatements/errorMessages';
 import { billingErrorMessages } from '../features/billing/errorMessages';
 import { enrolmentErrorMessages } from '../features/enrolment/errorMessages';
+import { exportsErrorMessages } from '../features/exports/errorMessages';
 import { familiesErrorMessages } from '../features/families/errorMessages';
 import { filesErrorMessages } from '../features/files/errorMessages';
 import { groupsErrorMessages } from '../features/groups/errorMessages';
@@ -37,6 +38,7 @@ export const errorMessages: Record<ApiErrorCode, Message> = {
   ...bankStatementsErrorMessages,
   ...billingErrorMessages,
   ...enrolmentErrorMessages,
+  ...exportsErrorMessages,
   ...familiesErrorMessages,
   ...filesErrorMessages,
   ...groupsErrorMessages,

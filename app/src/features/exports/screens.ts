@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { ExportsScreen } from './ExportsScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,8 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const exportsFeature: AppFeature = { screens: [] };
+export const exportsFeature: AppFeature = {
+  screens: [
+    { name: 'Exports', path: 'import-export', audiences: ['admin'], getComponent: () => ExportsScreen },
+  ],
+};

@@ -1,3 +1,6 @@
 import type { Feature } from '../../core/feature';
+import { bankStatementsRoutes } from './routes';
 
-export const bankStatementsFeature: Feature = { routes: [] };
+export { anonymiseTransfers, listGuardianTransfers } from './personalData';
+
+export const bankStatementsFeature: Feature = { routes: bankStatementsRoutes };

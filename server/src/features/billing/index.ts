@@ -20,7 +20,9 @@ export {
 } from './ledger/recordPayments';
 export { runWithHashJoins } from './ledger/runWithHashJoins';
 export { voidPayments } from './ledger/voidPayments';
+export { selectFamilyArrears } from './reports/arrears';
 export { selectCharges } from './reports/chargeLists';
+export { selectPayments } from './reports/paymentLists';
 export {
   getGuardianBalance,
   selectArrearsTotal,

@@ -5,7 +5,7 @@ import { recordAuditEvent } from '../../core/audit';
 import type { Groups } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
 import { countActiveEnrolments } from './countEnrolments';
-import { assertCurrentTeachers } from './groupTeachers';
+import { assertCurrentTeachers, recordFormerTeachers } from './groupTeachers';
 import { lockGroup } from './lockGroups';
 
 async function assertCapacityCoversEnrolments(
@@ -59,6 +59,9 @@ export async function updateGroup(
   await scope.db.updateTable('groups').set(input).where('id', '=', groupId).execute();
   // Counted after the update, because extending an ended group reactivates its enrolments.
   await assertCapacityCoversEnrolments(scope, groupId, input.capacity);
+  if (input.teacherId !== previous.teacherId) {
+    await recordFormerTeachers(scope, [previous]);
+  }
   if (input.monthlyPrice !== previous.monthlyPrice) {
     await recordAuditEvent(scope, { action: 'price_changed', groupId, amount: input.monthlyPrice });
   }

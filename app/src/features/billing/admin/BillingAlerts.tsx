@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { Notice } from '../../../ui/Notice';
+import { UnassignedTransfersNotice } from '../../bankStatements/UnassignedTransfersNotice';
 import { useAdminBillingMessages } from './messages';
 
 export function BillingAlerts(): ReactElement | null {
@@ -21,6 +22,7 @@ export function BillingAlerts(): ReactElement | null {
           action={{ label: t('review'), onPress: () => setParams({ view: 'flagged' }) }}
         />
       )}
+      <UnassignedTransfersNotice />
       {!alerts.hasAccountNumber && (
         <Notice
           icon={Landmark}

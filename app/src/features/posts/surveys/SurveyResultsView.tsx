@@ -13,6 +13,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { QueryView } from '../../../ui/state/QueryView';
 import { Text } from '../../../ui/Text';
 import { size } from '../../../ui/theme/tokens';
+import { SurveyExportRow } from '../../exports/SurveyExportRow';
 import { useSurveyMessages } from './messages';
 
 interface QuestionResultsProps {
@@ -72,6 +73,7 @@ export function SurveyResultsView({ post }: { post: Post }): ReactElement {
             {questions.map((question) => (
               <QuestionResults key={question.id} question={question} respondentCount={respondentCount} />
             ))}
+            {respondentCount > 0 && <SurveyExportRow survey={post} />}
           </List>
         </Section>
       )}
