@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '../../preferences';
 import { darkColors, IDENTITY_COLORS, lightColors, type Colors } from './colors';
 
@@ -11,23 +11,17 @@ interface Theme {
 const LIGHT_THEME: Theme = { isDark: false, colors: lightColors };
 const DARK_THEME: Theme = { isDark: true, colors: darkColors };
 
-function subscribeToTheme(listener: () => void): () => void {
-  const systemSubscription = Appearance.addChangeListener(listener);
-  const unsubscribeFromPreferences = usePreferences.subscribe(listener);
-  return () => {
-    systemSubscription.remove();
-    unsubscribeFromPreferences();
-  };
-}
-
-function getTheme(): Theme {
+function resolveTheme(): Theme {
   const { theme } = usePreferences.getState();
   return (theme === 'system' ? Appearance.getColorScheme() : theme) === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
-export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToTheme, getTheme);
-}
+export const useTheme = create<Theme>((setTheme) => {
+  const updateTheme = (): void => setTheme(resolveTheme(), true);
+  Appearance.addChangeListener(updateTheme);
+  usePreferences.subscribe(updateTheme);
+  return resolveTheme();
+});
 
 /** Builds a style sheet for each theme and returns the hook that selects the current one. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
