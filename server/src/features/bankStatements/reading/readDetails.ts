@@ -18,12 +18,16 @@ function toLine(cell: Cell): string {
 }
 
 /** Returns null for anything but a whole account number, such as one that a spreadsheet has rounded. */
-function parseAccount(cell: Cell): string | null {
+export function parseAccount(cell: Cell): string | null {
   const account = String(cell)
     .toUpperCase()
     .replace(/[\s'"-]/g, '')
     .replace(/^PL/, '');
   return ACCOUNT_PATTERN.test(account) && !/0{11}$/.test(account) ? account : null;
+}
+
+function findEmbeddedAccount(text: string): string {
+  return text.match(EMBEDDED_ACCOUNT_PATTERN)?.at(-1) ?? '';
 }
 
 /** Reads PKO BP's details, which are labelled and spread over the description and unnamed columns. */
@@ -49,16 +53,18 @@ export function readDetails(table: Table<StatementField>, row: TableRow): Transf
       title: description,
     };
   }
-  if (description.search(LABEL_PATTERN) === 0) {
-    const values = readLabelledValues(table, row);
+  const values = readLabelledValues(table, row);
+  if (values.size > 0) {
+    const [unlabelledText = ''] = description.split(LABEL_PATTERN);
+    const accountText = values.get('rachuneknadawcy') ?? '';
     return {
-      senderName: toLine(values.get('nazwanadawcy') ?? ''),
-      senderAccount: parseAccount(values.get('rachuneknadawcy') ?? ''),
-      title: toLine(values.get('tytul') ?? ''),
+      senderName: toLine(values.get('nazwanadawcy') ?? unlabelledText),
+      senderAccount: parseAccount(findEmbeddedAccount(accountText) || accountText),
+      title: toLine(values.get('tytul') ?? unlabelledText),
     };
   }
   // mBank's list joins the sender, the title and, last, the sender's account without labels.
-  const embeddedAccount = description.match(EMBEDDED_ACCOUNT_PATTERN)?.at(-1) ?? '';
+  const embeddedAccount = findEmbeddedAccount(description);
   return {
     senderName: '',
     senderAccount: parseAccount(embeddedAccount),

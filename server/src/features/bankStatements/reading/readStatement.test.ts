@@ -73,6 +73,18 @@ test("PKO BP's details are found in whichever column they stand", async () => {
   expect(preview.booked.transfers).toMatchObject([expectedDetails, expectedDetails]);
 });
 
+test("PKO BP's details are found after a description without a label", async () => {
+  const { previewStatement } = await createStatementScenario(server);
+  const file = buildCsv(
+    'Data operacji,Kwota,Opis transakcji,,',
+    `2027-01-05,+200.00,Przelew na telefon,Nazwa nadawcy: OLGA BĄK,Tytuł: ${REFERENCE}`,
+  );
+
+  const preview = await previewStatement(file);
+
+  expect(preview.booked.transfers).toMatchObject([{ senderName: 'OLGA BĄK', title: REFERENCE }]);
+});
+
 test('a file without known headings names the fields to assign', async () => {
   const { previewStatement } = await createStatementScenario(server);
 
@@ -104,6 +116,15 @@ test('the opening balance in an account summary row is not a transfer', async ()
   const result = await importStatement(buildSantanderFile([createEntry()]), { columns: SANTANDER_COLUMNS });
 
   expect(result).toMatchObject({ bookedAmount: 20_000, unassignedCount: 0, problemCount: 0 });
+});
+
+test('an account summary is also recognized below a title and with only the required columns', async () => {
+  const { importStatement } = await createStatementScenario(server);
+  const file = buildCsv('Historia rachunku', buildSantanderFile([createEntry()]).toString());
+
+  const result = await importStatement(file, { columns: '-,date,title,-,-,amount' });
+
+  expect(result).toMatchObject({ bookedAmount: 20_000, unassignedCount: 0 });
 });
 
 test('assigned columns are remembered for the next statement', async () => {

@@ -1,16 +1,24 @@
-import type { StatementField } from '@attendance/contract';
+import { TABLE_LIMITS, type StatementField } from '@attendance/contract';
 import { getCell, type Table, type TableRow } from '../../spreadsheets';
+import { parseAccount } from './readDetails';
 
 const CURRENCY_CODE_PATTERN = /^(PLN|EUR|USD|GBP|CHF)$/i;
 const BALANCE_LABEL_PATTERN = /^#?saldo\b/i;
 const MAX_REPORTED_ROW_COUNT = 100;
 const MAX_REPORTED_TEXT_LENGTH = 80;
 
-/** True for a title, an unrecognized header, a balance line and Santander's leading account summary. */
+/** Santander's summary row has the account in the title column, a currency, and a balance as its amount. */
+function findSummaryCurrency(table: Table<StatementField>, row: TableRow): string | undefined {
+  const texts = row.cells.filter((_cell, index) => table.fields[index] !== 'currency').map(String);
+  const currency = texts.find((text) => CURRENCY_CODE_PATTERN.test(text));
+  return currency && parseAccount(getCell(table, row, 'title')) ? currency : undefined;
+}
+
+/** True for a title, an unrecognized header, a balance line and an account summary. */
 function isSummaryRow(table: Table<StatementField>, row: TableRow): boolean {
   const hasDate = /^\W*\d/.test(String(getCell(table, row, 'date')));
   if (hasDate) {
-    return row === table.rows[0] && CURRENCY_CODE_PATTERN.test(String(getCell(table, row, 'senderAccount')));
+    return table.layout.headerRowNumber === null && findSummaryCurrency(table, row) !== undefined;
   }
   const texts = row.cells.map(String);
   const hasAmount = /\d/.test(String(getCell(table, row, 'amount')));
@@ -36,7 +44,9 @@ export function removeSummaryRows(table: Table<StatementField>): Table<Statement
 export function findAccountCurrency(table: Table<StatementField>): string {
   const candidates = [
     ...table.layout.ignoredRows.map(({ text }) => text),
-    ...table.rows.slice(0, 1).map((row) => String(getCell(table, row, 'senderAccount'))),
+    ...table.rows
+      .slice(0, TABLE_LIMITS.titleRowCount)
+      .flatMap((row) => findSummaryCurrency(table, row) ?? []),
   ];
   return candidates.find((text) => CURRENCY_CODE_PATTERN.test(text)) ?? 'PLN';
 }
