@@ -2,7 +2,11 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts', 'src/schoolsCommand.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/schoolsCommand.ts',
+    'src/features/spreadsheets/writing/workbookProcess.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

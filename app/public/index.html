@@ -23,6 +23,9 @@
         margin: 0;
         overflow: hidden;
       }
+      * {
+        text-rendering: geometricPrecision;
+      }
       #root {
         display: flex;
       }

@@ -12,6 +12,7 @@ import { seedJoinCodes } from './seedJoinCodes';
 import { seedMakeups } from './seedMakeups';
 import { seedPosts } from './seedPosts';
 import { seedTimetableChanges } from './seedTimetableChanges';
+import { seedTransfers } from './seedTransfers';
 
 /** Ensures that the demo guardian has a class today that has already started, at any hour. */
 async function seedStartedClass({ school, groupIds }: DemoSchool): Promise<void> {
@@ -82,6 +83,7 @@ export async function seedDemoSchool(services: Services, emailDomain = 'example.
     seedAttendance,
     seedMakeups,
     seedBilling,
+    seedTransfers,
     seedEnrolment,
     seedPosts,
   ]) {
