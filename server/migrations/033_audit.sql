@@ -8,10 +8,12 @@ create table audit_events (
   child_id uuid,
   group_id uuid,
   membership_id uuid,
+  role member_role,
   amount bigint,
   item_count integer,
   created_at timestamptz not null
 );
 create index on audit_events (school_id, id);
+create index on audit_events (guardian_id, created_at) where action = 'guardian_previewed';
 call enable_school_isolation('audit_events');
 revoke update, delete on audit_events from pg_database_owner;

@@ -49,7 +49,7 @@ create view notification_recipients with (security_invoker) as
   select n.id as notification_id, n.message_id,
     coalesce(staff.id, guardian_member.id) as membership_id,
     coalesce(staff.user_id, guardian_member.user_id) as user_id,
-    case when g.user_id is null and g.archived_at is null then g.email end as record_email
+    case when g.user_id is null and g.archived_at is null and not g.is_access_ended then g.email end as record_email
   from notifications n
   left join memberships staff on staff.id = n.membership_id and staff.ended_at is null
   left join guardians g on g.id = n.guardian_id

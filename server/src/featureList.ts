@@ -1,7 +1,7 @@
 import type { Feature } from './core/feature';
 import { deleteOldIdempotencyKeysSweep } from './core/http/idempotency';
 import type { Job, Sweep } from './core/jobs/job';
-import { sendMailJob } from './core/mail/enqueueMail';
+import { deleteUnsentMailSweep, sendMailJob } from './core/mail/enqueueMail';
 import { deleteExpiredRateLimitsSweep } from './core/rateLimits/rateLimiter';
 import { absencesFeature } from './features/absences';
 import { accountFeature } from './features/account';
@@ -36,6 +36,7 @@ import { tuitionFeature } from './features/tuition';
 import { accountRecoveryWorkflow } from './workflows/accountRecovery';
 import { classChangesWorkflow } from './workflows/classChanges';
 import { enrolmentChangesWorkflow } from './workflows/enrolmentChanges';
+import { erasureWorkflow } from './workflows/erasure';
 import { familyChangesWorkflow } from './workflows/familyChanges';
 import { groupChangesWorkflow } from './workflows/groupChanges';
 import { membershipChangesWorkflow } from './workflows/membershipChanges';
@@ -74,6 +75,7 @@ export const features: Feature[] = [
   accountRecoveryWorkflow,
   classChangesWorkflow,
   enrolmentChangesWorkflow,
+  erasureWorkflow,
   familyChangesWorkflow,
   groupChangesWorkflow,
   membershipChangesWorkflow,
@@ -84,5 +86,6 @@ export const jobs: Job<never>[] = [sendMailJob, ...features.flatMap((feature) =>
 export const sweeps: Sweep[] = [
   deleteOldIdempotencyKeysSweep,
   deleteExpiredRateLimitsSweep,
+  deleteUnsentMailSweep,
   ...features.flatMap((feature) => feature.sweeps ?? []),
 ];

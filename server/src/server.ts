@@ -1,8 +1,7 @@
 import type { FastifyInstance } from 'fastify';
-import type { Runner } from 'graphile-worker';
 import type { Clock } from './core/clock';
 import { createHttpApp } from './core/http/createHttpApp';
-import { startWorker } from './core/jobs/worker';
+import { JobWorker } from './core/jobs/JobWorker';
 import { closeServices, createServices, type Services } from './core/services';
 import type { Settings } from './core/settings/settings';
 import { features, jobs, sweeps } from './featureList';
@@ -28,19 +27,19 @@ export interface Server {
 export async function createServer({ settings, clock, webDirectory }: ServerOptions): Promise<Server> {
   const services = createServices(settings, clock);
   const app = await createHttpApp(services, features, webDirectory);
-  let worker: Runner | undefined;
+  const worker = new JobWorker(services, jobs, sweeps);
 
   return {
     app,
     services,
     async start(): Promise<void> {
-      worker = await startWorker(services, jobs, sweeps);
+      await worker.start();
       await app.listen({ host: settings.host, port: settings.port });
     },
     async close(): Promise<void> {
       // A keep-alive connection that was busy when closing began would otherwise stay open.
       const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_MS);
-      await Promise.all([app.close(), worker?.stop()]).finally(() => clearInterval(timer));
+      await Promise.all([app.close(), worker.stop()]).finally(() => clearInterval(timer));
       await closeServices(services);
     },
   };

@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { AuditLogScreen } from './AuditLogScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +7,13 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const auditFeature: AppFeature = { screens: [] };
+export const auditFeature: AppFeature = {
+  screens: [
+    {
+      name: 'AuditLog',
+      path: 'settings/audit-log',
+      audiences: ['admin'],
+      getComponent: () => AuditLogScreen,
+    },
+  ],
+};

@@ -33,8 +33,8 @@ export const useMembersMessages = defineMessages('members', {
   removeTitle: { en: 'Remove access for {{name}}?', pl: 'Odebrać dostęp: {{name}}?' },
   remove: { en: 'Remove access', pl: 'Odbierz dostęp' },
   guardianRevocation: {
-    en: 'The children, their enrolments and payments stay. To see them again, this person needs a new invitation. E-mails about the children continue until you unlink them or clear the address under Families.',
-    pl: 'Dzieci, ich zapisy i płatności zostają. Aby znów je zobaczyć, ta osoba potrzebuje nowego zaproszenia. E-maile o dzieciach będą do niej trafiać, dopóki w Rodzinach nie odłączysz dzieci lub nie usuniesz adresu.',
+    en: 'The children, their enrolments and payments stay. This person stops seeing them and gets no more e-mail about them, payment reminders included, until you invite them again.',
+    pl: 'Dzieci, ich zapisy i płatności zostają. Ta osoba przestanie je widzieć i nie dostanie o nich e-maili ani przypomnień o płatnościach, dopóki nie zaprosisz jej ponownie.',
   },
   teacherRevocation: {
     en: 'Their groups will have no teacher, and their covers are removed. Saved attendance stays.',

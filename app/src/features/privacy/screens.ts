@@ -1,4 +1,6 @@
+import { ROLES } from '@attendance/contract';
 import type { AppFeature } from '../../navigation/screenDefinition';
+import { PrivacyScreen } from './PrivacyScreen';
 
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
@@ -6,4 +8,13 @@ declare module '../../navigation/screenDefinition' {
   }
 }
 
-export const privacyFeature: AppFeature = { screens: [] };
+export const privacyFeature: AppFeature = {
+  screens: [
+    {
+      name: 'Privacy',
+      path: 'profile/privacy',
+      audiences: ['user', ...ROLES],
+      getComponent: () => PrivacyScreen,
+    },
+  ],
+};

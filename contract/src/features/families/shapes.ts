@@ -5,7 +5,8 @@ const guardianFields = {
   name: shape.string,
   email: shape.nullable(shape.string),
   phone: shape.nullable(shape.string),
-  loginStatus: shape.enum(['active', 'invited', 'none']),
+  /** A guardian whose login has 'ended' gets no mail until they are invited again. */
+  loginStatus: shape.enum(['active', 'invited', 'ended', 'none']),
 };
 const guardianShape = shape.object(guardianFields);
 export type Guardian = Infer<typeof guardianShape>;
@@ -48,6 +49,7 @@ export type ChildProfile = Infer<typeof childProfileShape>;
 export const familyShape = shape.object({
   guardian: guardianShape,
   isArchived: shape.boolean,
+  isAnonymised: shape.boolean,
   children: shape.array(childSummaryShape),
   /** The other guardians of `children`. */
   otherGuardians: shape.array(guardianShape),

@@ -1,5 +1,6 @@
 import { HEADERS, type Role } from '@attendance/contract';
 import { sql } from 'kysely';
+import { ensurePreviewAudited } from '../audit';
 import type { Database } from '../db/database';
 import { ApiError, requireFound } from '../errors';
 import { hashToken } from '../secrets';
@@ -109,6 +110,13 @@ export function runAsMember<Result>(
         settings,
       });
       await sql`commit`.execute(db);
+      if (previewGuardianId) {
+        await ensurePreviewAudited(
+          db,
+          { schoolId: school.id, userId: row.userId, guardianId: previewGuardianId },
+          now,
+        );
+      }
       return result;
     } catch (error) {
       await sql`rollback`.execute(db);

@@ -46,6 +46,9 @@ export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
   signIn: PASSWORD_ATTEMPTS,
   register: [limitNetwork('registrations', 100, HOUR_MS), ...PASSWORD_ATTEMPTS],
   changePassword: [PASSWORD_CONFIRMATIONS],
+  exportOwnData: [PASSWORD_CONFIRMATIONS],
+  deleteAccount: [PASSWORD_CONFIRMATIONS],
+  deleteSchool: [PASSWORD_CONFIRMATIONS],
   requestPasswordReset: [
     limitNetwork('resetsByNetwork', 30, HOUR_MS),
     { name: 'resetsByEmail', key: ['email'], maxCount: 5, windowMs: HOUR_MS },

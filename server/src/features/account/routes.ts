@@ -1,13 +1,7 @@
 import { MAX_LISTED_SESSIONS, routes } from '@attendance/contract';
 import { ApiError } from '../../core/errors';
 import { implementPublicRoute, implementUserRoute } from '../../core/http/implementRoute';
-import {
-  lockVerifiedPassword,
-  replacePassword,
-  requestPasswordReset,
-  revokeSession,
-  verifyPassword,
-} from '../auth';
+import { confirmPassword, replacePassword, requestPasswordReset, revokeSession } from '../auth';
 
 export const accountRoutes = [
   implementUserRoute(routes.updateProfile, async ({ unscopedDb, user, input }) => {
@@ -26,10 +20,7 @@ export const accountRoutes = [
   }),
 
   implementUserRoute(routes.changePassword, async ({ unscopedDb, user, input }) => {
-    const verifiedPassword = await verifyPassword(unscopedDb, user, input.currentPassword);
-    if (!verifiedPassword || !(await lockVerifiedPassword(unscopedDb, verifiedPassword))) {
-      throw new ApiError('wrong_password', 'Field "currentPassword" does not match the password');
-    }
+    await confirmPassword(unscopedDb, user.id, input.currentPassword);
     await replacePassword(unscopedDb, {
       userId: user.id,
       newPassword: input.newPassword,

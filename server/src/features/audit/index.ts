@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { auditRoutes } from './routes';
 
-export const auditFeature: Feature = { routes: [] };
+export const auditFeature: Feature = { routes: auditRoutes };

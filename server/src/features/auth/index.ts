@@ -4,7 +4,7 @@ import { authRoutes } from './routes';
 import { deleteExpiredTokensSweep } from './sessions';
 
 export { redeemPasswordReset, requestPasswordReset } from './passwordResets';
-export { hashPassword, lockVerifiedPassword, storePasswordHash, verifyPassword } from './passwords';
+export { confirmPassword, hashPassword, storePasswordHash } from './passwords';
 export { replacePassword } from './replacePassword';
 export { revokeSession } from './sessions';
 

@@ -27,13 +27,13 @@ function buildResetMail(link: string): Record<Language, { subject: string; text:
   };
 }
 
-export const sendPasswordResetJob = defineJob<{ email: string }>(
+export const sendPasswordResetJob = defineJob<{ userId: string | null }>(
   'sendPasswordReset',
-  async ({ email }, { unscopedDb, clock, mailer, settings }) => {
+  async ({ userId }, { unscopedDb, clock, mailer, settings }) => {
     const user = await unscopedDb
       .selectFrom('users')
-      .select(['id', 'language'])
-      .where('email', '=', email)
+      .select(['id', 'email', 'language'])
+      .where('id', '=', userId)
       .where('deletedAt', 'is', null)
       .executeTakeFirst();
     if (!user) {
@@ -50,13 +50,18 @@ export const sendPasswordResetJob = defineJob<{ email: string }>(
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(reset))
       .execute();
     const link = `${settings.appUrl}/reset-password/${token}`;
-    await mailer.send({ to: email, ...buildResetMail(link)[user.language] });
+    await mailer.send({ to: user.email, ...buildResetMail(link)[user.language] });
   },
 );
 
-/** The job looks the account up, so the response and its timing are the same for every address. */
-export function requestPasswordReset(unscopedDb: Database, email: string): Promise<void> {
-  return enqueueJobs(unscopedDb, sendPasswordResetJob, [{ email }]);
+/** Queues a job for an unknown address too, so that the response and its timing are the same. */
+export async function requestPasswordReset(unscopedDb: Database, email: string): Promise<void> {
+  const user = await unscopedDb
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  await enqueueJobs(unscopedDb, sendPasswordResetJob, [{ userId: user?.id ?? null }]);
 }
 
 /** Consumes `token` and returns its user. */

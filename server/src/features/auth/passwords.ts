@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Database } from '../../core/db/database';
+import { ApiError } from '../../core/errors';
 
 export interface VerifiedPassword {
   userId: string;
@@ -58,4 +59,12 @@ export async function lockVerifiedPassword(
     .forNoKeyUpdate()
     .executeTakeFirst();
   return row?.passwordHash === passwordHash;
+}
+
+/** Throws 'wrong_password' unless `password` is the user's, and locks it until the transaction ends. */
+export async function confirmPassword(unscopedDb: Database, userId: string, password: string): Promise<void> {
+  const verifiedPassword = await verifyPassword(unscopedDb, { id: userId }, password);
+  if (!verifiedPassword || !(await lockVerifiedPassword(unscopedDb, verifiedPassword))) {
+    throw new ApiError('wrong_password', "The password does not match the user's current password");
+  }
 }

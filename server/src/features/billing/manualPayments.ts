@@ -67,10 +67,14 @@ export async function voidManualPayment(
 
 export async function resolvePaymentFlag(scope: SchoolScope, payment: { id: string }): Promise<void> {
   await lockLedger(scope);
-  await scope.db
+  const resolvedPayment = await scope.db
     .updateTable('payments')
     .set({ flag: null, resolvedFlag: sql.ref('flag') })
     .where('id', '=', payment.id)
     .where('flag', 'is not', null)
-    .execute();
+    .returning(['guardianId', 'amount'])
+    .executeTakeFirst();
+  if (resolvedPayment) {
+    await recordAuditEvent(scope, { action: 'payment_flag_resolved', ...resolvedPayment });
+  }
 }

@@ -7,9 +7,12 @@ import { selectGuardians } from './selectGuardians';
 
 export async function getFamily(scope: SchoolScope, guardianId: string): Promise<Family> {
   const guardianQuery = selectGuardians(scope)
-    .select('guardians.archivedAt')
+    .select(['guardians.archivedAt', 'guardians.anonymisedAt'])
     .where('guardians.id', '=', guardianId);
-  const { archivedAt, ...guardian } = requireFound(await guardianQuery.executeTakeFirst(), 'Guardian');
+  const { archivedAt, anonymisedAt, ...guardian } = requireFound(
+    await guardianQuery.executeTakeFirst(),
+    'Guardian',
+  );
   const children = await selectLinkedChildren(scope, guardianId).execute();
   const childIds = children.map((child) => child.id);
   const linkedGuardianIds = scope.db
@@ -21,5 +24,11 @@ export async function getFamily(scope: SchoolScope, guardianId: string): Promise
     .where('guardians.id', '!=', guardianId)
     .orderBy('guardians.name')
     .execute();
-  return { guardian, isArchived: archivedAt !== null, children, otherGuardians };
+  return {
+    guardian,
+    isArchived: archivedAt !== null,
+    isAnonymised: anonymisedAt !== null,
+    children,
+    otherGuardians,
+  };
 }

@@ -51,6 +51,16 @@ export async function detachGuardianLogins({ db }: SchoolScope, userIds: readonl
   await db.updateTable('guardians').set({ userId: null }).where(isAnyId('userId', userIds)).execute();
 }
 
+/** A record gets no mail from the end of its login until this is called for a new invitation. */
+export async function resumeGuardianMail({ db }: SchoolScope, guardianIds: readonly string[]): Promise<void> {
+  await db
+    .updateTable('guardians')
+    .set({ isAccessEnded: false })
+    .where(isAnyId('id', guardianIds))
+    .where('isAccessEnded', '=', true)
+    .execute();
+}
+
 /**
  * Moves the children of `sourceId`, a record without a login, to `targetId` and archives the source.
  * The caller then transfers the source's payments.

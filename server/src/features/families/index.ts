@@ -13,6 +13,7 @@ export {
   ensureGuardianForUser,
   findGuardianIdOfUser,
   mergeGuardianRecords,
+  resumeGuardianMail,
 } from './guardianLogins';
 
 export const familiesFeature: Feature = { routes: familiesRoutes };

@@ -7,6 +7,7 @@ import type { DB } from '../../core/db/schema.generated';
 export function selectGuardians({ db, now }: SchoolScope): SelectQueryBuilder<DB, 'guardians', Guardian> {
   const loginStatus = sql<Guardian['loginStatus']>`case
     when guardians.user_id is not null then 'active'
+    when guardians.is_access_ended then 'ended'
     when (
       select email = guardians.email and accepted_at is null and expires_at > ${now}
       from invitations where guardian_id = guardians.id

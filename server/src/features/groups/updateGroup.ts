@@ -65,5 +65,8 @@ export async function updateGroup(
   if (input.monthlyPrice !== previous.monthlyPrice) {
     await recordAuditEvent(scope, { action: 'price_changed', groupId, amount: input.monthlyPrice });
   }
+  if (input.lastDate !== previous.lastDate) {
+    await recordAuditEvent(scope, { action: 'group_end_changed', groupId });
+  }
   return previous;
 }

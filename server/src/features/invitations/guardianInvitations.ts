@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { enqueueJobs } from '../../core/jobs/job';
+import { resumeGuardianMail } from '../families';
 import { getRenewalColumns, sendInvitationJob } from './invitationMail';
 import { reserveInvitationMails } from './invitationQuota';
 
@@ -50,6 +51,7 @@ export async function inviteGuardians(
     .returning(['id', 'revision'])
     .execute();
   await enqueueJobs(db, sendInvitationJob, invitations);
+  await resumeGuardianMail(scope, invitedIds);
   return {
     invitedCount: invitations.length,
     overLimitCount: eligibleGuardians.length - reservedCount,
@@ -64,7 +66,7 @@ export async function inviteGuardians(
 export async function listUninvitedGuardianIds({ db, now }: SchoolScope): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select g.id from guardians g
-    where g.user_id is null
+    where g.user_id is null and not g.is_access_ended
       and not exists (
         select from invitations i
         where i.guardian_id = g.id and i.email = g.email and (i.expires_at > ${now} or i.accepted_at is not null))

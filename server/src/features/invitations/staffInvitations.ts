@@ -1,5 +1,6 @@
 import type { Infer, StaffInvitation, staffInvitationInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { enqueueJobs } from '../../core/jobs/job';
@@ -52,6 +53,7 @@ export async function inviteStaff(
     );
   }
   await enqueueJobs(db, sendInvitationJob, invitations);
+  await recordAuditEvent(scope, { action: 'staff_invited', role });
 }
 
 export async function resendInvitation(scope: SchoolScope, invitationId: string): Promise<void> {

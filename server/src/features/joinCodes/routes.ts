@@ -1,6 +1,7 @@
 import { DAY_MS, JOIN_CODE_DEFAULTS, routes, type Role } from '@attendance/contract';
 import { allowRole, loadGroup } from '../../core/access/objectRules';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
 import { requireFound } from '../../core/errors';
 import { implementMemberRoute, implementPublicRoute } from '../../core/http/implementRoute';
 import { generateCode } from '../../core/secrets';
@@ -17,6 +18,13 @@ function calculateExpiry(now: Date, validDays: number): Date {
   return new Date(now.getTime() + validDays * DAY_MS);
 }
 
+/** The grant itself is attributed to whoever enters the code, so the log also needs who issued it. */
+async function auditStaffCode(scope: SchoolScope, role: Role): Promise<void> {
+  if (role !== 'guardian') {
+    await recordAuditEvent(scope, { action: 'staff_code_issued', role });
+  }
+}
+
 export const joinCodesRoutes = [
   implementMemberRoute(routes.listJoinCodes, {
     authorize: allowRole,
@@ -25,8 +33,11 @@ export const joinCodesRoutes = [
 
   implementMemberRoute(routes.createJoinCode, {
     authorize: (context) => (context.input.groupId ? loadGroup(context, context.input.groupId) : undefined),
-    handle: ({ db, now, input: { role, groupId, validDays, maxUses } }) =>
-      db
+    handle: async (context) => {
+      const { db, now } = context;
+      const { role, groupId, validDays, maxUses } = context.input;
+      await auditStaffCode(context, role);
+      return db
         .insertInto('joinCodes')
         .values({
           code: generateCode(),
@@ -37,12 +48,16 @@ export const joinCodesRoutes = [
           expiresAt: calculateExpiry(now, validDays ?? JOIN_CODE_DEFAULTS[role].validDays),
         })
         .returning('id')
-        .executeTakeFirstOrThrow(),
+        .executeTakeFirstOrThrow();
+    },
   }),
 
   implementMemberRoute(routes.updateJoinCode, {
     authorize: (context) => loadJoinCode(context, context.params.joinCodeId),
-    handle: async ({ db, now, input: { validDays, maxUses } }, { id, role }) => {
+    handle: async (context, { id, role }) => {
+      const { db, now } = context;
+      const { validDays, maxUses } = context.input;
+      await auditStaffCode(context, role);
       await db
         .updateTable('joinCodes')
         .set({

@@ -3,5 +3,6 @@ import { membersRoutes } from './routes';
 
 export { loadMembership, loadUserMemberships } from './access';
 export { endMemberships, grantMembership } from './memberships';
+export { listSchoolIdsOfUser } from './userSchools';
 
 export const membersFeature: Feature = { routes: membersRoutes };

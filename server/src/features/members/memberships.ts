@@ -1,4 +1,5 @@
 import type { Role } from '@attendance/contract';
+import { createUnauthenticatedError } from '../../core/access/credentials';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
 import { isAnyId } from '../../core/db/queryHelpers';
@@ -14,6 +15,16 @@ interface EndedMembership {
   id: string;
   userId: string;
   role: Role;
+}
+
+/** Inserting a membership waits for a concurrent deletion of the account, so a later read sees its result. */
+async function assertAccountExists({ db }: SchoolScope, userId: string): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => createUnauthenticatedError());
 }
 
 /** Creates or reopens a membership, unless the user holds the role. Returns its id and locks its row. */
@@ -41,6 +52,7 @@ export async function grantMembership(
   const membershipId = (granted ?? (await existingQuery.executeTakeFirstOrThrow())).id;
 
   if (granted) {
+    await assertAccountExists(scope, userId);
     await recordAuditEvent(scope, { action: 'role_granted', membershipId });
   }
   if (suggestedGroupId) {

@@ -50,7 +50,7 @@ export async function sendNotifications(
   const visitorMail = drafts.flatMap(({ recipients: { addresses = [] }, text }) =>
     addresses.map(({ email, language }) => buildNotificationMail(email, school.name, text[language])),
   );
-  await enqueueMail(db, visitorMail);
+  await enqueueMail(scope, visitorMail);
 
   const memberDrafts = drafts.filter(hasMemberRecipients);
   if (memberDrafts.length > 0) {

@@ -36,7 +36,7 @@ export async function requestActivation(
     `Phone: ${phone ?? 'not given'}`,
     `Message from the school: ${message ?? 'none'}`,
   ];
-  await enqueueMail(db, [
+  await enqueueMail({ db, now }, [
     { to: settings.supportEmail, subject: `Activation request: ${school.name}`, text: lines.join('\n') },
   ]);
 }

@@ -35,7 +35,7 @@ async function sendDueNotice({ db, now, school, settings }: SchoolScope): Promis
     .execute();
   const mail = buildTrialMail(school.name, status, settings.appUrl);
   await enqueueMail(
-    db,
+    { db, now },
     admins.map(({ email, language }) => ({ to: email, ...mail[language] })),
   );
 }

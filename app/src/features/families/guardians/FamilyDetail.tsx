@@ -10,6 +10,8 @@ import { ListRow } from '../../../ui/list/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/state/QueryView';
 import { FamilyBalanceCard } from '../../billing/FamilyBalanceCard';
+import { FamilyDataSection } from '../../privacy/FamilyDataSection';
+import { usePrivacyMessages } from '../../privacy/messages';
 import { ChildRow } from '../children/ChildRow';
 import { useFamiliesMessages } from '../messages';
 import { GuardianCard } from './GuardianCard';
@@ -19,6 +21,7 @@ import { useGuardiansMessages } from './messages';
 export function FamilyDetail({ guardianId }: { guardianId: string }): ReactElement {
   const t = useGuardiansMessages();
   const familiesText = useFamiliesMessages();
+  const privacyText = usePrivacyMessages();
   const write = useApiWrite();
   const { openScreen } = useScreenNavigation();
   const query = useApiQuery('getFamily', { guardianId });
@@ -30,7 +33,8 @@ export function FamilyDetail({ guardianId }: { guardianId: string }): ReactEleme
     <QueryView query={query}>
       {(family) => (
         <>
-          {family.isArchived && (
+          {family.isAnonymised && <Notice tone="neutral" title={privacyText('anonymised')} />}
+          {family.isArchived && !family.isAnonymised && (
             <Notice tone="neutral" icon={Archive} title={t('archivedFamilyNotice')} action={restoreAction} />
           )}
           <GuardianCard family={family} />
@@ -58,6 +62,7 @@ export function FamilyDetail({ guardianId }: { guardianId: string }): ReactEleme
               </List>
             </Section>
           )}
+          {!family.isAnonymised && <FamilyDataSection key={guardianId} guardianId={guardianId} />}
         </>
       )}
     </QueryView>

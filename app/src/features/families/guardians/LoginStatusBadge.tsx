@@ -1,5 +1,6 @@
 import type { Guardian } from '@attendance/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailX from 'lucide-react-native/icons/mail-x';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { useGuardiansMessages } from './messages';
 const BADGE_STYLES: Record<Guardian['loginStatus'], Omit<BadgeProps, 'label'>> = {
   active: { tone: 'positive', icon: Smartphone },
   invited: { tone: 'accent', icon: MailCheck },
+  ended: { tone: 'warning', icon: MailX },
   none: { tone: 'neutral', icon: UserX },
 };
 

@@ -38,6 +38,7 @@ export const useGuardiansMessages = defineMessages('guardians', {
   },
   active: { en: 'Uses the app', pl: 'Korzysta z aplikacji' },
   invited: { en: 'Invited', pl: 'Zaproszono' },
+  ended: { en: 'No access or e-mails', pl: 'Bez dostępu i e-maili' },
   none: { en: 'No login', pl: 'Bez konta' },
   invite: { en: 'Invite to the app', pl: 'Zaproś do aplikacji' },
   inviteAgain: { en: 'Send again', pl: 'Wyślij ponownie' },

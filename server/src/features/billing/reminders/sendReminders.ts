@@ -2,7 +2,7 @@ import type { Language, ReminderCounts } from '@attendance/contract';
 import { sql } from 'kysely';
 import { runInSchool, type SchoolScope } from '../../../core/access/schoolScope';
 import { defineJob, enqueueJobs } from '../../../core/jobs/job';
-import { selectFamilyArrears } from '../reports/arrears';
+import { reminderAddress, selectFamilyArrears } from '../reports/arrears';
 import { getGuardianBilling } from '../reports/guardianBilling';
 import { buildReminderMail, type Reminder } from './reminderMail';
 
@@ -12,7 +12,7 @@ async function loadReminder(scope: SchoolScope, guardianId: string): Promise<Rem
     .innerJoin('schools', 'schools.id', 'guardians.schoolId')
     .leftJoin('users', 'users.id', 'guardians.userId')
     .select([
-      'guardians.email',
+      reminderAddress.as('email'),
       'guardians.userId',
       sql<Language>`coalesce(users.language, schools.language)`.as('language'),
     ])
@@ -44,7 +44,7 @@ export async function sendReminders(scope: SchoolScope, guardianId: string | nul
   const query = db
     .selectFrom(selectFamilyArrears(scope).as('arrears'))
     .innerJoin('guardians', 'guardians.id', 'arrears.guardianId')
-    .select(['guardians.id', 'guardians.email'])
+    .select(['guardians.id', reminderAddress.as('email')])
     .orderBy('guardians.id');
   const guardians = await (guardianId ? query.where('guardians.id', '=', guardianId) : query).execute();
   const recipientIds = guardians.filter(({ email }) => email !== null).map(({ id }) => id);

@@ -11,6 +11,11 @@ interface ArrearsRow {
   firstDueDate: string;
 }
 
+/** Null for a guardian whose access has ended. */
+export const reminderAddress = sql<
+  string | null
+>`case when not guardians.is_access_ended then guardians.email end`;
+
 /** One row per family. A charge counts once, for the primary guardian of its child. */
 export function selectFamilyArrears({
   db,
@@ -39,7 +44,7 @@ export async function listArrears(
       'arrears.guardianId',
       'guardians.name as guardianName',
       'guardians.phone',
-      'guardians.email',
+      reminderAddress.as('email'),
       'arrears.amount',
       sql<number>`${scope.today}::date - first_due_date`.as('daysLate'),
       sql<

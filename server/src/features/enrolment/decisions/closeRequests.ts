@@ -73,6 +73,7 @@ export function rejectOpenRequests(scope: SchoolScope, groupId: string): Promise
 export function cancelRequest(scope: SchoolScope, { id, groupId }: RequestKey): Promise<void> {
   return changeOccupancy(scope, [groupId], async () => {
     await assertNotApproved(scope, sql`id = ${id}`);
-    await closeRequests(scope, sql`id = ${id}`, 'withdrawn');
+    const requests = await closeRequests(scope, sql`id = ${id}`, 'withdrawn');
+    await recordDecision(scope, 'enrolment_request_cancelled', requests);
   });
 }

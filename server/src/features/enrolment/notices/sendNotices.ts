@@ -9,10 +9,12 @@ interface Guardian {
   id: string;
   email: string | null;
   hasLogin: boolean;
+  isAccessEnded: boolean;
 }
 
 const guardiansOfChild = sql<Guardian[]>`(
-  select coalesce(json_agg(json_build_object('id', g.id, 'email', g.email, 'hasLogin', g.user_id is not null)), '[]')
+  select coalesce(json_agg(json_build_object(
+    'id', g.id, 'email', g.email, 'hasLogin', g.user_id is not null, 'isAccessEnded', g.is_access_ended)), '[]')
   from child_guardians link join guardians g on g.id = link.guardian_id
   where link.child_id = children.id
 )`;
@@ -41,7 +43,9 @@ export async function notifyApplicants(
     scope,
     requests.map(({ email, language, guardians, ...request }) => {
       const members = guardians.filter((guardian) => guardian.hasLogin || !email || guardian.email !== email);
-      const isMailedAsVisitor = email !== null && members.every((member) => member.email !== email);
+      const hasLostAccess = guardians.some((guardian) => guardian.isAccessEnded && guardian.email === email);
+      const isMailedAsVisitor =
+        email !== null && !hasLostAccess && members.every((member) => member.email !== email);
       return {
         event: 'enrolment_decided',
         targetId: request.childId ?? request.id,

@@ -1,0 +1,34 @@
+import type { AuditAction, AuditLogEntry } from '@attendance/contract';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useActionText, useAuditMessages, useRoleName } from './messages';
+
+/** What `itemCount` counts. It counts children for an action that is not listed. */
+const COUNTED_ITEMS: Partial<Record<AuditAction, 'charges' | 'payments' | 'groups' | 'rows'>> = {
+  charge_created: 'charges',
+  charge_cancelled: 'charges',
+  monthly_billing_run: 'charges',
+  payment_recorded: 'payments',
+  payment_voided: 'payments',
+  statement_imported: 'payments',
+  season_copied: 'groups',
+  data_exported: 'rows',
+};
+
+export function useAuditSentence(event: AuditLogEntry): string {
+  const t = useAuditMessages();
+  const getActionText = useActionText();
+  const getRoleName = useRoleName();
+  const { formatAmount } = useFormatters();
+  const { action, role, itemCount, amount, childName } = event;
+  const actionText = getActionText(action, { role: role ? getRoleName(role) : '' });
+  const isBulkAction = itemCount !== null && childName === null;
+  const details = [
+    event.memberName,
+    event.guardianName,
+    childName,
+    event.groupName,
+    isBulkAction && t(COUNTED_ITEMS[action] ?? 'children', { count: itemCount }),
+    amount !== null && formatAmount(amount),
+  ].filter(Boolean);
+  return details.length > 0 ? `${actionText}: ${details.join(', ')}` : actionText;
+}

@@ -1,0 +1,96 @@
+import type { AnonymisationPreview } from '@attendance/contract';
+import { sql } from 'kysely';
+import type { SchoolScope } from '../../core/access/schoolScope';
+import { recordAuditEvent } from '../../core/audit';
+import { isAnyId } from '../../core/db/queryHelpers';
+import { ApiError } from '../../core/errors';
+import { enqueueJobs } from '../../core/jobs/job';
+import { getGuardianBalance, lockLedger } from '../../features/billing';
+import { publishChange } from '../../features/notifications';
+import { revokeMemberships } from '../membershipChanges';
+import { eraseFamilyData } from './eraseFamilyData';
+import { findFamilyMembers, getIds, isFamilyRequest, type FamilyMembers } from './findFamilyMembers';
+import { unlinkAccountJob } from './unlinkAccount';
+
+async function listEnrolledChildNames({ db, today }: SchoolScope, family: FamilyMembers): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    select name from children
+    where ${isAnyId('id', getIds(family.children))} and id in (select child_id from active_enrolments(${today}))
+    union
+    select coalesce((select name from children where id = child_id), child_name) from enrolment_requests
+    where status in ('pending', 'waitlist') and ${isFamilyRequest(family)}
+    order by name`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export async function previewAnonymisation(
+  scope: SchoolScope,
+  guardianId: string,
+): Promise<AnonymisationPreview> {
+  const family = await findFamilyMembers(scope, guardianId);
+  return {
+    guardianNames: [...new Set(family.guardians.map(({ name }) => name))],
+    childNames: family.children.map(({ name }) => name),
+    enrolledChildNames: await listEnrolledChildNames(scope, family),
+    balance: (await getGuardianBalance(scope, guardianId)).balance,
+  };
+}
+
+/** FOR UPDATE also waits for transactions that are adding a child, an enrolment or a request. */
+async function lockFamily(scope: SchoolScope, guardianId: string): Promise<FamilyMembers> {
+  const { db } = scope;
+  await lockLedger(scope);
+  const guardianIds = getIds((await findFamilyMembers(scope, guardianId)).guardians);
+  await db
+    .selectFrom('guardians')
+    .select('id')
+    .where(isAnyId('id', guardianIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  await db
+    .selectFrom('children')
+    .select('id')
+    .where('primaryGuardianId', '=', guardianId)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  return findFamilyMembers(scope, guardianId);
+}
+
+async function endFamilyAccess(scope: SchoolScope, { guardians, children }: FamilyMembers): Promise<void> {
+  const { db, school } = scope;
+  const memberships = await db
+    .selectFrom('memberships')
+    .innerJoin('guardians', 'guardians.userId', 'memberships.userId')
+    .select('memberships.id')
+    .where(isAnyId('guardians.id', getIds(guardians)))
+    .where('role', '=', 'guardian')
+    .execute();
+  await revokeMemberships(scope, getIds(memberships));
+  await db
+    .deleteFrom('childGuardians')
+    .where(isAnyId('guardianId', getIds(guardians)))
+    .where((eb) => eb.not(isAnyId('childId', getIds(children))))
+    .execute();
+  const userIds = guardians.flatMap(({ userId, formerUserId }) => userId ?? formerUserId ?? []);
+  await enqueueJobs(
+    db,
+    unlinkAccountJob,
+    userIds.map((userId) => ({ schoolId: school.id, userId })),
+  );
+}
+
+export async function anonymiseFamily(scope: SchoolScope, guardianId: string): Promise<void> {
+  const family = await lockFamily(scope, guardianId);
+  // Withdrawing cancels charges, so it stays a separate decision and anonymising changes no total.
+  const [name] = await listEnrolledChildNames(scope, family);
+  if (name !== undefined) {
+    const message = `A child of guardian ${guardianId} has an active enrolment or an open request`;
+    throw new ApiError('child_is_enrolled', message, { details: { name } });
+  }
+  await endFamilyAccess(scope, family);
+  await eraseFamilyData(scope, family);
+  await recordAuditEvent(scope, { action: 'family_anonymised', guardianId });
+  await publishChange(scope, 'enrolment', { childIds: getIds(family.children) });
+}
