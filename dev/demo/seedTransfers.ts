@@ -1,4 +1,3 @@
-import { addDays } from '@attendance/contract';
 import { importStatement } from '../../server/src/features/bankStatements/importStatement';
 import { buildIngFile, generateAccountNumber } from '../fixtures/bankStatementFile';
 import { generateFamily } from './demoNames';
@@ -18,7 +17,7 @@ export async function seedTransfers({ school }: DemoSchool): Promise<void> {
     { amount: 18_000, senderName: 'GRAŻYNA ŚLĄZAK', title: 'Za zajęcia wnuczki' },
     { amount: 184_320, senderName: 'PAYU S.A.', title: 'Wypłata środków' },
   ].map((entry, index) => {
-    return { ...entry, date: addDays(school.today, -1 - index), senderAccount: generateAccountNumber(index) };
+    return { ...entry, date: school.today, senderAccount: generateAccountNumber(index) };
   });
   const input = {
     encoding: 'Windows-1250',

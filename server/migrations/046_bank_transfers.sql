@@ -1,6 +1,8 @@
 create type transfer_status as enum ('unassigned', 'booked', 'linked', 'ignored');
 create type transfer_match_kind as enum ('reference', 'account', 'similarReference', 'name');
-create type transfer_warning as enum ('possibleDuplicate', 'severalFamilies', 'operatorPayout', 'voided');
+create type transfer_warning as enum (
+  'possibleDuplicate', 'severalFamilies', 'operatorPayout', 'beforeFamilyAdded', 'deferred', 'voided'
+);
 
 -- Every incoming transfer of the imported statements.
 create table bank_transfers (

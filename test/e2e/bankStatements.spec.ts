@@ -105,7 +105,7 @@ test(
       await school.runInScope(({ db }) => db.updateTable('charges').set({ dueDate: yesterday }).execute());
     });
 
-    const statement = await arrangeStatement(school, yesterday);
+    const statement = await arrangeStatement(school, school.today);
     await test.step('import the statement', async () => {
       await openSection(page, 'Import and export');
       await pressButton(page, /^Import a bank statement/);

@@ -46,7 +46,14 @@ export type StatementProblem = (typeof STATEMENT_PROBLEMS)[number];
 const TRANSFER_MATCH_KINDS = ['reference', 'account', 'similarReference', 'name'] as const;
 export type TransferMatchKind = (typeof TRANSFER_MATCH_KINDS)[number];
 
-const TRANSFER_WARNINGS = ['possibleDuplicate', 'severalFamilies', 'operatorPayout', 'voided'] as const;
+const TRANSFER_WARNINGS = [
+  'possibleDuplicate',
+  'severalFamilies',
+  'operatorPayout',
+  'beforeFamilyAdded',
+  'deferred',
+  'voided',
+] as const;
 export type TransferWarning = (typeof TRANSFER_WARNINGS)[number];
 
 export const TRANSFER_VIEWS = ['unassigned', 'assigned', 'ignored'] as const;
@@ -74,6 +81,7 @@ const transferFields = {
     shape.object({
       guardianId: shape.id,
       guardianName: shape.string,
+      childNames: shape.array(shape.string),
       kind: shape.enum(TRANSFER_MATCH_KINDS),
     }),
   ),

@@ -4,6 +4,7 @@ import { Badge } from '../../ui/Badge';
 import { CheckRow } from '../../ui/controls/CheckRow';
 import { AmountText } from '../billing/AmountText';
 import { useTransferMessages } from './messages';
+import { removeAddress } from './removeAddress';
 import type { Transfer } from './TransferRow';
 
 interface MatchCheckRowProps {
@@ -18,14 +19,15 @@ export function MatchCheckRow({ transfer, ...checkProps }: MatchCheckRowProps): 
   const t = useTransferMessages();
   const { formatDate } = useFormatters();
   const { match } = transfer;
+  const hasReference = match?.kind === 'reference';
   return (
     <CheckRow
       {...checkProps}
       label={match?.guardianName ?? t('transfer')}
-      description={joinDetails(transfer.senderName, transfer.title)}
+      description={joinDetails(!hasReference && removeAddress(transfer.senderName), transfer.title)}
       trailing={<AmountText amount={transfer.amount} caption={formatDate(transfer.date, 'short')} />}
     >
-      {match && match.kind !== 'reference' && <Badge label={t(match.kind)} />}
+      {match && !hasReference && <Badge label={t(match.kind)} />}
     </CheckRow>
   );
 }

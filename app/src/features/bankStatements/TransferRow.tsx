@@ -8,6 +8,7 @@ import { Badge, type BadgeProps } from '../../ui/Badge';
 import { ListRow } from '../../ui/list/ListRow';
 import { AmountText } from '../billing/AmountText';
 import { useTransferMessages } from './messages';
+import { removeAddress } from './removeAddress';
 
 export type Transfer = Omit<PreviewTransfer, 'rowNumber'>;
 
@@ -35,7 +36,7 @@ export function TransferRow({ transfer, badges, onPress }: TransferRowProps): Re
   const shownBadges = badges ?? listOpenBadges(transfer, t);
   return (
     <ListRow
-      title={transfer.senderName || t('transfer')}
+      title={removeAddress(transfer.senderName) || t('transfer')}
       subtitle={transfer.title}
       trailing={<AmountText amount={transfer.amount} caption={formatDate(transfer.date, 'short')} />}
       onPress={onPress}

@@ -71,6 +71,24 @@ export const useTransferMessages = defineMessages('bankTransfers', {
     en: 'Online payments were booked when families made them. Ignore this transfer, or they will count twice.',
     pl: 'Płatności online są już zaksięgowane. Pomiń ten przelew, aby nie liczyć ich dwa razy.',
   },
+  beforeFamilyAdded: { en: 'Check opening balance', pl: 'Sprawdź saldo początkowe' },
+  beforeFamilyAddedHint: {
+    en: 'This transfer came before the family was added. If the opening balance includes it, ignore it.',
+    pl: 'Ten przelew wpłynął przed dodaniem rodziny. Jeśli saldo początkowe już go uwzględnia, pomiń go.',
+  },
+  earlyTransfers: {
+    en: 'Also from before the family was added ({{count}})',
+    pl: 'Także sprzed dodania rodziny ({{count}})',
+  },
+  earlyTransfersHint: {
+    en: 'Tick this only if the opening balances do not include them.',
+    pl: 'Zaznacz tylko wtedy, gdy salda początkowe ich nie uwzględniają.',
+  },
+  deferred: { en: 'Left for later', pl: 'Odłożony na później' },
+  deferredHint: {
+    en: 'This transfer was unticked during the import.',
+    pl: 'Ten przelew odznaczono podczas importu.',
+  },
   voided: { en: 'Payment voided', pl: 'Wpłata unieważniona' },
   voidedHint: {
     en: 'Assign this transfer to the right family, or ignore it.',

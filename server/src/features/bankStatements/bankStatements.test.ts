@@ -63,7 +63,7 @@ test('a matched row that the admin deferred stays unassigned', async () => {
 
   await importStatement(entries, { deferredRows: String(booked.transfers[1]!.rowNumber) });
 
-  expect(await listTransfers()).toMatchObject([{ amount: 5000 }]);
+  expect(await listTransfers()).toMatchObject([{ amount: 5000, warning: 'deferred' }]);
 });
 
 test('the summary counts unassigned transfers and gives the latest imported date', async () => {

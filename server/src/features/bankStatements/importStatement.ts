@@ -23,6 +23,15 @@ async function insertTransfers(
       "transactionId" text, balance bigint, match json, warning transfer_warning)`.execute(db);
 }
 
+function deferTransfers(plan: PlannedTransfer[], deferredRows: string | null): PlannedTransfer[] {
+  const rowNumbers = new Set(deferredRows?.split(',').map(Number));
+  return plan.map((transfer) =>
+    rowNumbers.has(transfer.rowNumber)
+      ? { ...transfer, status: 'unassigned', warning: transfer.warning ?? 'deferred' }
+      : transfer,
+  );
+}
+
 export async function importStatement(
   scope: SchoolScope,
   bytes: Buffer,
@@ -41,13 +50,11 @@ export async function importStatement(
 
   // The plan is made under the lock, so it sees the transfers of a concurrent import.
   await lockLedger(scope);
-  const plan = await planImport(scope, statement);
-  const deferredRowNumbers = new Set(deferredRows?.split(',').map(Number));
-  const confirmedTransfers = plan.filter(({ rowNumber }) => !deferredRowNumbers.has(rowNumber));
-  const bookings = confirmedTransfers.flatMap(({ status, match, ...transfer }) =>
+  const plan = deferTransfers(await planImport(scope, statement), deferredRows);
+  const bookings = plan.flatMap(({ status, match, ...transfer }) =>
     status === 'booked' && match ? [{ ...transfer, match }] : [],
   );
-  const links = confirmedTransfers.flatMap(({ id, status, recordedPayment }) =>
+  const links = plan.flatMap(({ id, status, recordedPayment }) =>
     status === 'linked' && recordedPayment
       ? [{ transferId: id, paymentIds: recordedPayment.paymentIds }]
       : [],

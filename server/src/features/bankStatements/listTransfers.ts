@@ -14,8 +14,12 @@ const VIEW_CONDITIONS: Record<TransferView, RawBuilder<boolean>> = {
 };
 
 const SUGGESTION = sql<ImportedTransfer['match']>`(
-  select json_build_object('guardianId', id, 'guardianName', name, 'kind', match_kind) from guardians
-  where bank_transfers.status = 'unassigned' and id = (select resolve_guardian_id(suggested_guardian_id)))`;
+  select json_build_object('guardianId', id, 'guardianName', name, 'kind', match_kind, 'childNames', array(
+    select (select name from children where id = child_id) from child_guardians
+    where guardian_id = guardians.id order by 1))
+  from guardians
+  where bank_transfers.status = 'unassigned' and id = (
+    select coalesce(resolve_guardian_id(merged_into_id), id) from guardians where id = suggested_guardian_id))`;
 
 const IS_TRANSFER_PAYMENT = sql<boolean>`payments.id = any(array(
   select payment_id from transfer_payments where transfer_id = bank_transfers.id))`;

@@ -1,8 +1,12 @@
 import type { RecordedPayment } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { Avatar } from '../../../ui/Avatar';
+import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Stack } from '../../../ui/layout/Stack';
+import { List } from '../../../ui/list/List';
+import { ListRow } from '../../../ui/list/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { showToast } from '../../../ui/overlay/overlayStore';
@@ -60,6 +64,17 @@ export function AssignmentDialog({ transfer, onClose }: TransferDialogProps): Re
     <Dialog title={t('transfer')} onClose={onClose} footer={actions}>
       {warning && <Notice tone="warning" title={t(warning)} message={t(`${warning}Hint`)} />}
       <TransferCard transfer={transfer} />
+      {match && (
+        <List>
+          <ListRow
+            leading={<Avatar name={match.guardianName} />}
+            title={match.guardianName}
+            subtitle={match.childNames.join(', ')}
+          >
+            <Badge label={t(match.kind)} />
+          </ListRow>
+        </List>
+      )}
       {isChoosingFamily && (
         <GuardianPickerDialog
           title={t('chooseFamily')}

@@ -6,16 +6,14 @@ import { Notice } from '../../../ui/Notice';
 import { UnassignedTransfersNotice } from '../../bankStatements/UnassignedTransfersNotice';
 import { useAdminBillingMessages } from './messages';
 
-export function BillingAlerts(): ReactElement | null {
+export function BillingAlerts(): ReactElement {
   const t = useAdminBillingMessages();
   const { openScreen, setParams } = useScreenNavigation();
   const { data: alerts } = useApiQuery('getBillingAlerts', {});
-  if (!alerts) {
-    return null;
-  }
+
   return (
     <>
-      {alerts.flaggedCount > 0 && (
+      {alerts && alerts.flaggedCount > 0 && (
         <Notice
           tone="warning"
           title={t('flaggedCount', { count: alerts.flaggedCount })}
@@ -23,7 +21,7 @@ export function BillingAlerts(): ReactElement | null {
         />
       )}
       <UnassignedTransfersNotice />
-      {!alerts.hasAccountNumber && (
+      {alerts && !alerts.hasAccountNumber && (
         <Notice
           icon={Landmark}
           title={t('noAccountNumber')}

@@ -67,6 +67,15 @@ test('a transfer that differs from a stored one only in the balance is left to t
   expect(await listTransfers()).toMatchObject([{ warning: 'possibleDuplicate' }]);
 });
 
+test('a transfer whose title a spreadsheet has turned into a date is left to the admin', async () => {
+  const { importStatement, listTransfers } = await createStatementScenario(server);
+  await importStatement([createEntry({ title: '01/2027' })]);
+
+  await importStatement([createEntry({ title: 'sty.27' })]);
+
+  expect(await listTransfers()).toMatchObject([{ warning: null }, { warning: 'possibleDuplicate' }]);
+});
+
 test("another sender's transfer with the same date, amount and title is new", async () => {
   const { importStatement, listTransfers } = await createStatementScenario(server);
   await importStatement([createEntry({ title: 'czesne' })]);

@@ -40,8 +40,10 @@ function areInConflict<Value>(first: Value | null, second: Value | null): boolea
 function haveSameSender(first: Fingerprint, second: Fingerprint): boolean {
   const isNamedIn = ({ senderName }: Fingerprint, other: Fingerprint): boolean =>
     senderName !== '' && (other.senderName || other.title).includes(senderName);
-  const hasSameAccount = first.senderAccount !== null && first.senderAccount === second.senderAccount;
-  return hasSameAccount || isNamedIn(first, second) || isNamedIn(second, first);
+  if (first.senderAccount !== null && second.senderAccount !== null) {
+    return first.senderAccount === second.senderAccount;
+  }
+  return isNamedIn(first, second) || isNamedIn(second, first);
 }
 
 /** True when nothing but the date, the balance or the wording tells the two apart. */
@@ -56,6 +58,11 @@ function areCompatible(first: Fingerprint, second: Fingerprint): boolean {
 
 function areIndistinguishable(first: Fingerprint, second: Fingerprint): boolean {
   return !areInConflict(first.balance, second.balance) && areCompatible(first, second);
+}
+
+function areSimilar(first: Fingerprint, second: Fingerprint): boolean {
+  const haveDifferentIds = areInConflict(first.transactionId, second.transactionId);
+  return !haveDifferentIds && (haveSameSender(first, second) || areCompatible(first, second));
 }
 
 /** From the strictest to the loosest, so that an exact match is never lost to a similar one. */
@@ -75,12 +82,11 @@ const COMPARISON_PASSES: ComparisonPass[] = [
     isMatch: (first, second) =>
       first.layout !== second.layout && areIndistinguishable(first, second) && haveSameSender(first, second),
   },
-  { verdict: 'possibleDuplicate', isMatch: areCompatible },
+  { verdict: 'possibleDuplicate', isMatch: areSimilar },
   {
     verdict: 'possibleDuplicate',
     dayOffsets: [0, ...NEARBY_DAY_OFFSETS],
-    isMatch: (first, second) =>
-      first.layout !== second.layout && (areCompatible(first, second) || haveSameSender(first, second)),
+    isMatch: (first, second) => first.layout !== second.layout && areSimilar(first, second),
   },
 ];
 

@@ -84,6 +84,15 @@ test.each([
   expect(await listTransfers()).toMatchObject([{ match: { guardianId, kind: 'name' }, payments: [] }]);
 });
 
+test('a suggested transfer from before the family was added carries a warning', async () => {
+  const { school, previewStatement } = await createStatementScenario(server);
+  const entries = ['2027-01-06', school.today].map((date) => createEntry({ date, title: 'Zosia Nowak' }));
+
+  const preview = await previewStatement(entries);
+
+  expect(preview.unassigned.transfers).toMatchObject([{ warning: 'beforeFamilyAdded' }, { warning: null }]);
+});
+
 test('a name that two families share suggests neither', async () => {
   const { school, previewStatement } = await createStatementScenario(server);
   await school.addGuardianRecord({ name: 'Anna Nowak' });

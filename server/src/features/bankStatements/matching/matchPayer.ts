@@ -1,5 +1,5 @@
 import type { PreviewTransfer, TransferMatchKind } from '@attendance/contract';
-import type { TransferDetails } from '../reading/readDetails';
+import type { StatementTransfer } from '../reading/readRow';
 import type { MultiMap } from './MultiMap';
 import type { Payer, PayerIndex } from './payerIndex';
 import { listReferenceKeys, listTitleTypoKeys, listWordPairKeys } from './textKeys';
@@ -27,11 +27,15 @@ function findSoleFamily(payers: readonly Payer[]): Payer | undefined {
 }
 
 function createMatch(payer: Payer, kind: TransferMatchKind, isCertain: boolean): PayerMatch {
-  return { match: { guardianId: payer.id, guardianName: payer.name, kind }, warning: null, isCertain };
+  return {
+    match: { guardianId: payer.id, guardianName: payer.name, childNames: payer.childNames, kind },
+    warning: null,
+    isCertain,
+  };
 }
 
 /** Prefers guardians named together with their child, then a named child's, then those named alone. */
-function findNamedPayers(index: PayerIndex, { senderName, title }: TransferDetails): Payer[] {
+function findNamedPayers(index: PayerIndex, { senderName, title }: StatementTransfer): Payer[] {
   const keys = [senderName, title].flatMap(listWordPairKeys);
   const namedGuardians = findPayers(index.byOwnName, keys);
   const childGuardians = findPayers(index.byChildName, keys);
@@ -39,7 +43,7 @@ function findNamedPayers(index: PayerIndex, { senderName, title }: TransferDetai
   return [namedWithChild, childGuardians].find((payers) => payers.length > 0) ?? namedGuardians;
 }
 
-function matchWithoutReference(index: PayerIndex, transfer: TransferDetails): PayerMatch {
+function matchWithoutReference(index: PayerIndex, transfer: StatementTransfer): PayerMatch {
   const accountPayer = findSoleFamily(index.byAccount.get(transfer.senderAccount ?? ''));
   const typoPayer = findSoleFamily(findPayers(index.byReferenceTypo, listTitleTypoKeys(transfer.title)));
   const indicatedPayers = typoPayer ? [typoPayer] : findNamedPayers(index, transfer);
@@ -52,12 +56,15 @@ function matchWithoutReference(index: PayerIndex, transfer: TransferDetails): Pa
     return createMatch(accountPayer, 'account', true);
   }
   const suggestedPayer = findSoleFamily(indicatedPayers);
-  return suggestedPayer
-    ? createMatch(suggestedPayer, typoPayer ? 'similarReference' : 'name', false)
-    : NO_MATCH;
+  if (!suggestedPayer) {
+    return NO_MATCH;
+  }
+  // The opening balance may already include a transfer from before the family was added.
+  const warning = transfer.date < suggestedPayer.addedDate ? 'beforeFamilyAdded' : null;
+  return { ...createMatch(suggestedPayer, typoPayer ? 'similarReference' : 'name', false), warning };
 }
 
-export function matchPayer(index: PayerIndex, transfer: TransferDetails): PayerMatch {
+export function matchPayer(index: PayerIndex, transfer: StatementTransfer): PayerMatch {
   // A payout repeats online payments that are already in the ledger.
   if (OPERATOR_NAME_PATTERN.test(transfer.senderName || transfer.title)) {
     return { ...NO_MATCH, warning: 'operatorPayout' };

@@ -8,6 +8,9 @@ export interface Payer {
   id: string;
   name: string;
   childIds: string[];
+  childNames: string[];
+  /** The date on which the record was created. */
+  addedDate: string;
 }
 
 export interface PayerIndex {
@@ -20,15 +23,16 @@ export interface PayerIndex {
 }
 
 /** Indexes the current guardians, also under the references of records merged into them. */
-async function indexGuardians({ db }: SchoolScope, index: PayerIndex): Promise<Map<string, Payer>> {
+async function indexGuardians({ db, school }: SchoolScope, index: PayerIndex): Promise<Map<string, Payer>> {
   const guardians = await db
     .selectFrom('guardians')
     .select(['id', 'name', 'transferReference'])
     .select(sql<string>`coalesce(resolve_guardian_id(merged_into_id), id)`.as('currentId'))
+    .select(sql<string>`(created_at at time zone ${school.timeZone})::date`.as('addedDate'))
     .where('anonymisedAt', 'is', null)
     .execute();
   const payersById = new Map<string, Payer>(
-    guardians.map(({ id, name }) => [id, { id, name, childIds: [] }]),
+    guardians.map(({ id, name, addedDate }) => [id, { id, name, addedDate, childIds: [], childNames: [] }]),
   );
   await mapInBatches(guardians, ({ currentId, name, transferReference }) => {
     const payer = payersById.get(currentId);
@@ -57,6 +61,7 @@ async function indexChildren(
     const payer = payersById.get(guardianId);
     if (payer) {
       payer.childIds.push(childId);
+      payer.childNames.push(name);
       listNameKeys(name).forEach((key) => index.byChildName.add(key, payer));
     }
   });

@@ -11,5 +11,7 @@ export const HEADINGS = {
   status: { en: 'Status', pl: 'Status' },
 } satisfies Record<string, Label>;
 
+export const DELETED_ACCOUNT: Label = { en: 'Deleted account', pl: 'Usunięte konto' };
+
 export const WIDE_COLUMN_WIDTH = 44;
 export const NARROW_COLUMN_WIDTH = 16;

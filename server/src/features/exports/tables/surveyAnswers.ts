@@ -2,9 +2,9 @@ import type { ExportInput } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { requireFound } from '../../../core/errors';
-import { defineTable, type ExportedColumn, type ExportedTable, type Label } from '../exportedTable';
+import { defineTable, type ExportedColumn, type ExportedTable } from '../exportedTable';
 import { fetchRows } from '../fetchRows';
-import { HEADINGS, WIDE_COLUMN_WIDTH } from './headings';
+import { DELETED_ACCOUNT, HEADINGS, WIDE_COLUMN_WIDTH } from './headings';
 
 interface Survey {
   id: string;
@@ -20,7 +20,6 @@ interface Respondent {
 }
 
 const FILE_NAME_TITLE_LENGTH = 40;
-const UNKNOWN_PERSON: Label = { en: 'Former member', pl: 'Osoba spoza szkoły' };
 
 export async function loadSurvey({ db }: SchoolScope, postId: string): Promise<Survey> {
   const query = db
@@ -77,7 +76,10 @@ export async function loadSurveyAnswersTable(
     fileNameSuffix: survey.title.slice(0, FILE_NAME_TITLE_LENGTH),
     rows: await listRespondents(scope, survey),
     columns: [
-      { heading: { en: 'Respondent', pl: 'Osoba' }, getValue: (row) => row.name || UNKNOWN_PERSON[language] },
+      {
+        heading: { en: 'Respondent', pl: 'Osoba' },
+        getValue: (row) => row.name || DELETED_ACCOUNT[language],
+      },
       { heading: HEADINGS.children, width: WIDE_COLUMN_WIDTH, getValue: (row) => row.childNames },
       { heading: HEADINGS.date, type: 'date', getValue: (row) => row.date },
       ...questionColumns,

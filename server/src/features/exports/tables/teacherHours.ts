@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { defineTable, type ExportedTable, type Label } from '../exportedTable';
 import { fetchRows } from '../fetchRows';
-import { WIDE_COLUMN_WIDTH } from './headings';
+import { DELETED_ACCOUNT, WIDE_COLUMN_WIDTH } from './headings';
 
 const NO_TEACHER: Label = { en: 'No teacher', pl: 'Bez nauczyciela' };
 
@@ -54,7 +54,7 @@ export async function loadTeacherHoursTable(
     columns: [
       {
         heading: { en: 'Teacher', pl: 'Nauczyciel' },
-        getValue: (row) => row.teacherName ?? NO_TEACHER[language],
+        getValue: (row) => (row.teacherName ?? NO_TEACHER[language]) || DELETED_ACCOUNT[language],
       },
       {
         heading: { en: 'Classes held', pl: 'Zajęcia odbyte' },

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 import { buildWorkbook } from './buildWorkbook';
 import type { OutputSheet } from './outputSheet';
 
-const MAX_IN_PROCESS_CELL_COUNT = 3000;
+const MAX_IN_PROCESS_CELL_COUNT = 1000;
 const PROCESS_TIMEOUT_MS = 2 * MINUTE_MS;
 // The entry point is a sibling of this module both in the source tree and in the build.
 const PROCESS_PATH = fileURLToPath(new URL(`workbookProcess${extname(import.meta.url)}`, import.meta.url));
