@@ -58,6 +58,7 @@ export const SCREEN_VISITS: Record<Audience, string[]> = {
     '/timetable',
     '/timetable/{futureClassId}',
     '/days-off',
+    '/import/families',
     '/groups',
     '/groups/{groupId}',
     '/new-season',

@@ -30,10 +30,10 @@ export const useImportsMessages = defineMessages('imports', {
     en: 'This takes a few seconds. Either everything is saved or nothing is.',
     pl: 'To potrwa kilka sekund. Zapiszemy wszystko albo nic.',
   },
-  imported: { en: 'Import complete', pl: 'Import zakończony' },
+  imported: { en: 'Import complete', pl: 'Import zakończony. Dodano:' },
   children: {
     en: { one: '{{count}} new child', other: '{{count}} new children' },
-    pl: { one: '{{count}} nowe dziecko', few: '{{count}} nowych dzieci', many: '{{count}} nowych dzieci' },
+    pl: { one: '{{count}} dziecko', few: '{{count}} dzieci', many: '{{count}} dzieci' },
   },
   guardianCount: { en: 'New guardians', pl: 'Nowi opiekunowie' },
   groupCount: { en: 'New groups', pl: 'Nowe grupy' },

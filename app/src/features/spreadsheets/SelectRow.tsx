@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import type { ChoiceProps } from '../../ui/controls/option';
 import { OptionPicker } from '../../ui/controls/OptionPicker';
 import { ListRow } from '../../ui/list/ListRow';
-import { Text } from '../../ui/Text';
 
 export function SelectRow<Value>({
   label,
@@ -12,12 +11,13 @@ export function SelectRow<Value>({
   onChange,
 }: ChoiceProps<Value> & { hint?: string }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? '—';
   return (
     <>
       <ListRow
-        title={label}
+        title={`${label}: ${selectedLabel}`}
         subtitle={hint}
-        trailing={<Text color="muted">{options.find((option) => option.value === value)?.label}</Text>}
+
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

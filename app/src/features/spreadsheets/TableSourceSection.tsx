@@ -14,7 +14,7 @@ import { SelectRow } from './SelectRow';
 import type { TableFile } from './useTableFile';
 
 const ENCODING_OPTIONS = TABLE_ENCODINGS.map((value) => ({ value, label: value }));
-const ENCODING_SAMPLE_WORD_COUNT = 4;
+const ENCODING_SAMPLE_WORD_COUNT = 3;
 
 interface TableSourceSectionProps extends ColumnsProps {
   file: TableFile;

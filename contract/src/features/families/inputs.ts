@@ -5,6 +5,7 @@ import { createIssue } from '../../core/validationIssue';
 
 export const MAX_CHILDREN_PER_GUARDIAN = 20;
 export const MAX_GUARDIANS_PER_CHILD = 6;
+export const MAX_SAFETY_NOTE_LENGTH = 300;
 
 export const FAMILY_FILTERS = ['current', 'withoutLogin', 'archived'] as const;
 export type FamilyFilter = (typeof FAMILY_FILTERS)[number];
@@ -12,7 +13,7 @@ export type FamilyFilter = (typeof FAMILY_FILTERS)[number];
 export const childInput = object({
   name: field.name,
   birthDate: field.date,
-  safetyNote: field.optional(field.text(300)),
+  safetyNote: field.optional(field.text(MAX_SAFETY_NOTE_LENGTH)),
 });
 export type ChildInput = Infer<typeof childInput>;
 

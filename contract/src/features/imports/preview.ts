@@ -6,8 +6,6 @@ import { IMPORT_ANSWERS, type ImportQuestionName } from './options';
 /** The most items in each list of a preview. */
 export const MAX_IMPORT_PREVIEW_ITEMS = 1000;
 
-export const MAX_SAFETY_NOTE_LENGTH = 300;
-
 /** Problems that exclude their row from the import. */
 export const IMPORT_ROW_ERRORS = [
   ...CELL_PROBLEMS,
@@ -133,6 +131,7 @@ export const familyImportPreviewShape = shape.object({
   errorCount: shape.integer,
   warnings: shape.array(importProblemShape),
   warningCount: shape.integer,
+  /** Names that the school does not have come first. */
   groups: shape.array(importedGroupShape),
   /** The children that the import creates. */
   children: shape.array(importedChildShape),

@@ -1,6 +1,7 @@
 import { FAMILY_COLUMNS, FAMILY_HEADINGS } from '@attendance/contract';
 import type { FamilyColumn, FileContent, Language } from '@attendance/contract';
 import writeXlsxFile, { type Row } from 'write-excel-file/node';
+import { WORKBOOK_CONTENT_TYPE } from '../spreadsheets';
 
 const TEXTS = {
   en: {
@@ -91,7 +92,7 @@ export async function buildTemplate(language: Language): Promise<FileContent> {
   ]);
   return {
     fileName,
-    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    contentType: WORKBOOK_CONTENT_TYPE,
     bytes: await workbook.toBuffer(),
   };
 }

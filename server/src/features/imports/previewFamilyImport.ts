@@ -62,6 +62,9 @@ export async function previewFamilyImport(
   const problems = review.problems.toSorted((first, second) => first.rowNumber - second.rowNumber);
   const errors = problems.filter(({ isRowSkipped }) => isRowSkipped);
   const warnings = problems.filter(({ isRowSkipped }) => !isRowSkipped);
+  const groups = plan.fileGroups.toSorted(
+    (first, second) => Number(second.canCreate) - Number(first.canCreate),
+  );
   return {
     layout: file.layout,
     columnProblem: file.columnProblem,
@@ -71,7 +74,7 @@ export async function previewFamilyImport(
     errorCount: errors.length,
     warnings: warnings.slice(0, MAX_IMPORT_PREVIEW_ITEMS),
     warningCount: warnings.length,
-    groups: plan.fileGroups.slice(0, MAX_IMPORT_PREVIEW_ITEMS).map(describeGroup),
+    groups: groups.slice(0, MAX_IMPORT_PREVIEW_ITEMS).map(describeGroup),
     children: describeChildren(plan),
   };
 }

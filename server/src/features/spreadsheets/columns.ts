@@ -16,10 +16,11 @@ interface Header<Field> {
 
 // One known word also occurs in titles.
 const MIN_HEADER_FIELD_COUNT = 2;
+const MAX_HEADING_LENGTH = 100;
 
 /** Reduces a heading to lower-case ASCII letters and digits: "#Tytuł przelewu" to "tytulprzelewu". */
 export function normalizeHeading(heading: string): string {
-  return normalizeSearchText(heading).replace(/[^a-z0-9]/g, '');
+  return normalizeSearchText(heading.slice(0, MAX_HEADING_LENGTH)).replace(/[^a-z0-9]/g, '');
 }
 
 /** Gives each field the first free column that has one of its aliases. Earlier aliases take priority. */

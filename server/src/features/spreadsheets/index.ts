@@ -6,4 +6,4 @@ export { matchHeadings, normalizeHeading, type TableSchema } from './columns';
 export { mapInBatches } from './mapInBatches';
 export { getCell, readTable, type Table } from './readTable';
 export type { TableRow } from './rows';
-export { writeTable, type OutputColumn, type OutputTable } from './writing/writeTable';
+export { WORKBOOK_CONTENT_TYPE, writeTable, type OutputColumn, type OutputTable } from './writing/writeTable';

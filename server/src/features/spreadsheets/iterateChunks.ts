@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const CHUNK_BYTE_COUNT = 8 * 1024;
+const CHUNK_BYTE_COUNT = 2 * 1024;
 
 /** Yields to the event loop between chunks, so that their consumer does not block other requests. */
 export async function* iterateChunks(bytes: Buffer): AsyncGenerator<Buffer> {

@@ -1,8 +1,6 @@
 import { TABLE_LIMITS } from '@attendance/contract';
 import { ApiError } from '../../core/errors';
 
-export const EXCEL_ROW_COUNT = 1_048_576;
-
 /** The data rows plus an allowance for titles and footers. */
 export const MAX_SHEET_ROW_COUNT = TABLE_LIMITS.rowCount + 2 * TABLE_LIMITS.titleRowCount;
 

@@ -1,7 +1,7 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const usePreviewMessages = defineMessages('importPreview', {
-  preview: { en: 'Preview. Nothing is saved yet.', pl: 'Podgląd. Nic jeszcze nie zapisano.' },
+  preview: { en: 'Preview. Nothing is saved yet.', pl: 'Podgląd. Po potwierdzeniu dodamy:' },
   import: { en: 'Import', pl: 'Importuj' },
   updating: { en: 'Updating the preview…', pl: 'Odświeżamy podgląd…' },
   unansweredQuestions: {

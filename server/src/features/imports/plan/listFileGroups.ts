@@ -53,7 +53,10 @@ export async function listFileGroups(
   const knownKeys = new Set([...storedKeys, ...[...cells].map(getGroupKey)]);
   const groupsByKey = new Map<string, FileGroup>();
   await mapInBatches(rows, (row) => {
-    const names = row.groupCells.flatMap((text) => splitGroupCell(text, storedKeys, knownKeys));
+    // A row with a capacity, such as an exported one, describes a single group.
+    const names = row.groupCells.flatMap((text) =>
+      row.groupCapacity === null ? splitGroupCell(text, storedKeys, knownKeys) : [text.replaceAll('\n', ' ')],
+    );
     const groupRow = names.length > 1 ? omitSingleGroupValues(row, review) : row;
     for (const name of names) {
       const key = getGroupKey(name);

@@ -1,4 +1,5 @@
 import { calculateDiscountedPrice, LIMITS, type DiscountInput } from '@attendance/contract';
+import { mapInBatches } from '../../spreadsheets';
 import type { ImportReview } from '../ImportReview';
 import type { ChildRecord, GroupRecord, MatchedRow } from './records';
 import type { ResolvedGroup } from './resolveGroups';
@@ -27,28 +28,27 @@ function hasOtherPrice(row: MatchedRow, { monthlyPrice }: GroupRecord): boolean 
 }
 
 /** Adds the enrolments to each target's `enrolledCount`. Above `capacity`, that is its new capacity. */
-export function planEnrolments(groups: ResolvedGroup[], review: ImportReview): PlannedEnrolment[] {
-  const enrolmentsByGroup = new Map<GroupRecord, Map<ChildRecord, PlannedEnrolment>>();
-  for (const { name, rows, target } of groups) {
+export async function planEnrolments(
+  groups: ResolvedGroup[],
+  review: ImportReview,
+): Promise<PlannedEnrolment[]> {
+  const enrolmentsByChild = new Map<ChildRecord, PlannedEnrolment[]>();
+  const requests = groups.flatMap((group) => group.rows.map((row) => ({ group, row })));
+  await mapInBatches(requests, ({ group: { name, target }, row }) => {
+    const enrolments = enrolmentsByChild.get(row.child) ?? [];
     if (!target) {
-      rows.forEach((row) => review.addProblem(row, 'groupUnresolved', name));
-      continue;
-    }
-    const enrolments = enrolmentsByGroup.get(target) ?? new Map<ChildRecord, PlannedEnrolment>();
-    enrolmentsByGroup.set(target, enrolments);
-    for (const row of rows) {
-      if (enrolments.has(row.child)) {
-        review.addProblem(row, 'repeatedEnrolment', target.name);
-      } else if (hasFreePlace(target, row, review)) {
-        enrolments.set(row.child, { child: row.child, group: target, ...row.discount });
-        target.enrolledCount += 1;
-      } else {
-        review.addProblem(row, 'groupFull', target.name);
-      }
+      review.addProblem(row, 'groupUnresolved', name);
+    } else if (enrolments.some(({ group }) => group === target)) {
+      review.addProblem(row, 'repeatedEnrolment', target.name);
+    } else if (!hasFreePlace(target, row, review)) {
+      review.addProblem(row, 'groupFull', target.name);
+    } else {
+      enrolmentsByChild.set(row.child, [...enrolments, { child: row.child, group: target, ...row.discount }]);
+      target.enrolledCount += 1;
       if (hasOtherPrice(row, target)) {
         review.addProblem(row, 'priceDiffers', target.name);
       }
     }
-  }
-  return [...enrolmentsByGroup.values()].flatMap((enrolments) => [...enrolments.values()]);
+  });
+  return [...enrolmentsByChild.values()].flat();
 }

@@ -41,7 +41,7 @@ export async function planImport(
   const matchedRows = await new FamilyMatcher(review).matchRows(file.rows, families);
   const rows = matchedRows.filter(({ child }) => !child.isArchived);
   const fileGroups = await resolveGroups(rows, storedGroups, review);
-  const enrolments = planEnrolments(fileGroups, review);
+  const enrolments = await planEnrolments(fileGroups, review);
   const balances = planBalances(rows, { hasBalanceColumn: file.hasBalanceColumn, openingAmounts }, review);
 
   const children = matchedRows.map(({ child }) => child);

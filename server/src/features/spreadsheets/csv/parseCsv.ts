@@ -5,13 +5,16 @@ import { parse as parseSync } from 'csv-parse/sync';
 import { ApiError } from '../../../core/errors';
 import { findHeader, type TableSchema } from '../columns';
 import { iterateChunks } from '../iterateChunks';
-import { createRowLimitError, EXCEL_ROW_COUNT, MAX_SHEET_ROW_COUNT } from '../limits';
+import { createRowLimitError, MAX_SHEET_ROW_COUNT } from '../limits';
 import { toTableRow, type TableRow } from '../rows';
 
 // In order of priority: commas also occur inside Polish amounts.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 16 * 1024;
 const EXCEL_COLUMN_COUNT = 16_384;
+const MAX_EMPTY_ROW_COUNT = MAX_SHEET_ROW_COUNT;
+const EMPTY_ROWS_PATTERN = /^[\s;,|]+$/;
+const TRIM_BLOCK_LENGTH = 256;
 
 const PARSER_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -23,7 +26,19 @@ const PARSER_OPTIONS: Options = {
 
 /** Removes the wrappers that keep a value as text in a spreadsheet: '=name and ="0123". */
 function unwrapText(value: string): string {
-  return value.replace(/^="(.*)"$/, '$1').replace(/^'(?='*[=+\-@\t\r＝＋－＠])/, '');
+  return value.replace(/^="(.*)"$/, '$1').replace(/^'(?=[=+\-@\t\r＝＋－＠])/, '');
+}
+
+/** A spreadsheet program can append a million formatted but empty rows. This drops most of them. */
+function trimEmptyRows(text: string): string {
+  let length = text.length;
+  while (
+    length > TRIM_BLOCK_LENGTH &&
+    EMPTY_ROWS_PATTERN.test(text.slice(length - TRIM_BLOCK_LENGTH, length))
+  ) {
+    length -= TRIM_BLOCK_LENGTH;
+  }
+  return text.slice(0, length);
 }
 
 function scoreDelimiter(
@@ -63,7 +78,9 @@ function detectDelimiter(text: string, schema: TableSchema<string>): string | un
 /** Returns the non-empty rows, and stops at the first one over a limit. */
 export async function parseCsv(text: string, schema: TableSchema<string>): Promise<TableRow[]> {
   const parser = parse({ ...PARSER_OPTIONS, delimiter: detectDelimiter(text, schema) });
-  const records: AsyncIterable<string[]> = Readable.from(iterateChunks(Buffer.from(text))).pipe(parser);
+  const records: AsyncIterable<string[]> = Readable.from(
+    iterateChunks(Buffer.from(trimEmptyRows(text))),
+  ).pipe(parser);
   const rows: TableRow[] = [];
   let rowNumber = 0;
   try {
@@ -73,13 +90,13 @@ export async function parseCsv(text: string, schema: TableSchema<string>): Promi
       if (row) {
         rows.push(row);
       }
-      if (rows.length > MAX_SHEET_ROW_COUNT || rowNumber > EXCEL_ROW_COUNT) {
+      if (rows.length > MAX_SHEET_ROW_COUNT || rowNumber - rows.length > MAX_EMPTY_ROW_COUNT) {
         throw createRowLimitError();
       }
     }
   } catch (error) {
     if (error instanceof CsvError) {
-      const details = { rowNumber: rowNumber + 1 };
+      const details = { rowNumber: parser.info.records + 1 };
       throw new ApiError('table_quote_not_closed', `${error.code} in row ${details.rowNumber}`, { details });
     }
     throw error;

@@ -23,11 +23,13 @@ export interface OutputTable<Row> {
   rows: readonly Row[];
 }
 
+export const WORKBOOK_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 const WRITERS: Record<TableFormat, { contentType: string; write: (sheet: OutputSheet) => Promise<Buffer> }> =
   {
     csv: { contentType: 'text/csv; charset=utf-8', write: writeCsv },
     xlsx: {
-      contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+      contentType: WORKBOOK_CONTENT_TYPE,
       write: writeWorkbook,
     },
   };

@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { TABLE_LIMITS } from '@attendance/contract';
-import { createColumnLimitError, createRowLimitError, EXCEL_ROW_COUNT, MAX_SHEET_ROW_COUNT } from '../limits';
+import { createColumnLimitError, createRowLimitError, MAX_SHEET_ROW_COUNT } from '../limits';
 
+const EXCEL_ROW_COUNT = 1_048_576;
 const BATCH_SIZE = 10_000;
 /** Groups: the column letters, the row number, and the end of the tag if the element is empty. */
 const REFERENCE_PATTERN =

@@ -1,13 +1,13 @@
 import { TABLE_LIMITS } from '@attendance/contract';
 import { XMLParser } from 'fast-xml-parser';
 import { zipSync } from 'fflate';
-import { readSheet } from 'read-excel-file/node';
 import { ApiError, createValidationError } from '../../../core/errors';
 import { findHeader, type TableSchema } from '../columns';
 import { createWorkbookLimitError } from '../limits';
 import { mapInBatches } from '../mapInBatches';
 import { toTableRow, type TableRow } from '../rows';
 import { assertReferencesInRange } from './assertReferencesInRange';
+import { readSheetInWorker } from './readSheetInWorker';
 import { unzipXmlParts } from './unzipXmlParts';
 
 export interface Sheet {
@@ -48,18 +48,18 @@ function convertErrorCellsToText(xml: Buffer): Buffer {
 }
 
 /** Repacks the checked parts, so that the parser sees no content that the checks did not. */
-async function buildCheckedArchive(parts: Map<string, Buffer>): Promise<Buffer> {
+async function buildCheckedArchive(parts: Map<string, Buffer>): Promise<Uint8Array> {
   for (const [path, xml] of parts) {
     if (xml.includes('sheetData')) {
       await assertReferencesInRange(xml);
       parts.set(path, convertErrorCellsToText(xml));
     }
   }
-  return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }).buffer);
+  return zipSync(Object.fromEntries(parts), { level: 0 });
 }
 
-async function readRows(archive: Buffer, sheetIndex: number): Promise<TableRow[]> {
-  const records = await readSheet(archive, sheetIndex + 1);
+async function readRows(archive: Uint8Array, sheetIndex: number): Promise<TableRow[]> {
+  const records = await readSheetInWorker(archive, sheetIndex);
   const rows = await mapInBatches(records, (values, index) => toTableRow(values, index + 1));
   return rows.filter((row) => row !== null);
 }
