@@ -32,7 +32,7 @@ function createProject(platform, roots) {
 module.exports = {
   projects: [
     createProject('ios', ['<rootDir>/src', '<rootDir>/../test/app']),
-    createProject('android', ['<rootDir>/src']),
+    createProject('android', ['<rootDir>/src/platform']),
   ],
   globalSetup: '<rootDir>/../test/app/globalSetup.cjs',
   globalTeardown: '<rootDir>/../test/app/globalTeardown.cjs',

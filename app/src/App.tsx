@@ -7,7 +7,6 @@ import { CrashBoundary } from './navigation/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { UserQueryProvider } from './offline/UserQueryProvider';
 import { ServicesContext, type Services } from './services';
-import { OverlayHost } from './ui/overlay/OverlayHost';
 import { useTheme } from './ui/theme/useTheme';
 
 interface AppProps {
@@ -46,7 +45,6 @@ export function App({ services, restoration }: AppProps): ReactElement | null {
             <RootNavigator />
           </CrashBoundary>
         </UserQueryProvider>
-        <OverlayHost />
       </SafeAreaProvider>
     </ServicesContext>
   );

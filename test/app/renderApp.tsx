@@ -1,7 +1,8 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import fetch from 'node-fetch';
 import { randomUUID } from 'node:crypto';
-import { expect } from '@jest/globals';
+import { beforeAll, expect } from '@jest/globals';
+import { DeviceEventEmitter } from 'react-native';
 import { App } from '../../app/src/App';
 import { setPendingPath } from '../../app/src/navigation/pendingPath';
 import { DISABLED_MONITOR } from '../../app/src/platform/monitor';
@@ -12,6 +13,11 @@ import { restoreAppState } from '../../app/src/startApp';
 import { createMemoryStorage, createMemoryTokenStore } from '../support/memoryPlatform';
 
 export const backend = JSON.parse(process.env.TEST_BACKEND!);
+
+export const DEMO_PASSWORD = 'demo-password';
+
+// Responses, socket messages and timers update the app at any time, so they cannot be wrapped in act().
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 const doNothing = () => undefined;
 const resolveNothing = async () => undefined;
@@ -75,15 +81,29 @@ export async function renderApp(audience: Audience, path: string, language = 'en
   );
   await restoreAppState(services);
   if (audience !== 'visitor') {
-    await services.session.signIn({ email: backend.emails[audience], password: 'demo-password' });
+    await services.session.signIn({ email: backend.emails[audience], password: DEMO_PASSWORD });
   }
   setPendingPath(path);
 
+  function waitUntilIdle() {
+    return waitFor(() => {
+      expect(crashes.length > 0 || navigation).toBeTruthy();
+      expect(pendingRequestCount).toBe(0);
+      expect(screen.queryAllByLabelText(/^(Loading|Wczytywanie)$/).length).toBe(0);
+    });
+  }
+
   render(<App services={services} restoration={Promise.resolve()} />);
-  await waitFor(() => {
-    expect(crashes.length > 0 || navigation).toBeTruthy();
-    expect(pendingRequestCount).toBe(0);
-    expect(screen.queryAllByLabelText(/^(Loading|Wczytywanie)$/)).toHaveLength(0);
-  });
-  return { crashes, getScreenName: () => navigation?.getCurrentRoute().name };
+  await waitUntilIdle();
+  return {
+    services,
+    crashes,
+    waitUntilIdle,
+    getScreenName: () => navigation?.current?.getCurrentRoute()?.name,
+  };
+}
+
+/** Delivers `url` as the operating system does to a running app. */
+export function receiveLink(url: string) {
+  return act(async () => DeviceEventEmitter.emit('url', { url }));
 }

@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { timeoutManager } from '@tanstack/react-query';
 import { createRequire } from 'node:module';
+import { DeviceEventEmitter, Linking, TextInput } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,6 +10,12 @@ jest.mock(
 );
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: () => [{ granted: false }] }));
+
+// The preset's Linking drops its listeners.
+Linking.addEventListener = (eventName, listener) => DeviceEventEmitter.addListener(eventName, listener);
+
+// The preset's TextInput has no position, so inputs keep the order in which they mount.
+TextInput.prototype.compareDocumentPosition = () => 0;
 
 // React Native's WebSocket is a native module. Node's resolver selects the Node build of ws.
 globalThis.WebSocket = createRequire(__filename)('ws');

@@ -29,6 +29,10 @@ export const useCommonMessages = defineMessages('common', {
   datePlaceholder: { en: 'DD.MM.YYYY', pl: 'DD.MM.RRRR' },
   callPerson: { en: 'Call {{name}}', pl: 'Zadzwoń: {{name}}' },
   writeToPerson: { en: 'Write to {{name}}', pl: 'Napisz: {{name}}' },
+  noContactApp: {
+    en: 'No app on this device can contact {{contact}}',
+    pl: 'Na tym urządzeniu brak aplikacji, która obsłuży {{contact}}',
+  },
   offline: { en: 'You are offline', pl: 'Jesteś offline' },
   offlineHint: { en: 'This will load when you are back online.', pl: 'Wczytamy to, gdy wróci połączenie.' },
   discardTitle: { en: 'Discard changes?', pl: 'Odrzucić zmiany?' },

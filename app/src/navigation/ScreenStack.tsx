@@ -9,13 +9,18 @@ import type { LinkingOptions, ParamListBase, PathConfigMap, Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../services';
+import { OverlayHost } from '../ui/overlay/OverlayHost';
+import { declineConfirmation } from '../ui/overlay/overlayStore';
+import { PortalHost } from '../ui/overlay/Portal';
 import { useTheme } from '../ui/theme/useTheme';
 import { renderScreenLayout } from './CrashBoundary';
-import { getPendingPath, setPendingPath } from './pendingPath';
+import { deferUnknownLinks, getPendingPath, setPendingPath } from './pendingPath';
 import type { ScreenDefinition } from './screenDefinition';
 import { TABS_ROUTE_NAME } from './useScreenNavigation';
 
 const Stack = createNativeStackNavigator();
+
+type LinkConfig = LinkingOptions<ParamListBase>['config'];
 
 interface ScreenStackProps {
   screens: ScreenDefinition[];
@@ -30,16 +35,21 @@ function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 }
 
-function buildLinkConfig({
-  screens,
-  tabs,
-  rootRouteName,
-}: ScreenStackProps): LinkingOptions<ParamListBase>['config'] {
+function buildLinkConfig({ screens, tabs, rootRouteName }: ScreenStackProps): LinkConfig {
   const tabPaths = tabs && { [TABS_ROUTE_NAME]: { screens: mapPaths(tabs.screens) } };
   return {
     initialRouteName: rootRouteName,
     screens: { ...mapPaths(screens), ...tabPaths } as PathConfigMap<ParamListBase>,
   };
+}
+
+/** Returns undefined for a path that matches no screen or has a malformed escape sequence. */
+function parsePath(path: string | null | undefined, config: LinkConfig): ReturnType<typeof getStateFromPath> {
+  try {
+    return path ? getStateFromPath(path, config) : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 function useNavigationTheme(): Theme {
@@ -58,17 +68,16 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
   const { screens, rootRouteName, defaultPath, tabs, Shell } = props;
   const { platform } = useServices();
   const theme = useNavigationTheme();
+  const isMemberStack = tabs !== undefined;
   const containerRef = useNavigationContainerRef<ParamListBase>();
   const [{ linking, initialState, isPendingPathUsed }] = useState(() => {
     const config = buildLinkConfig(props);
-    const [pendingState, defaultState] = [getPendingPath(), defaultPath].map((path) =>
-      path ? getStateFromPath(path, config) : undefined,
-    );
+    const pendingState = parsePath(getPendingPath(), config);
     return {
       linking: { prefixes: platform.linkPrefixes, config },
-      initialState: pendingState ?? defaultState ?? { routes: [{ name: rootRouteName }] },
+      initialState: pendingState ?? parsePath(defaultPath, config) ?? { routes: [{ name: rootRouteName }] },
       // A link to a member's screen waits through sign-in and the choice of a school.
-      isPendingPathUsed: pendingState !== undefined || tabs !== undefined,
+      isPendingPathUsed: pendingState !== undefined || isMemberStack,
     };
   });
 
@@ -77,6 +86,12 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
       setPendingPath(null);
     }
   }, [isPendingPathUsed]);
+  useEffect(() => {
+    const isPathKnown = (path: string): boolean => parsePath(path, linking.config) !== undefined;
+    return isMemberStack ? undefined : deferUnknownLinks(platform, isPathKnown);
+  }, [isMemberStack, platform, linking]);
+  // A confirmation must not outlive the session or the membership that requested it.
+  useEffect(() => declineConfirmation, []);
 
   return (
     <NavigationContainer
@@ -86,17 +101,20 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
       initialState={initialState}
       theme={theme}
     >
-      <Stack.Navigator
-        initialRouteName={rootRouteName}
-        screenOptions={{ headerShown: false }}
-        screenLayout={renderScreenLayout}
-        layout={Shell && (({ children }) => <Shell>{children}</Shell>)}
-      >
-        {tabs && <Stack.Screen name={TABS_ROUTE_NAME} component={tabs.Navigator} />}
-        {screens.map(({ name, getComponent }) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
-      </Stack.Navigator>
+      <PortalHost>
+        <Stack.Navigator
+          initialRouteName={rootRouteName}
+          screenOptions={{ headerShown: false }}
+          screenLayout={renderScreenLayout}
+          layout={Shell && (({ children }) => <Shell>{children}</Shell>)}
+        >
+          {tabs && <Stack.Screen name={TABS_ROUTE_NAME} component={tabs.Navigator} />}
+          {screens.map(({ name, getComponent }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Stack.Navigator>
+        <OverlayHost />
+      </PortalHost>
     </NavigationContainer>
   );
 }

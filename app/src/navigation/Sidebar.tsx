@@ -49,7 +49,8 @@ export function Sidebar(): ReactElement {
       style={[
         styles.sidebar,
         {
-          width: hasSidebar ? size.sidebar : size.rail,
+          width: insets.left + (hasSidebar ? size.sidebar : size.rail),
+          paddingLeft: insets.left,
           paddingTop: insets.top,
           paddingBottom: insets.bottom,
         },

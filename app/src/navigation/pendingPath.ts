@@ -12,8 +12,22 @@ export function setPendingPath(path: string | null): void {
   pendingPath = path;
 }
 
-export async function restorePendingPath({ linkPrefixes }: Platform): Promise<void> {
-  const url = (await Linking.getInitialURL()) ?? '';
+function extractPath({ linkPrefixes }: Platform, url: string): string | null {
   const prefix = linkPrefixes.find((candidate) => url.startsWith(candidate));
-  setPendingPath(prefix ? url.slice(prefix.length) : null);
+  return prefix ? url.slice(prefix.length) : null;
+}
+
+export async function restorePendingPath(platform: Platform): Promise<void> {
+  setPendingPath(extractPath(platform, (await Linking.getInitialURL()) ?? ''));
+}
+
+/** Keeps a link that the running app receives but cannot open yet. Returns the function that unsubscribes. */
+export function deferUnknownLinks(platform: Platform, isPathKnown: (path: string) => boolean): () => void {
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    const path = extractPath(platform, url);
+    if (path && !isPathKnown(path)) {
+      setPendingPath(path);
+    }
+  });
+  return () => subscription.remove();
 }

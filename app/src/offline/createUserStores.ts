@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { getCacheKeyPrefix } from '../session/storageKeys';
 import { AttendanceDrafts } from './attendanceDrafts';
 import { AttendanceQueue } from './attendanceQueue';
+import { createChunkedStorage } from './chunkedStorage';
 
 /** Increment this when the response of a persisted query changes incompatibly. The journal is unaffected. */
 const CACHE_VERSION = '1';
@@ -45,7 +46,7 @@ function createPersistOptions(
   userId: string,
   storedRouteNames: UserStores['storedRouteNames'],
 ): PersistOptions {
-  const { storage } = platform;
+  const storage = createChunkedStorage(platform.storage);
   let serializedRouteNames: string[] = [];
   const persister = createAsyncStoragePersister({
     key: `${getCacheKeyPrefix(userId)}queries`,
@@ -59,8 +60,7 @@ function createPersistOptions(
       return cache;
     },
     storage: {
-      getItem: (key) => storage.getItem(key),
-      removeItem: (key) => storage.removeItem(key),
+      ...storage,
       setItem: async (key, value) => {
         // A throttled write must not recreate the cache after sign-out deleted it.
         if (session.store.getState().account?.id === userId) {

@@ -74,6 +74,8 @@ export interface Platform {
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
   generateId(): string;
   restartApp(): void;
+  /** Opens the system's page of the app's permissions. A browser has none. */
+  openAppSettings?: () => Promise<void>;
   /** Must resolve before expo-camera decodes a QR code. */
   prepareQrDecoder(): Promise<void>;
   playSelectionFeedback(): void;

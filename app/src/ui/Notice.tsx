@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Row, Stack } from './layout/Stack';
@@ -28,9 +28,17 @@ interface NoticeProps {
   action?: ButtonProps;
 }
 
-/** An inline message. Screen readers announce it when it appears or changes. */
+/** An inline message. Screen readers announce it when it appears or changes; VoiceOver only an error. */
 export function Notice({ title, message, tone = 'accent', icon, action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios' && tone === 'negative') {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [tone, title]);
+
   return (
     <Row
       wraps

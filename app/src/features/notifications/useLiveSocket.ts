@@ -31,7 +31,7 @@ export function useLiveSocket(onNotifications: (notifications: LiveNotification[
       }, Math.random() * MAX_REFETCH_DELAY_MS);
     }
 
-    return openLiveSocket({
+    const closeSocket = openLiveSocket({
       serverUrl: platform.serverUrl,
       authenticator: session,
       userId,
@@ -40,5 +40,9 @@ export function useLiveSocket(onNotifications: (notifications: LiveNotification[
       onNotifications: (notifications) => handleNotifications(notifications),
       onChange: scheduleRefetch,
     });
+    return () => {
+      closeSocket();
+      clearTimeout(refetchTimer);
+    };
   }, [platform, session, queryClient, userId, membershipId, previewGuardianId, language]);
 }

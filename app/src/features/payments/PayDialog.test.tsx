@@ -13,6 +13,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 import { usePreferences } from '../../preferences';
 import { ServicesContext, type Services } from '../../services';
+import { PortalHost } from '../../ui/overlay/Portal';
 import { PayButton } from './PayButton';
 import { PayDialogHost } from './PayDialog';
 
@@ -45,11 +46,13 @@ async function openInAppBrowser() {
       <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
         <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
           <NavigationContainer ref={navigation}>
-            <Stack.Navigator>
-              <Stack.Screen name="Payments">{() => <PayButton amount={20_000} />}</Stack.Screen>
-              <Stack.Screen name="PaymentStatus">{() => <View />}</Stack.Screen>
-            </Stack.Navigator>
-            <PayDialogHost />
+            <PortalHost>
+              <Stack.Navigator>
+                <Stack.Screen name="Payments">{() => <PayButton amount={20_000} />}</Stack.Screen>
+                <Stack.Screen name="PaymentStatus">{() => <View />}</Stack.Screen>
+              </Stack.Navigator>
+              <PayDialogHost />
+            </PortalHost>
           </NavigationContainer>
         </SafeAreaInsetsContext>
       </QueryClientProvider>

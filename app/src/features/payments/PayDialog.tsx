@@ -77,10 +77,7 @@ function PayDialog({ selection }: { selection: PaymentSelection }): ReactElement
   );
 }
 
-/**
- * Renders the dialog above the screens, because starting a payment can unmount the button that opened
- * it, and on iOS unmounting a dialog also dismisses the in-app browser presented over it.
- */
+/** Renders the dialog above the screens, because starting a payment can unmount the button that opened it. */
 export function PayDialogHost(): ReactElement | null {
   const selection = usePayDialogStore((state) => state.selection);
   useEffect(() => closePayDialog, []);

@@ -10,6 +10,7 @@ import { setStatusBarStyle } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import { Linking } from 'react-native';
 import type { Platform, RefreshTokenStore } from '../platform';
 import { phoneFiles } from './files';
 import { createPhoneNotifier } from './notifier';
@@ -48,6 +49,7 @@ export function createPhonePlatform(
     fetch: (url, init) => fetch(url, init),
     generateId: randomUUID,
     restartApp: () => void reloadAppAsync(),
+    openAppSettings: () => Linking.openSettings(),
     prepareQrDecoder: () => Promise.resolve(),
     playSelectionFeedback: () => void selectionAsync(),
     applyAppearance({ isDark, backgroundColor }): void {

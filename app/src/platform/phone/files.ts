@@ -31,5 +31,14 @@ export const phoneFiles: DeviceFiles = {
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType });
   },
-  printHtml: (html) => printAsync({ html }),
+  async printHtml(html): Promise<void> {
+    try {
+      await printAsync({ html });
+    } catch (error) {
+      // iOS rejects with this code when the user closes the print dialog.
+      if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') {
+        throw error;
+      }
+    }
+  },
 };

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
+import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
@@ -20,6 +21,7 @@ jest.mock('react-native-localize', () => jest.requireActual('react-native-locali
 jest.mock('react-native-inappbrowser-reborn');
 jest.mock('expo-secure-store');
 jest.mock('expo-sharing');
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 const SERVER_URL = 'https://school.example.com';
@@ -99,4 +101,10 @@ test('a saved file is offered in the share sheet under its name', async () => {
   });
 
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/rodziny\.csv$/), { mimeType: 'text/csv' });
+});
+
+test('closing the print dialog is not an error', async () => {
+  jest.mocked(printAsync).mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
+
+  await expect(createPlatform().files.printHtml('<p>Poster</p>')).resolves.toBeUndefined();
 });

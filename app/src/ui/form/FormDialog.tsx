@@ -18,17 +18,13 @@ export function FormDialog<Values extends FieldValues>({
   children,
   ...submitProps
 }: FormDialogProps<Values>): ReactElement {
-  const confirmDiscard = useDiscardConfirmation();
-  const hasUnsavedChanges = useHasUnsavedChanges(submitProps.form);
-
-  async function dismissDialog(): Promise<void> {
-    if (!hasUnsavedChanges || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
+  const confirmDiscard = useDiscardConfirmation(useHasUnsavedChanges(submitProps.form));
   return (
-    <Dialog title={title} onClose={() => void dismissDialog()} footer={<SubmitButton {...submitProps} />}>
+    <Dialog
+      title={title}
+      onClose={() => void confirmDiscard(onClose)}
+      footer={<SubmitButton {...submitProps} />}
+    >
       {children}
     </Dialog>
   );

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Stack } from '../layout/Stack';
 import { Screen, type ScreenProps } from '../screen/Screen';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useRemovalConfirmation } from './useDiscardConfirmation';
 import { useHasUnsavedChanges } from './useHasUnsavedChanges';
 
 type FormScreenProps<Values extends FieldValues> = SubmitButtonProps<Values> & Omit<ScreenProps, 'footer'>;
@@ -17,13 +16,7 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...screenProps
 }: FormScreenProps<Values>): ReactElement {
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
-
-  usePreventRemove(useHasUnsavedChanges(form), ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
-
+  useRemovalConfirmation(useHasUnsavedChanges(form));
   return (
     <Screen
       {...screenProps}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useLanguage } from '../../i18n/defineMessages';
-import { Input, type InputProps } from '../controls/Input';
+import type { InputProps } from '../controls/Input';
 import { Text } from '../Text';
 import { spacing } from '../theme/tokens';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FormInput } from './FormInput';
 import { createAmountCodec, integerCodec, timeCodec, type TextCodec } from './textCodecs';
 
 interface ParsedFieldProps<Values extends FieldValues, Value> extends FieldProps<Values> {
@@ -31,7 +32,8 @@ export function ParsedField<Values extends FieldValues, Value>({
   return (
     <FieldFrame {...props}>
       {({ ref, value, onChange, onBlur }, isInvalid) => (
-        <Input
+        <FormInput
+          form={props.form}
           {...inputProps}
           ref={ref}
           label={props.label}
@@ -46,7 +48,6 @@ export function ParsedField<Values extends FieldValues, Value>({
             setDraft(Number.isNaN(draft?.value) ? draft : null);
             onBlur();
           }}
-          onSubmitEditing={() => void props.form.submit()}
         />
       )}
     </FieldFrame>

@@ -5,22 +5,22 @@ import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { IconButton } from '../Button';
-import { Input } from '../controls/Input';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FormInput } from './FormInput';
 
 const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
 const KINDS = {
   text: {},
-  multiline: { multiline: true, onSubmitEditing: undefined },
+  multiline: { multiline: true },
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   digits: { inputMode: 'numeric' },
-  code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
+  code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off', enterKeyHint: 'go' },
   identifier: { ...VERBATIM, autoComplete: 'off' },
-  password: { ...VERBATIM, autoComplete: 'current-password', secureTextEntry: true },
-  newPassword: { ...VERBATIM, autoComplete: 'new-password', secureTextEntry: true },
+  password: { ...VERBATIM, autoComplete: 'current-password', secureTextEntry: true, enterKeyHint: 'go' },
+  newPassword: { ...VERBATIM, autoComplete: 'new-password', secureTextEntry: true, enterKeyHint: 'go' },
 } satisfies Record<string, TextInputProps>;
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -48,8 +48,8 @@ export function TextField<Values extends FieldValues>({
   return (
     <FieldFrame {...props}>
       {({ ref, value, onChange, onBlur }, isInvalid) => (
-        <Input
-          onSubmitEditing={() => void props.form.submit()}
+        <FormInput
+          form={props.form}
           {...kindProps}
           ref={ref}
           label={props.label}

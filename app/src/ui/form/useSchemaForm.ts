@@ -11,11 +11,13 @@ import {
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
 import { ApiError, hasErrorCode } from '../../api/apiError';
+import { createInputOrder, type InputOrder } from './inputOrder';
 
 export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Values> {
   /** Validates and calls `onSubmit`. It never rejects: errors land in the fields or in `submitError`. */
   submit: () => Promise<void>;
   submitError: unknown;
+  inputOrder: InputOrder;
 }
 
 interface SchemaFormOptions<Values extends FieldValues> {
@@ -33,6 +35,7 @@ export function useSchemaForm<Values extends FieldValues>({
   const resolver = yupResolver(schema as AnyObjectSchema, { stripUnknown: true }) as Resolver<Values>;
   const form = useForm<Values>({ resolver, defaultValues });
   const [submitError, setSubmitError] = useState<unknown>(null);
+  const [inputOrder] = useState(createInputOrder);
   const isSubmitting = useRef(false);
 
   function showError(error: unknown): void {
@@ -70,5 +73,5 @@ export function useSchemaForm<Values extends FieldValues>({
     hasErrorCode(submitError, 'validation_failed') &&
     !submitError.extras.issue &&
     Object.keys(form.formState.errors).length === 0;
-  return { ...form, submit, submitError: isCorrected ? null : submitError };
+  return { ...form, inputOrder, submit, submitError: isCorrected ? null : submitError };
 }

@@ -6,7 +6,7 @@ interface StackProps extends ViewProps {
   gap?: Spacing;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
-  /** Takes the remaining space of its parent. */
+  /** Takes the remaining space of its parent. On a phone, it adds nothing to a parent sized by its content. */
   fills?: boolean;
 }
 

@@ -38,7 +38,7 @@ function Confirmation({
   );
 }
 
-/** Renders toasts and confirmations. Each Dialog has one, because iOS presents a modal only from the topmost. */
+/** Renders toasts and confirmations. Each Dialog has one, so that they appear above it. */
 export function OverlayHost(): ReactElement | null {
   const hostId = useId();
   const { hostIds, toast, confirmation } = useOverlayStore();

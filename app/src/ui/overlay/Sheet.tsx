@@ -1,16 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { IconButton } from '../Button';
 import { Row, Stack } from '../layout/Stack';
+import { KeyboardAwareScrollView } from '../screen/KeyboardAwareScrollView';
 import { ContentFrameContext } from '../screen/useScrollProps';
 import { Text } from '../Text';
 import { radius, size, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { createThemedStyles } from '../theme/useTheme';
-import { useIsMotionReduced } from './useIsMotionReduced';
+import { ModalLayer } from './ModalLayer';
 
 const CONTENT_FRAME = { paddingHorizontal: spacing.lg };
 
@@ -36,17 +37,13 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
-  const isMotionReduced = useIsMotionReduced();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <ModalLayer label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
         <View
           style={[isWide ? styles.centered : styles.bottomAligned, { paddingTop: insets.top + spacing.xl }]}
         >
@@ -71,12 +68,9 @@ export function Sheet({
             </Row>
             <ContentFrameContext value={CONTENT_FRAME}>
               {scrolls ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={[CONTENT_FRAME, styles.content]}
-                >
+                <KeyboardAwareScrollView contentContainerStyle={[CONTENT_FRAME, styles.content]}>
                   {children}
-                </ScrollView>
+                </KeyboardAwareScrollView>
               ) : (
                 children
               )}
@@ -90,7 +84,7 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </ModalLayer>
   );
 }
 

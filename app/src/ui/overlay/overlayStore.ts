@@ -27,8 +27,12 @@ export function showErrorToast(error: unknown): void {
   useOverlayStore.setState({ toast: { error } });
 }
 
-export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+export function declineConfirmation(): void {
   useOverlayStore.getState().confirmation?.resolve(false);
+}
+
+export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+  declineConfirmation();
   return new Promise((resolvePromise) => {
     const resolve = (isConfirmed: boolean): void => {
       useOverlayStore.setState({ confirmation: null });

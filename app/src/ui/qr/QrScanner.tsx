@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { CameraView, scanFromURLAsync, useCameraPermissions } from 'expo-camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -18,6 +19,7 @@ const useMessages = defineMessages('qrScanner', {
     en: 'Allow camera access in your settings, or choose a picture of the code.',
     pl: 'Zezwól na dostęp do aparatu w ustawieniach albo wybierz zdjęcie kodu.',
   },
+  openSettings: { en: 'Open settings', pl: 'Otwórz ustawienia' },
   choosePicture: { en: 'Choose a picture', pl: 'Wybierz zdjęcie' },
   noCodeFound: { en: 'No QR code was found in this picture', pl: 'Na tym zdjęciu nie znaleziono kodu QR' },
 });
@@ -27,7 +29,7 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
   const t = useMessages();
   const { platform } = useServices();
   const { colors } = useTheme();
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , reloadPermission] = useCameraPermissions({ request: true });
   const [cameraStatus, setCameraStatus] = useState<'preparing' | 'ready' | 'failed'>('preparing');
   const hasScanned = useRef(false);
 
@@ -37,6 +39,13 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
       () => setCameraStatus('failed'),
     );
   }, [platform]);
+  useEffect(() => {
+    if (!platform.openAppSettings) {
+      return undefined;
+    }
+    // The user may return from the system settings with the permission granted.
+    return focusManager.subscribe((isFocused) => isFocused && void reloadPermission());
+  }, [platform, reloadPermission]);
 
   function handleCameraScan({ data }: { data: string }): void {
     if (!hasScanned.current) {
@@ -60,7 +69,13 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
 
   function renderCamera(): ReactElement {
     if (cameraStatus === 'failed' || permission?.granted === false) {
-      return <Notice tone="warning" title={t('cameraUnavailable')} message={t('cameraHint')} />;
+      const action = platform.openAppSettings && {
+        label: t('openSettings'),
+        onPress: platform.openAppSettings,
+      };
+      return (
+        <Notice tone="warning" title={t('cameraUnavailable')} message={t('cameraHint')} action={action} />
+      );
     }
     if (cameraStatus === 'preparing' || !permission) {
       return <LoadingState />;

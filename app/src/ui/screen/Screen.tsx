@@ -1,11 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../layout/Stack';
 import { size, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { createThemedStyles } from '../theme/useTheme';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenChromeContext } from './screenChrome';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ContentFrameContext, useScrollProps } from './useScrollProps';
@@ -26,9 +27,9 @@ export interface ScreenProps extends ScreenHeaderProps {
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
   const scrollProps = useScrollProps();
   return (
-    <ScrollView {...scrollProps}>
+    <KeyboardAwareScrollView {...scrollProps}>
       <Stack gap="xl">{children}</Stack>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -70,7 +71,11 @@ export function Screen({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insetStyle.paddingBottom}
+      style={styles.screen}
+    >
       <View role="main" style={[styles.screen, insetStyle]}>
         <Stack gap="sm" style={frameStyle}>
           {!isHeaderHidden && (

@@ -42,7 +42,7 @@ function SaveStatus({ roster }: { roster: Roster }): ReactElement {
   );
   const state = useLocalSaveState(roster.id) ?? (hasStaffMark ? 'sent' : null);
   return (
-    <Row fills role="status" aria-live="polite">
+    <Row role="status" aria-live="polite" style={{ flexGrow: 1 }}>
       {state ? (
         <SaveStateBadge state={state} />
       ) : (

@@ -1,9 +1,8 @@
 import { SETUP_STEP_COUNT } from '@attendance/contract';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Button } from '../../../ui/Button';
-import { useDiscardConfirmation } from '../../../ui/form/useDiscardConfirmation';
+import { useDiscardConfirmation, useRemovalConfirmation } from '../../../ui/form/useDiscardConfirmation';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Screen } from '../../../ui/screen/Screen';
 import { useSetupMessages } from './messages';
@@ -50,16 +49,8 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactElement {
   const t = useSetupMessages();
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
-
-  async function leaveStep(navigate: () => void): Promise<void> {
-    if (!hasUnsavedChanges || (await confirmDiscard())) {
-      navigate();
-    }
-  }
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => void leaveStep(() => navigation.dispatch(data.action)));
+  const confirmDiscard = useDiscardConfirmation(hasUnsavedChanges);
+  useRemovalConfirmation(hasUnsavedChanges);
 
   return (
     <Screen
@@ -68,7 +59,7 @@ export function StepScreen({
       footer={
         <Row align="flex-end" gap="md">
           {onPrevious && (
-            <Button variant="plain" label={t('previous')} onPress={() => void leaveStep(onPrevious)} />
+            <Button variant="plain" label={t('previous')} onPress={() => void confirmDiscard(onPrevious)} />
           )}
           <Stack fills>{nextButton}</Stack>
         </Row>
