@@ -98,6 +98,7 @@ export const billingRoutes = {
     access: ['admin'],
     input: refundInput,
     output: createdShape,
+    isAllowedAfterTrial: true,
   }),
   listArrears: defineRoute({
     method: 'GET',
@@ -196,6 +197,7 @@ export const billingRoutes = {
     path: '/api/billing/payments/:paymentId/flag',
     summary: 'Mark a flagged payment as checked',
     access: ['admin'],
+    isAllowedAfterTrial: true,
   }),
   getBillingSettings: defineRoute({
     method: 'GET',

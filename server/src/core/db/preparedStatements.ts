@@ -20,12 +20,23 @@ export function withPreparedStatements(pool: Pool): PostgresPool {
   return {
     async connect(): Promise<PostgresPoolClient> {
       const client = await pool.connect();
+      let isRolledBack = false;
       const query = async (text: string, values: unknown[]): Promise<unknown> => {
+        // A statement queued behind the rollback would run without row-level security.
+        if (isRolledBack) {
+          throw new Error('The connection cannot run a statement after a rollback');
+        }
+        isRolledBack = text === 'rollback';
         const result = await client.query({ name: getStatementName(text, values.length), text, values });
         // pg returns one result per statement of a multi-statement message; Kysely expects one.
         return Array.isArray(result) ? result.at(-1) : result;
       };
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+      const release = (): void => {
+        const isInTransaction = client.getTransactionStatus() !== 'I';
+        // With `true`, the pool destroys the client instead of reusing it.
+        client.release(isInTransaction);
+      };
+      return { query, release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };

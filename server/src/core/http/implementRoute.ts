@@ -61,6 +61,20 @@ function assertRouteAllowed(route: MemberRoute, { member, school }: MemberScope)
   }
 }
 
+/** Checks access from the headers alone, so that a refused upload is never buffered. */
+export async function authorizeUpload(
+  services: Services,
+  route: RouteDefinition,
+  request: FastifyRequest,
+): Promise<void> {
+  const { access } = route;
+  if (typeof access !== 'string') {
+    await runAsMember(services, readCredentials(request), { isReadOnly: true }, async (scope) =>
+      assertRouteAllowed({ ...route, access }, scope),
+    );
+  }
+}
+
 function executeMemberRoute<Route extends MemberRoute, Subject, Result>(
   route: Route,
   { authorize, handle }: MemberHandlers<Route, Subject, Promise<Result>>,

@@ -19,6 +19,16 @@ function isStorableText(value: string): boolean {
   return !value.includes('\0') && value.isWellFormed();
 }
 
+/** yup casts every item before it checks the length, which takes seconds for the largest body. */
+function assertMaxListSize(schema: Schema, itemCount: number, path: string): void {
+  const { tests } = schema.describe();
+  const min = Number(tests.find(({ name }) => name === 'min')?.params?.min ?? 0);
+  const max = Number(tests.find(({ name }) => name === 'max')?.params?.max ?? Infinity);
+  if (itemCount > max) {
+    throw createValidationError(path, createIssue('listSize', { min, max }));
+  }
+}
+
 /** Copies the declared properties of a JSON value, and refuses wrong types that yup would coerce. */
 function copyDeclaredValue(schema: Schema, value: unknown, path: string, isQuery: boolean): unknown {
   if (value === undefined || value === null) {
@@ -30,6 +40,7 @@ function copyDeclaredValue(schema: Schema, value: unknown, path: string, isQuery
     throw createValidationError(path, createIssue('invalid'));
   }
   if (schema instanceof ArraySchema && Array.isArray(value)) {
+    assertMaxListSize(schema, value.length, path);
     return value.map((item, index) =>
       copyDeclaredValue(schema.innerType as Schema, item, `${path}[${index}]`, isQuery),
     );

@@ -2,7 +2,7 @@ import { HEADERS, type FileContent } from '@attendance/contract';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Services } from '../services';
-import type { RouteImplementation } from './implementRoute';
+import { authorizeUpload, type RouteImplementation } from './implementRoute';
 import { toJsonSchema } from './jsonSchema';
 
 function sendFile(reply: FastifyReply, { contentType, bytes, fileName }: FileContent): FastifyReply {
@@ -23,6 +23,7 @@ function registerRoute(
     method: route.method,
     url: route.path,
     bodyLimit: route.maxUploadBytes,
+    onRequest: route.maxUploadBytes ? (request) => authorizeUpload(services, route, request) : undefined,
     schema: output && output !== 'file' ? { response: { 200: toJsonSchema(output) } } : undefined,
     handler: async (request, reply: FastifyReply) => {
       reply.header('cache-control', 'no-store');

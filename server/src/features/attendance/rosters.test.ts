@@ -80,3 +80,17 @@ test('a roster holds the children enrolled on its date', async () => {
 
   expect(rosters.map(({ entries }) => entries.length)).toEqual([1, 0]);
 });
+
+test.each([
+  ['2027-01-26', { safetyNote: 'Astma', guardians: [{ phone: '601234567' }] }],
+  ['2027-01-27', { safetyNote: null, guardians: [] }],
+])('on %s, the substitute of the class of 19 January sees %j', async (date, expectedChild) => {
+  const { school, admin, classId, childId } = await createAttendanceScenario(server);
+  const substitute = await school.addTeacher();
+  await server.call(admin, 'setSubstitute', { classId, teacherId: substitute.membershipId });
+  await server.db.updateTable('children').set({ safetyNote: 'Astma' }).where('id', '=', childId).execute();
+
+  server.clock.setWarsawTime(date);
+
+  expect((await server.call(substitute, 'getRoster', { classId })).children).toMatchObject([expectedChild]);
+});

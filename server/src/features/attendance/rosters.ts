@@ -37,7 +37,7 @@ export async function loadRoster(scope: MemberScope, classId: string): Promise<R
 }
 
 /** Lists each child of `rosters` once, with the primary guardian first. */
-export function listRosterChildren({ db }: MemberScope, rosters: RosterRow[]): Promise<RosterChild[]> {
+function listRosterChildren({ db }: MemberScope, rosters: RosterRow[]): Promise<RosterChild[]> {
   const childIds = new Set(rosters.flatMap(({ entries }) => entries.map(({ childId }) => childId)));
   return db
     .selectFrom('children')
@@ -58,6 +58,19 @@ export function listRosterChildren({ db }: MemberScope, rosters: RosterRow[]): P
     .where(isAnyId('id', [...childIds]))
     .orderBy('id')
     .execute();
+}
+
+/** Contacts and safety notes are current data, so a teacher gets them only through a recent or upcoming class. */
+export async function getRoster(
+  scope: MemberScope,
+  roster: RosterRow,
+): Promise<{ roster: RosterRow; children: RosterChild[] }> {
+  const children = await listRosterChildren(scope, [roster]);
+  const isOldClass = roster.date < addDays(scope.today, -ATTENDANCE_LIMITS.prefetchedPastDays);
+  if (scope.member.role === 'teacher' && isOldClass) {
+    return { roster, children: children.map((child) => ({ ...child, safetyNote: null, guardians: [] })) };
+  }
+  return { roster, children };
 }
 
 export async function listTeacherRosters(

@@ -3,13 +3,13 @@ import { allowRole, authorizeChild, authorizeGroup } from '../../core/access/obj
 import { implementMemberRoute } from '../../core/http/implementRoute';
 import { getChildAttendance } from './getChildAttendance';
 import { getGroupHistory } from './getGroupHistory';
-import { listRosterChildren, listTeacherRosters, loadRoster } from './rosters';
+import { getRoster, listTeacherRosters, loadRoster } from './rosters';
 import { lockMarkedClasses, saveMarks } from './saveMarks';
 
 export const attendanceRoutes = [
   implementMemberRoute(routes.getRoster, {
     authorize: (context) => loadRoster(context, context.params.classId),
-    handle: async (context, roster) => ({ roster, children: await listRosterChildren(context, [roster]) }),
+    handle: getRoster,
   }),
 
   implementMemberRoute(routes.listTeacherRosters, { authorize: allowRole, handle: listTeacherRosters }),

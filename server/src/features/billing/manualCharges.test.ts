@@ -72,3 +72,20 @@ test('after the trial, a payment can still be recorded', async () => {
 
   expect(await listOpenCharges()).toEqual([]);
 });
+
+test('after the trial, an overpayment can still be refunded', async () => {
+  const school = await server.createSchool();
+  const guardian = await school.addGuardian();
+  const entry = {
+    guardianId: guardian.guardianId,
+    amount: 5000,
+    method: 'cash',
+    date: '2027-03-01',
+  } as const;
+  server.clock.setWarsawTime('2027-03-01');
+  await server.call(school.admin, 'recordPayment', { ...entry, chargeIds: [] });
+
+  await server.call(school.admin, 'recordRefund', entry);
+
+  expect(await server.call(guardian, 'getOwnBilling')).toMatchObject({ balance: { balance: 0 } });
+});

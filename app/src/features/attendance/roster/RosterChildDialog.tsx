@@ -67,21 +67,23 @@ export function RosterChildDialog({ row, onClose }: RosterChildDialogProps): Rea
       {child.safetyNote ? (
         <Notice tone="negative" icon={HeartPulse} title={t('safetyNote')} message={child.safetyNote} />
       ) : null}
-      <Section title={t('guardians')}>
-        <Card style={{ paddingTop: spacing.xs }}>
-          {child.guardians.map((guardian, index) => (
-            <Stack key={index} gap="none">
-              <Row justify="space-between" style={{ minHeight: size.target }}>
-                <Text isStrong>{guardian.name}</Text>
-                <ContactButtons {...guardian} />
-              </Row>
-              <Text variant="secondary" color="muted" selectable>
-                {getContactText(guardian)}
-              </Text>
-            </Stack>
-          ))}
-        </Card>
-      </Section>
+      {child.guardians.length > 0 && (
+        <Section title={t('guardians')}>
+          <Card style={{ paddingTop: spacing.xs }}>
+            {child.guardians.map((guardian, index) => (
+              <Stack key={index} gap="none">
+                <Row justify="space-between" style={{ minHeight: size.target }}>
+                  <Text isStrong>{guardian.name}</Text>
+                  <ContactButtons {...guardian} />
+                </Row>
+                <Text variant="secondary" color="muted" selectable>
+                  {getContactText(guardian)}
+                </Text>
+              </Stack>
+            ))}
+          </Card>
+        </Section>
+      )}
       {isAdmin && <AdminLinks row={row} onClose={onClose} />}
     </Dialog>
   );
