@@ -17,7 +17,7 @@ export const SCREEN_VISITS: Record<Audience, string[]> = {
     '/apply',
     '/apply/{publicCode}',
   ],
-  user: ['/schools', '/create-school'],
+  user: ['/schools', '/create-school', '/profile/privacy'],
   guardian: [
     '/home',
     '/schedule',
@@ -88,9 +88,11 @@ export const SCREEN_VISITS: Record<Audience, string[]> = {
     '/scan-id',
     '/preview',
     '/settings',
+    '/settings/audit-log',
     '/settings/makeups',
     '/settings/online-payments',
     '/trial',
+    '/profile/privacy',
   ],
 };
 

@@ -7,8 +7,9 @@ import type { ReactElement } from 'react';
 import { joinDetails, useFormatters } from '../../i18n/useFormatters';
 import { IconTile, type IconTileProps } from '../../ui/IconTile';
 import { ListRow } from '../../ui/list/ListRow';
-import { useAuditMessages } from './messages';
-import { useAuditSentence } from './useAuditSentence';
+import { Text } from '../../ui/Text';
+import { useActionText, useAuditMessages, useRoleName } from './messages';
+import { useAuditSubjectText } from './useAuditSubjectText';
 
 const KIND_TILES: Record<AuditKind, IconTileProps> = {
   money: { icon: Wallet, tone: 'positive' },
@@ -20,13 +21,19 @@ const KIND_TILES: Record<AuditKind, IconTileProps> = {
 export function AuditEventRow({ event }: { event: AuditLogEntry }): ReactElement {
   const t = useAuditMessages();
   const { formatDate } = useFormatters();
-  const sentence = useAuditSentence(event);
+  const getActionText = useActionText();
+  const getRoleName = useRoleName();
+  const subjectText = useAuditSubjectText(event);
   const { date, time } = event.createdAt;
   return (
     <ListRow
       leading={<IconTile {...KIND_TILES[AUDIT_ACTION_KINDS[event.action]]} />}
-      title={sentence}
-      subtitle={joinDetails(event.actorName ?? t('automatic'), `${formatDate(date)}, ${time}`)}
-    />
+      title={getActionText(event.action, { role: event.role ? getRoleName(event.role) : '' })}
+      subtitle={subjectText}
+    >
+      <Text variant="caption" color="muted">
+        {joinDetails(event.actorName ?? t('automatic'), `${formatDate(date)}, ${time}`)}
+      </Text>
+    </ListRow>
   );
 }

@@ -43,7 +43,7 @@ export const useRoleName = defineMessages<Role>('auditRoles', {
   admin: { en: 'admin', pl: 'administratora' },
 });
 
-// Names follow a colon, because Polish would otherwise have to inflect them.
+// Names go on their own line, because Polish would otherwise have to inflect them.
 export const useActionText = defineMessages<AuditAction>('auditActions', {
   charge_created: { en: 'Added a charge', pl: 'Dodano należność' },
   charge_cancelled: { en: 'Cancelled a charge', pl: 'Anulowano należność' },
@@ -64,11 +64,11 @@ export const useActionText = defineMessages<AuditAction>('auditActions', {
   guardian_unlinked: { en: 'Unlinked a guardian from a child', pl: 'Odłączono opiekuna od dziecka' },
   guardians_merged: { en: 'Merged two guardian records', pl: 'Scalono dwa wpisy opiekuna' },
   primary_guardian_changed: { en: 'Set the primary guardian', pl: 'Wskazano głównego opiekuna' },
-  enrolment_created: { en: 'Enrolled', pl: 'Zapisano' },
+  enrolment_created: { en: 'Enrolled in a group', pl: 'Zapisano do grupy' },
   enrolment_rejected: { en: 'Refused enrolment', pl: 'Odmówiono zapisu' },
   enrolment_waitlisted: { en: 'Moved to the waiting list', pl: 'Przeniesiono na listę rezerwową' },
   enrolment_request_cancelled: { en: 'Cancelled a request', pl: 'Wycofano zgłoszenie' },
-  enrolment_withdrawn: { en: 'Withdrew', pl: 'Wypisano' },
+  enrolment_withdrawn: { en: 'Withdrew from a group', pl: 'Wypisano z grupy' },
   enrolment_moved: { en: 'Moved to another group', pl: 'Przeniesiono do innej grupy' },
   group_end_changed: { en: 'Changed the last day of a group', pl: 'Zmieniono datę zakończenia grupy' },
   season_copied: { en: 'Created a new season', pl: 'Utworzono nowy sezon' },

@@ -8,8 +8,8 @@ import { CheckboxField } from '../../ui/form/ChoiceFields';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
+import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/overlay/overlayStore';
-import { Text } from '../../ui/Text';
 import { usePrivacyMessages } from './messages';
 
 interface DeleteSchoolDialogProps {
@@ -40,13 +40,13 @@ export function DeleteSchoolDialog({ school, onClose }: DeleteSchoolDialogProps)
   });
   return (
     <FormDialog
-      title={t('deleteSchoolTitle', { name: school.name })}
+      title={t('deleteSchoolTitle')}
       form={form}
       submitLabel={t('deleteSchool')}
       isDestructive
       onClose={onClose}
     >
-      <Text>{t('deleteSchoolMessage')}</Text>
+      <Notice tone="warning" title={school.name} message={t('deleteSchoolMessage')} />
       <CheckboxField form={form} name="isConfirmed" label={t('irreversibleConfirmation')} />
       <TextField form={form} name="password" kind="password" label={t('password')} />
     </FormDialog>

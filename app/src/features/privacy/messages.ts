@@ -46,7 +46,7 @@ export const usePrivacyMessages = defineMessages('privacy', {
   },
   chooseAdmin: { en: 'Choose another admin', pl: 'Wybierz administratora' },
   deleteSchool: { en: 'Delete school', pl: 'Usuń szkołę' },
-  deleteSchoolTitle: { en: 'Delete {{name}}?', pl: 'Usunąć szkołę {{name}}?' },
+  deleteSchoolTitle: { en: 'Delete the school?', pl: 'Usunąć szkołę?' },
   deleteSchoolMessage: {
     en: 'All its families, groups, attendance, charges and payments are erased, and every guardian and teacher loses access at once. First export what you must keep for your accounts.',
     pl: 'Usuniemy wszystkie rodziny, grupy, obecności, należności i wpłaty, a opiekunowie i nauczyciele od razu stracą dostęp. Najpierw wyeksportuj dane potrzebne do księgowości.',

@@ -40,7 +40,7 @@ test.runIf(privilegedRoles.length > 0)(
     await SchoolFixture.create(server.services);
 
     await school.runInScope((scope) =>
-      enqueueMail(scope.db, [{ to: 'anna@example.com', subject: 'Test', text: 'Test' }]),
+      enqueueMail(scope, [{ to: 'anna@example.com', subject: 'Test', text: 'Test' }]),
     );
 
     expect(await createTestClient(server).call(school.admin, 'listLocations')).toMatchObject([

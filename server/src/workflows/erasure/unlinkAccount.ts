@@ -28,7 +28,7 @@ async function unlinkAccount(
   { schoolId, userId }: SchoolUser,
   now: Date,
 ): Promise<void> {
-  // FOR UPDATE blocks new memberships until the account's fate is decided.
+  // FOR UPDATE blocks new memberships until the transaction ends.
   await unscopedDb.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
   const memberships = await unscopedDb
     .selectFrom('memberships')

@@ -1,6 +1,6 @@
 import type { AuditAction, AuditLogEntry } from '@attendance/contract';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useActionText, useAuditMessages, useRoleName } from './messages';
+import { useAuditMessages } from './messages';
 
 /** What `itemCount` counts. It counts children for an action that is not listed. */
 const COUNTED_ITEMS: Partial<Record<AuditAction, 'charges' | 'payments' | 'groups' | 'rows'>> = {
@@ -14,21 +14,19 @@ const COUNTED_ITEMS: Partial<Record<AuditAction, 'charges' | 'payments' | 'group
   data_exported: 'rows',
 };
 
-export function useAuditSentence(event: AuditLogEntry): string {
+export function useAuditSubjectText(event: AuditLogEntry): string {
   const t = useAuditMessages();
-  const getActionText = useActionText();
-  const getRoleName = useRoleName();
   const { formatAmount } = useFormatters();
-  const { action, role, itemCount, amount, childName } = event;
-  const actionText = getActionText(action, { role: role ? getRoleName(role) : '' });
+  const { action, itemCount, amount, childName } = event;
   const isBulkAction = itemCount !== null && childName === null;
-  const details = [
+  return [
     event.memberName,
     event.guardianName,
     childName,
     event.groupName,
     isBulkAction && t(COUNTED_ITEMS[action] ?? 'children', { count: itemCount }),
     amount !== null && formatAmount(amount),
-  ].filter(Boolean);
-  return details.length > 0 ? `${actionText}: ${details.join(', ')}` : actionText;
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
