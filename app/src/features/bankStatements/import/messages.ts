@@ -1,6 +1,6 @@
 import type { StatementField, StatementProblem } from '@attendance/contract';
 import { defineMessages } from '../../../i18n/defineMessages';
-import { cellProblemMessages } from '../../spreadsheets/useCellProblemText';
+import { cellProblemMessages } from '../../spreadsheets/cellProblemMessages';
 
 export const useStatementMessages = defineMessages('statementImport', {
   title: { en: 'Import a statement', pl: 'Import wyciągu' },

@@ -1,6 +1,6 @@
 import type { ImportProblem } from '@attendance/contract';
 import { defineMessages } from '../../../i18n/defineMessages';
-import { cellProblemMessages } from '../../spreadsheets/useCellProblemText';
+import { cellProblemMessages } from '../../spreadsheets/cellProblemMessages';
 
 export const useProblemText = defineMessages<ImportProblem['code']>('importProblems', {
   ...cellProblemMessages,

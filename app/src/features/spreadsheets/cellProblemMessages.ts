@@ -1,5 +1,5 @@
 import type { CellProblem } from '@attendance/contract';
-import { defineMessages, type Message } from '../../i18n/defineMessages';
+import type { Message } from '../../i18n/defineMessages';
 
 export const cellProblemMessages: Record<CellProblem, Message> = {
   invalidDate: {
@@ -24,9 +24,6 @@ export const cellProblemMessages: Record<CellProblem, Message> = {
   },
   roundedNumber: {
     en: 'The spreadsheet shortened this number to “{{value}}”. Format the column as text, or save the file as .xlsx.',
-    pl: 'Arkusz skrócił ten numer do „{{value}}”. Sformatuj kolumnę jako tekst albo zapisz plik jako .xlsx.',
+    pl: 'Arkusz skrócił tę liczbę do „{{value}}”. Sformatuj kolumnę jako tekst albo zapisz plik jako .xlsx.',
   },
 };
-
-/** Returns a function that takes a problem and `{ value }`, the text of the cell. */
-export const useCellProblemText = defineMessages('cellProblems', cellProblemMessages);
