@@ -61,7 +61,9 @@ create table enrolment_requests (
   consent_text text,
   consented_at timestamptz,
   requested_by_user_id uuid references users,
-  -- The standing discount of a child who continues from the previous season.
+  -- True for a child who continues from the previous season. While pending, it precedes the waiting list.
+  is_continuation boolean not null default false,
+  -- The standing discount of a continuing child.
   discount_percent integer,
   discount_amount integer,
   created_at timestamptz not null,

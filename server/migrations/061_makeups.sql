@@ -45,3 +45,15 @@ create view class_rosters with (security_invoker) as
     where c.id = m.target_class_id and e.child_id = m.child_id
   );
 grant select on class_rosters to pg_database_owner;
+
+-- A guest's mark or absence report is deleted with the booking, however the booking ends.
+create function delete_guest_attendance() returns trigger language plpgsql as $$
+begin
+  delete from attendance
+  where class_id = old.target_class_id and child_id = old.child_id
+    and not exists (select from class_rosters where class_id = old.target_class_id and child_id = old.child_id);
+  return null;
+end $$;
+create trigger delete_guest_attendance after update of target_class_id on makeups
+for each row when (old.target_class_id is not null and old.target_class_id is distinct from new.target_class_id)
+execute function delete_guest_attendance();

@@ -77,8 +77,8 @@ export const useGroupsMessages = defineMessages('groups', {
   deleteMessage: { en: 'This cannot be undone.', pl: 'Tego nie można cofnąć.' },
   earlierEndTitle: { en: 'End the group on {{date}}?', pl: 'Zakończyć grupę {{date}}?' },
   earlierEndMessage: {
-    en: 'Later classes will be cancelled and families notified. Charges already issued stay.',
-    pl: 'Późniejsze zajęcia zostaną odwołane, a rodziny powiadomione. Wystawione należności pozostaną.',
+    en: 'Later classes will be cancelled and families notified. Charges for later months will be cancelled too.',
+    pl: 'Późniejsze zajęcia zostaną odwołane, a rodziny powiadomione. Opłaty za kolejne miesiące zostaną anulowane.',
   },
   earlierEndConfirmation: { en: 'Set last day', pl: 'Ustaw ostatni dzień' },
   priceChangeHint: { en: 'Issued charges stay unchanged.', pl: 'Nie zmienia wystawionych należności.' },

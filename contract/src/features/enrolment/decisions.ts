@@ -51,7 +51,8 @@ const enrolmentRequestShape = shape.object({
   groupId: shape.id,
   groupName: shape.string,
   freeCount: shape.integer,
-  waitingCount: shape.integer,
+  /** The waiting and continuing children who have priority over this request. */
+  aheadCount: shape.integer,
   /** Null for a visitor's request that has not been approved. */
   childId: shape.nullable(shape.id),
   childName: shape.string,
@@ -67,7 +68,13 @@ const enrolmentRequestShape = shape.object({
 });
 export type EnrolmentRequest = Infer<typeof enrolmentRequestShape>;
 
+const approvalFields = {
+  /** The approved families without a login to whom no invitation could be sent. */
+  uninvitedCount: shape.integer,
+};
+
 const bulkApprovalShape = shape.object({
+  ...approvalFields,
   approvedCount: shape.integer,
   /** Left open because their group is full or closed, or their child is archived. */
   refusedCount: shape.integer,
@@ -95,6 +102,7 @@ export const enrolmentDecisionRoutes = {
     summary: 'Create the family if it is new, the enrolment and the first charge, and invite the guardian',
     access: ['admin'],
     input: approvalInput,
+    output: shape.object(approvalFields),
   }),
   approveRequests: defineRoute({
     method: 'POST',

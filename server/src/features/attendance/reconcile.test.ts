@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { createAttendanceScenario } from '../../../../test/support/attendanceScenario';
 import { startTestServer } from '../../../../test/support/testServer';
-import { cancelGrantsOfRestoredClasses, cancelUnusedMakeups } from '../makeups';
 import {
-  reconcileChildAttendance,
-  reconcileMovedClasses,
+  cancelGrantsOfRestoredClasses,
+  cancelUnusedMakeups,
   returnMakeupsOfCancelledClasses,
-} from './reconcile';
+} from '../makeups';
+import { reconcileChildAttendance, reconcileMovedClasses } from './reconcile';
 
 const server = await startTestServer();
 

@@ -3,26 +3,10 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import {
   cancelMakeupsWithoutReport,
-  extendMakeupsOfMovedClasses,
+  updateMakeupsOfMovedClasses,
   lockChildBookings,
-  returnBookingsOfClasses,
   returnRedundantBookings,
 } from '../makeups';
-
-/** Removes the guests from the rosters of `classIds`, so collect the recipients of a notice first. */
-export async function returnMakeupsOfCancelledClasses(
-  scope: SchoolScope,
-  classIds: readonly string[],
-): Promise<void> {
-  await scope.db
-    .deleteFrom('attendance')
-    .using('makeups')
-    .where(isAnyId('makeups.targetClassId', classIds))
-    .whereRef('attendance.classId', '=', 'makeups.targetClassId')
-    .whereRef('attendance.childId', '=', 'makeups.childId')
-    .execute();
-  await returnBookingsOfClasses(scope, classIds);
-}
 
 async function dropObsoleteRecords(scope: SchoolScope, childIds: readonly string[]): Promise<void> {
   await returnRedundantBookings(scope, childIds);
@@ -48,7 +32,7 @@ export async function reconcileChildAttendance(
 /** Reports and bookings survive a move, unless the new date changes who is enrolled. */
 export async function reconcileMovedClasses(scope: SchoolScope, classIds: readonly string[]): Promise<void> {
   const { db } = scope;
-  await extendMakeupsOfMovedClasses(scope, classIds);
+  await updateMakeupsOfMovedClasses(scope, classIds);
   const children = await db
     .selectFrom('attendance')
     .select('childId')

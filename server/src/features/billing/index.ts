@@ -3,7 +3,11 @@ import { mailPaymentReminderJob } from './reminders/sendReminders';
 import { billingRoutes } from './routes';
 
 export { applyCredit } from './ledger/allocations';
-export { cancelChargesAfterWithdrawal, previewWithdrawalCharges } from './ledger/cancelCharges';
+export {
+  cancelChargesAfterWithdrawal,
+  cancelChargesOutsideGroupDates,
+  previewWithdrawalCharges,
+} from './ledger/cancelCharges';
 export { calculateDueDate, issueMonthlyCharges, type MonthlyChargeDraft } from './ledger/issueCharges';
 export { lockLedger } from './ledger/lockLedger';
 export {

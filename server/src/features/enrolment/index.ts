@@ -9,7 +9,7 @@ export { rejectOpenRequests } from './decisions/closeRequests';
 export { enrolChildren } from './enrolments/enrolChildren';
 export { cancelScheduledMove, moveEnrolment } from './enrolments/moveEnrolment';
 export { placeChild } from './enrolments/placeChild';
-export { listFormerGroupIds, withdrawEnrolment } from './enrolments/withdrawEnrolment';
+export { withdrawEnrolment } from './enrolments/withdrawEnrolment';
 export { requestContinuation } from './requests/requestContinuation';
 export { selectChildRequests } from './requests/selectChildRequests';
 

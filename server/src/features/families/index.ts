@@ -5,6 +5,7 @@ export { addChild } from './addChild';
 export { archiveFamilyRecords } from './archiveFamilyRecords';
 export { resolveGuardianChoice } from './guardianDetails';
 export { addGuardianLink, removeGuardianLink } from './guardianLinks';
+export { countUninvitedFamilies } from './selectGuardians';
 export { selectCurrentChildren } from './listChildren';
 export { createChildren, createGuardians } from './createRecords';
 export {

@@ -1,6 +1,7 @@
 import type { Guardian } from '@attendance/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
 
 /** Selects guardians with their contacts, so it serves admins only. Merged records are left out. */
@@ -24,4 +25,17 @@ export function selectGuardians({ db, now }: SchoolScope): SelectQueryBuilder<DB
       loginStatus.as('loginStatus'),
     ])
     .where('guardians.mergedIntoId', 'is', null);
+}
+
+/** Counts the primary guardians of `childIds` who have neither a login nor a valid invitation. */
+export async function countUninvitedFamilies(
+  scope: SchoolScope,
+  childIds: readonly string[],
+): Promise<number> {
+  const guardianIds = scope.db
+    .selectFrom('children')
+    .select('primaryGuardianId')
+    .where(isAnyId('id', childIds));
+  const guardians = await selectGuardians(scope).where('guardians.id', 'in', guardianIds).execute();
+  return guardians.filter(({ loginStatus }) => loginStatus !== 'active' && loginStatus !== 'invited').length;
 }

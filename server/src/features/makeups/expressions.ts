@@ -13,6 +13,9 @@ export function getNoticeDeadline(startsAt: Date): Date {
   return new Date(startsAt.getTime() - MAKEUP_NOTICE_MS);
 }
 
+/** The SQL equivalent of `getNoticeDeadline`, for a row of `classes`. */
+export const NOTICE_DEADLINE = sql`(classes.starts_at - ${sql.lit(MAKEUP_NOTICE_MS)} * interval '1 millisecond')`;
+
 /** The column values of a make-up that lasts to the end of `lastDate` in the school's time zone. */
 export function buildExpiryColumns(
   { school }: SchoolScope,

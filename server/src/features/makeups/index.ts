@@ -15,11 +15,11 @@ export {
   cancelGrantsOfRestoredClasses,
   cancelMakeupsWithoutReport,
   cancelUnusedMakeups,
-  extendMakeupsOfMovedClasses,
-  returnBookingsOfClasses,
+  returnMakeupsOfCancelledClasses,
   returnRedundantBookings,
 } from './lifecycle';
 export { lockChildBookings, lockRosters, type LockedClass } from './locks';
+export { updateMakeupsOfMovedClasses } from './movedClasses';
 export { areFreedSeatsTaken } from './seats';
 export { selectGuardianMakeups, selectMakeups, selectOpenMakeups } from './selectMakeups';
 

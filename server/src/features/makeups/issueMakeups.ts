@@ -2,12 +2,12 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { publishChange } from '../notifications';
-import { buildExpiryColumns, getMinLastDate } from './expressions';
+import { buildExpiryColumns, getMinLastDate, NOTICE_DEADLINE } from './expressions';
 
 interface IssueOptions {
   classIds: readonly string[];
-  /** Null for every enrolled child. */
-  childId: string | null;
+  /** A condition on the roster row `r` and on `classes`. */
+  isEntitled: RawBuilder<boolean>;
   lastDate: RawBuilder<string>;
   isGranted: boolean;
 }
@@ -16,7 +16,7 @@ const WINDOW_END = sql<string>`(classes.date + groups.makeup_window_days)`;
 
 /** A child has one make-up per missed class; a cancelled or expired one is renewed. Returns the count. */
 async function issueMakeups(scope: SchoolScope, options: IssueOptions): Promise<number> {
-  const { classIds, childId, isGranted } = options;
+  const { classIds, isEntitled, isGranted } = options;
   const { lastDate, expiresAt } = buildExpiryColumns(scope, options.lastDate);
   const { numAffectedRows } = await sql`
     insert into makeups (child_id, missed_class_id, last_date, expires_at, is_granted, created_at)
@@ -25,7 +25,7 @@ async function issueMakeups(scope: SchoolScope, options: IssueOptions): Promise<
     join classes on classes.id = r.class_id
     join groups on groups.id = classes.group_id
     where ${isAnyId('r.classId', classIds)} and not r.is_guest
-      and (${childId}::uuid is null or r.child_id = ${childId})
+      and ${isEntitled}
     order by classes.id, r.child_id
     on conflict (missed_class_id, child_id) do update
       set status = 'available', last_date = excluded.last_date, expires_at = excluded.expires_at,
@@ -42,16 +42,38 @@ export function issueEarnedMakeups(
   childId: string,
   classIds: readonly string[],
 ): Promise<number> {
-  return issueMakeups(scope, { classIds, childId, lastDate: WINDOW_END, isGranted: false });
+  const isEntitled = sql<boolean>`r.child_id = ${childId}`;
+  return issueMakeups(scope, { classIds, isEntitled, lastDate: WINDOW_END, isGranted: false });
 }
 
+/** Issues the make-ups of reports that were late before `classIds` were postponed. */
+export function issueMakeupsOfPostponedClasses(
+  scope: SchoolScope,
+  classIds: readonly string[],
+): Promise<number> {
+  const isEntitled = sql<boolean>`
+    exists (
+      select from attendance a
+      where a.class_id = r.class_id and a.child_id = r.child_id
+        and a.status in ('excused', 'absent') and a.reported_at <= ${NOTICE_DEADLINE})
+    and not exists (select from makeups m where m.missed_class_id = r.class_id and m.child_id = r.child_id)`;
+  return issueMakeups(scope, { classIds, isEntitled, lastDate: WINDOW_END, isGranted: false });
+}
+
+/** A null `childId` grants a make-up to every enrolled child. */
 export async function grantMakeups(
   scope: SchoolScope,
   classId: string,
   childId: string | null,
 ): Promise<number> {
   const lastDate = sql<string>`greatest(${WINDOW_END}, ${getMinLastDate(scope)}::date)`;
-  const grantedCount = await issueMakeups(scope, { classIds: [classId], childId, lastDate, isGranted: true });
+  const isEntitled = childId === null ? sql<boolean>`true` : sql<boolean>`r.child_id = ${childId}`;
+  const grantedCount = await issueMakeups(scope, {
+    classIds: [classId],
+    isEntitled,
+    lastDate,
+    isGranted: true,
+  });
   await publishChange(scope, 'attendance', { classIds: [classId] });
   return grantedCount;
 }

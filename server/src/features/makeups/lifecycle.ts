@@ -74,7 +74,11 @@ export function cancelGrantsOfRestoredClasses(
   );
 }
 
-export function returnBookingsOfClasses(scope: SchoolScope, classIds: readonly string[]): Promise<void> {
+/** Removes the guests from the rosters of `classIds`, so collect the recipients of a notice first. */
+export function returnMakeupsOfCancelledClasses(
+  scope: SchoolScope,
+  classIds: readonly string[],
+): Promise<void> {
   return returnBookings(scope, isAnyId('targetClassId', classIds));
 }
 
@@ -87,21 +91,4 @@ export function returnRedundantBookings(scope: SchoolScope, childIds: readonly s
       where r.class_id = makeups.target_class_id and r.child_id = makeups.child_id and not r.is_guest
         and ${isAnyId('r.childId', childIds)})`,
   );
-}
-
-/** Moves the deadline of make-ups whose missed class is now on a later date. */
-export async function extendMakeupsOfMovedClasses(
-  scope: SchoolScope,
-  classIds: readonly string[],
-): Promise<void> {
-  const windowEnd = sql<string>`(
-    select c.date + g.makeup_window_days from classes c join groups g on g.id = c.group_id
-    where c.id = makeups.missed_class_id)`;
-  await scope.db
-    .updateTable('makeups')
-    .set(buildExpiryColumns(scope, windowEnd))
-    .where(isAnyId('missedClassId', classIds))
-    .where('status', 'in', ['available', 'booked'])
-    .where('lastDate', '<', windowEnd)
-    .execute();
 }

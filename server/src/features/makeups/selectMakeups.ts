@@ -1,8 +1,8 @@
-import { MAKEUP_NOTICE_MS, type Makeup, type MakeupClass, type MakeupStatus } from '@attendance/contract';
+import type { Makeup, MakeupClass, MakeupStatus } from '@attendance/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import type { DB } from '../../core/db/schema.generated';
-import { buildLocalInstantJson } from './expressions';
+import { buildLocalInstantJson, NOTICE_DEADLINE } from './expressions';
 
 type MakeupQuery = SelectQueryBuilder<DB, 'makeups' | 'children', Makeup>;
 
@@ -30,7 +30,6 @@ function selectCurrentStatus({ now }: SchoolScope): RawBuilder<MakeupStatus> {
 
 /** A query that callers narrow. It also works inside `jsonArrayFrom`. */
 export function selectMakeups(scope: SchoolScope): MakeupQuery {
-  const changeDeadline = sql`(starts_at - ${sql.lit(MAKEUP_NOTICE_MS)} * interval '1 millisecond')`;
   return scope.db
     .selectFrom('makeups')
     .innerJoin('children', 'children.id', 'makeups.childId')
@@ -44,7 +43,7 @@ export function selectMakeups(scope: SchoolScope): MakeupQuery {
       selectClassJson('makeups.targetClassId').as('targetClass'),
       eb
         .selectFrom('classes')
-        .select(buildLocalInstantJson(scope, changeDeadline).as('changeDeadline'))
+        .select(buildLocalInstantJson(scope, NOTICE_DEADLINE).as('changeDeadline'))
         .whereRef('classes.id', '=', 'makeups.targetClassId')
         .as('changeDeadline'),
     ]);

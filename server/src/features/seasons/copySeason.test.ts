@@ -147,3 +147,52 @@ test('a season that ends in the past is refused', async () => {
     field: 'lastDate',
   });
 });
+
+/** Copies a group whose `childCount` children continue, and lets a visitor apply to the copy. */
+async function applyToCopiedGroup(childCount: number) {
+  const season = await createSeason();
+  await season.school.addEnrolledChildren(season.group.id, childCount);
+  await season.copySeason();
+  const requestIds = (await season.listRequests()).map(({ id }) => id);
+  const groupId = (await season.listCopies())[0]!.id;
+  const { state } = await season.applyAsVisitor('Basia', { groupId });
+  return { ...season, groupId, requestIds, state };
+}
+
+test('applicants see the places left after the continuing children', async () => {
+  const { school, groupId } = await applyToCopiedGroup(6);
+
+  const { groups } = await server.call(null, 'getPublicEnrolmentForm', { code: school.record.publicCode });
+
+  expect(groups.find(({ id }) => id === groupId)).toMatchObject({ availableCount: 2 });
+});
+
+test('an applicant joins the waiting list of a group that continuing children would fill', async () => {
+  const { state } = await applyToCopiedGroup(8);
+
+  expect(state).toEqual({ status: 'waitlist', position: 1 });
+});
+
+test('the place of a child who does not continue is offered to the waiting list', async () => {
+  const { admin, requestIds, describeWaitingList } = await applyToCopiedGroup(8);
+
+  await server.call(admin, 'cancelEnrolmentRequest', { requestId: requestIds[0]! });
+
+  expect(await describeWaitingList()).toEqual(['1 Basia (offer)']);
+});
+
+test('a bulk approval admits continuing children before the waiting list', async () => {
+  const { admin, listRequests, describeWaitingList } = await applyToCopiedGroup(8);
+
+  await server.call(admin, 'approveRequests', { requestIds: (await listRequests()).map(({ id }) => id) });
+
+  expect(await describeWaitingList()).toEqual(['1 Basia']);
+});
+
+test('a continuing child whom the admin moves to the waiting list gets no offer', async () => {
+  const { admin, requestIds, describeWaitingList } = await applyToCopiedGroup(1);
+
+  await server.call(admin, 'waitlistRequests', { requestIds });
+
+  expect(await describeWaitingList()).toEqual(['1 Dziecko 01']);
+});

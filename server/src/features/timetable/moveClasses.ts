@@ -66,6 +66,17 @@ export async function moveClasses(
   return getIds(updates);
 }
 
+export async function assertMarksKeepDate({ db }: SchoolScope, { current, slot }: ClassMove): Promise<void> {
+  const staffMarks = db
+    .selectFrom('attendance')
+    .select('childId')
+    .where('classId', '=', current.id)
+    .where('source', '=', 'teacher');
+  if (slot.date !== current.date && (await staffMarks.executeTakeFirst())) {
+    throw new ApiError('class_has_marks', `Class ${current.id} has marks, so its date cannot change`);
+  }
+}
+
 export async function moveSingleClass(scope: SchoolScope, move: ClassMove): Promise<string[]> {
   const { current, slot } = move;
   if (current.status === 'cancelled' || current.endsAt <= scope.now) {
@@ -74,13 +85,6 @@ export async function moveSingleClass(scope: SchoolScope, move: ClassMove): Prom
   if (toInstant(slot.date, slot.endTime, scope.school.timeZone) <= scope.now) {
     throw new ApiError('class_time_in_past', `The end ${slot.date} ${slot.endTime} has passed`);
   }
-  const staffMarks = scope.db
-    .selectFrom('attendance')
-    .select('childId')
-    .where('classId', '=', current.id)
-    .where('source', '=', 'teacher');
-  if (slot.date !== current.date && (await staffMarks.executeTakeFirst())) {
-    throw new ApiError('class_has_marks', `Class ${current.id} has marks, so its date cannot change`);
-  }
+  await assertMarksKeepDate(scope, move);
   return moveClasses(scope, [move], { isIndividualEdit: true });
 }

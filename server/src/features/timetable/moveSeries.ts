@@ -6,6 +6,7 @@ import { ApiError, requireFound } from '../../core/errors';
 import { cancelClasses, cancelClassesOnDaysOff } from './cancelClasses';
 import { lockClasses, lockSeries } from './locks';
 import {
+  assertMarksKeepDate,
   getSeriesWeekStart,
   isUpcomingSlot,
   moveClasses,
@@ -71,6 +72,7 @@ export async function moveSeriesTail(
   if (!isUpcomingSlot(scope, firstMove.slot)) {
     throw new ApiError('class_time_in_past', `The new start of class ${firstClass.id} has passed`);
   }
+  await assertMarksKeepDate(scope, firstMove);
   const group = await scope.db
     .selectFrom('groups')
     .select('lastDate')

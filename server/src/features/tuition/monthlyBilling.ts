@@ -34,6 +34,14 @@ function selectBillableEnrolments(
     select from charges
     where charges.child_id = enrolments.child_id and charges.group_id = enrolments.group_id
       and charges.month = ${monthStart} and charges.kind = 'monthly' and not charges.is_cancelled_by_withdrawal)`;
+  const isBilledByMoveTarget = sql<boolean>`exists (
+    select from enrolments target
+    where target.previous_enrolment_id = enrolments.id and target.child_id = enrolments.child_id
+      and target.first_date <= coalesce(target.last_date, 'infinity')
+      and exists (
+        select from charges
+        where charges.child_id = target.child_id and charges.group_id = target.group_id
+          and charges.month = ${monthStart} and charges.cancelled_at is null))`;
   const hasPrice = sql<boolean>`monthly_price > coalesce(discount_amount, 0) and coalesce(discount_percent, 0) < 100`;
   const query = db
     .selectFrom('enrolments')
@@ -49,7 +57,7 @@ function selectBillableEnrolments(
       'enrolments.discountAmount',
     ])
     .where((eb) => eb('firstBilledMonth', 'is', null).or('firstBilledMonth', '<=', monthStart))
-    .where((eb) => eb.and([hasPrice, hasClass, eb.not(hasCharge)]))
+    .where((eb) => eb.and([hasPrice, hasClass, eb.not(hasCharge), eb.not(isBilledByMoveTarget)]))
     .orderBy('enrolments.childId')
     .orderBy('enrolments.groupId')
     .orderBy('enrolments.firstDate', 'desc');

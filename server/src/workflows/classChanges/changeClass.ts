@@ -1,8 +1,8 @@
 import type { ClashOverride, ClassInput, NewClassInput, SubstituteInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { requireFound } from '../../core/errors';
-import { reconcileMovedClasses, returnMakeupsOfCancelledClasses } from '../../features/attendance';
-import { cancelGrantsOfRestoredClasses } from '../../features/makeups';
+import { reconcileMovedClasses } from '../../features/attendance';
+import { cancelGrantsOfRestoredClasses, returnMakeupsOfCancelledClasses } from '../../features/makeups';
 import * as timetable from '../../features/timetable';
 import { announceChange } from './announceChange';
 import * as templates from './noticeTemplates';

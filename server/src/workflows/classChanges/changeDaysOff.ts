@@ -1,6 +1,6 @@
 import type { ClashOverride, DayOffInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { returnMakeupsOfCancelledClasses } from '../../features/attendance';
+import { returnMakeupsOfCancelledClasses } from '../../features/makeups';
 import { publishChange } from '../../features/notifications';
 import { insertDaysOff, removeDayOff, type DayOffRow } from '../../features/timetable';
 import { announceChange } from './announceChange';

@@ -1,7 +1,8 @@
 import type { FollowingClassesInput, SeriesEndInput, SeriesInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { ApiError } from '../../core/errors';
-import { reconcileMovedClasses, returnMakeupsOfCancelledClasses } from '../../features/attendance';
+import { reconcileMovedClasses } from '../../features/attendance';
+import { returnMakeupsOfCancelledClasses } from '../../features/makeups';
 import * as timetable from '../../features/timetable';
 import { announceChange } from './announceChange';
 import { completeRestoration, loadClassSummary } from './changeClass';

@@ -2,7 +2,7 @@ import { addDays } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
-import { returnMakeupsOfCancelledClasses } from '../../features/attendance';
+import { returnMakeupsOfCancelledClasses } from '../../features/makeups';
 import * as timetable from '../../features/timetable';
 import { announceChange } from './announceChange';
 import { CLASS_CANCELLED, CLASSES_ENDED, type NoticeTemplate } from './noticeTemplates';

@@ -174,3 +174,46 @@ test('a make-up survives a move until the child is withdrawn from the new group'
   await server.call(admin, 'withdrawEnrolment', { enrolmentId: await getLatestEnrolmentId() });
   expect(await listMakeups()).toEqual([{ status: 'cancelled' }]);
 });
+
+test('the new group bills a later month in which the child has no class in the old one', async () => {
+  const { moveChild, billMonths, listAmounts } = await createMove();
+  await billMonths('2027-03', '2027-04');
+
+  await moveChild('2027-04-06');
+
+  expect(await listAmounts()).toEqual([20_000, 24_000]);
+});
+
+test('a class added to the old group does not charge the month of the move again', async () => {
+  const { school, group, moveChild, billMonths, listAmounts } = await createMove();
+  await moveChild('2027-04-06');
+  await school.addClass(group.id, '2027-04-02');
+
+  await billMonths('2027-04');
+
+  expect(await listAmounts()).toEqual([24_000]);
+});
+
+test("the confirmation of a withdrawal after a move includes the old group's debt", async () => {
+  const { admin, moveChild, getLatestEnrolmentId, billMonths } = await createMove();
+  await billMonths('2027-03');
+  await moveChild('2027-03-03');
+
+  const preview = await server.call(admin, 'previewWithdrawal', {
+    enrolmentId: await getLatestEnrolmentId(),
+  });
+
+  expect(preview.remainingAmount).toBe(20_000);
+});
+
+test('a child who joins the second group after a cancelled move is billed for both', async () => {
+  const { admin, child, target, moveChild, getLatestEnrolmentId, billMonths, listAmounts } =
+    await createMove();
+  await moveChild('2027-03-10');
+  await server.call(admin, 'cancelScheduledMove', { enrolmentId: await getLatestEnrolmentId() });
+  await server.call(admin, 'placeChild', { childId: child.id, groupId: target.id });
+
+  await billMonths('2027-03');
+
+  expect((await listAmounts()).toSorted()).toEqual([20_000, 24_000]);
+});

@@ -10,11 +10,11 @@ import {
   authorizeRequest,
   authorizeRequestList,
   cancelScheduledMove,
-  listFormerGroupIds,
   moveEnrolment,
   placeChild,
   withdrawEnrolment,
 } from '../../features/enrolment';
+import { countUninvitedFamilies } from '../../features/families';
 import { cancelUnusedMakeups } from '../../features/makeups';
 
 /** Each of these changes class rosters, so it also updates absence reports and make-ups. */
@@ -28,6 +28,7 @@ export const enrolmentChangesRoutes = [
       }
       const childIds = await approveRequest(context, request, context.input);
       await reconcileChildAttendance(context, childIds);
+      return { uninvitedCount: await countUninvitedFamilies(context, childIds) };
     },
   }),
 
@@ -36,7 +37,7 @@ export const enrolmentChangesRoutes = [
     handle: async (context, requests) => {
       const { childIds, ...counts } = await approveRequests(context, requests);
       await reconcileChildAttendance(context, childIds);
-      return counts;
+      return { ...counts, uninvitedCount: await countUninvitedFamilies(context, childIds) };
     },
   }),
 
@@ -52,9 +53,7 @@ export const enrolmentChangesRoutes = [
     authorize: authorizeEnrolment,
     handle: async (context, enrolment) => {
       if (await withdrawEnrolment(context, enrolment)) {
-        for (const groupId of await listFormerGroupIds(context, enrolment)) {
-          await cancelUnusedMakeups(context, enrolment.childId, groupId);
-        }
+        await cancelUnusedMakeups(context, enrolment.childId, enrolment.groupId);
         await reconcileChildAttendance(context, [enrolment.childId]);
       }
     },

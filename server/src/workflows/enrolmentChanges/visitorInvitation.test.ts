@@ -52,3 +52,17 @@ test("the visitor's invitation works once", async () => {
     code: 'invitation_invalid',
   });
 });
+
+test.each([
+  [19_999, 0],
+  [20_000, 1],
+])(
+  'after %i invitations today, an approval reports %i uninvited families',
+  async (mailCount, uninvitedCount) => {
+    const { school, admin, applyAsVisitor } = await createEnrolmentScenario(server);
+    await school.insertRow('invitationCounters', { date: school.today, mailCount });
+    const { requestId } = await applyAsVisitor();
+
+    expect(await server.call(admin, 'approveRequest', { requestId })).toEqual({ uninvitedCount });
+  },
+);

@@ -12,16 +12,17 @@ interface BulkApprovalNoticeProps {
 export function BulkApprovalNotice({ approval, onClose }: BulkApprovalNoticeProps): ReactElement {
   const t = useRequestsMessages();
   const common = useCommonMessages();
-  const { approvedCount, refusedCount, duplicateCount } = approval;
-  const skippedLines = [
+  const { approvedCount, refusedCount, duplicateCount, uninvitedCount } = approval;
+  const warningLines = [
     refusedCount > 0 && t('refusedCount', { count: refusedCount }),
     duplicateCount > 0 && t('duplicateCount', { count: duplicateCount }),
+    uninvitedCount > 0 && t('uninvitedCount', { count: uninvitedCount }),
   ].filter(Boolean);
   return (
     <Notice
-      tone={skippedLines.length > 0 ? 'warning' : 'positive'}
+      tone={warningLines.length > 0 ? 'warning' : 'positive'}
       title={t('approvedCount', { count: approvedCount })}
-      message={skippedLines.join('\n')}
+      message={warningLines.join('\n')}
       action={{ label: common('close'), onPress: onClose }}
     />
   );

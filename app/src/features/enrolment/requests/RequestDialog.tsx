@@ -29,14 +29,18 @@ function ApprovalDialog({ request, onClose }: RequestDialogProps): ReactElement 
   const matchOptions = useMatchOptions(request);
   const [matchValue, setMatchValue] = useState<string>();
   const match = matchOptions.find((option) => (matchValue ? option.value === matchValue : option.isDefault));
-  const { childName, birthDate, position } = request;
+  const { childName, birthDate } = request;
 
   async function approveRequest(terms: EnrolmentTerms): Promise<void> {
     if (!match) {
       throw new UserFacingError(t('matchRequired'));
     }
-    await write('approveRequest', { requestId: request.id, ...match.link, ...terms });
-    showToast(t('approvedChild', { name: childName }));
+    const { uninvitedCount } = await write('approveRequest', {
+      requestId: request.id,
+      ...match.link,
+      ...terms,
+    });
+    showToast(t(uninvitedCount > 0 ? 'approvedUninvitedChild' : 'approvedChild', { name: childName }));
   }
 
   return (
@@ -44,7 +48,7 @@ function ApprovalDialog({ request, onClose }: RequestDialogProps): ReactElement 
       title={childText}
       submitLabel={t('approve')}
       applicant={{ ...request, childId: request.childId ?? match?.link.childId ?? null }}
-      aheadCount={position === null ? request.waitingCount : position - 1}
+      aheadCount={request.aheadCount}
       freeCount={request.freeCount}
       otherActions={<RequestActions request={request} onDone={onClose} />}
       onSubmit={approveRequest}

@@ -87,6 +87,14 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   selectedCount: { en: 'Selected: {{count}}', pl: 'Zaznaczono: {{count}}' },
   approvedCount: { en: 'Approved: {{count}}', pl: 'Przyjęto: {{count}}' },
   approvedChild: { en: 'Approved: {{name}}', pl: 'Przyjęto: {{name}}' },
+  approvedUninvitedChild: {
+    en: 'Approved: {{name}}. No invitation was sent.',
+    pl: 'Przyjęto: {{name}}. Nie wysłano zaproszenia.',
+  },
+  uninvitedCount: {
+    en: 'Families not invited to the app: {{count}}',
+    pl: 'Rodziny bez zaproszenia do aplikacji: {{count}}',
+  },
   rejectedCount: { en: 'Rejected: {{count}}', pl: 'Odrzucono: {{count}}' },
   waitlisted: { en: 'Moved to the waiting list', pl: 'Przeniesiono na listę rezerwową' },
   refusedCount: { en: 'No place available: {{count}}', pl: 'Brak miejsca: {{count}}' },

@@ -1,6 +1,7 @@
 import { getMonth, type ChargeTotals, type WithdrawalCharges } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { recordAuditEvent } from '../../../core/audit';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
 import { applyCredit, releaseAllocations } from './allocations';
@@ -60,15 +61,43 @@ export async function cancelChargesAfterWithdrawal(
   });
 }
 
+/**
+ * Cancels the group's monthly charges for months that are outside its dates and have no class.
+ * As after a withdrawal, those months can be billed again if the dates are extended.
+ */
+export async function cancelChargesOutsideGroupDates(scope: SchoolScope, groupId: string): Promise<void> {
+  const isOutsideDates = sql<boolean>`charges.id in (
+    select c.id from charges c join groups g on g.id = c.group_id
+    where g.id = ${groupId} and (c.month < date_trunc('month', g.first_date) or c.month > g.last_date)
+      and not exists (
+        select from classes
+        where group_id = g.id and status <> 'cancelled' and date_trunc('month', date) = c.month))`;
+  const { chargeCount, totalAmount } = await cancelMatchingCharges(scope, isOutsideDates, {
+    isCancelledByWithdrawal: true,
+  });
+  if (chargeCount > 0) {
+    await recordAuditEvent(scope, {
+      action: 'charge_cancelled',
+      groupId,
+      amount: totalAmount,
+      itemCount: chargeCount,
+    });
+  }
+}
+
+/** `remainingAmount` covers all of the child's charges except those of their other current groups. */
 export function previewWithdrawalCharges(
   scope: SchoolScope,
   withdrawal: Withdrawal,
 ): Promise<WithdrawalCharges> {
+  const isOfOtherCurrentGroup = sql`exists (
+    select from active_enrolments(${scope.today}) e
+    where e.child_id = charges.child_id and e.group_id = charges.group_id and e.group_id <> ${withdrawal.groupId})`;
   const charges = scope.db
     .selectFrom('charges')
     .select(['amount', 'paidAmount', isAfterWithdrawal(scope, [withdrawal]).as('isLater')])
     .where('childId', '=', withdrawal.childId)
-    .where((eb) => eb('groupId', '=', withdrawal.groupId).or('groupId', 'is', null))
+    .where(sql<boolean>`not ${isOfOtherCurrentGroup}`)
     .where('cancelledAt', 'is', null);
   return scope.db
     .selectFrom(charges.as('charges'))

@@ -15,6 +15,7 @@ export interface PaymentDraft {
   /** The charges to cover first. */
   chargeIds?: readonly string[];
   note?: string | null;
+  isSandbox?: boolean;
 }
 
 interface OpeningBalance {
@@ -35,12 +36,13 @@ export async function recordPayments(scope: SchoolScope, drafts: readonly Paymen
   const paymentIds = payments.map(({ id }) => id);
   await lockLedger(scope);
   await sql`
-    insert into payments (id, guardian_id, amount, method, status, charge_ids, note, created_at, paid_at)
+    insert into payments (id, guardian_id, amount, method, status, charge_ids, note, is_sandbox, created_at, paid_at)
     select id, (select coalesce(merged_into_id, id) from guardians where id = "guardianId"),
-      amount, method, 'succeeded', coalesce("chargeIds", '{}'), note, ${scope.now}, "paidAt"
+      amount, method, 'succeeded', coalesce("chargeIds", '{}'), note, coalesce("isSandbox", false),
+      ${scope.now}, "paidAt"
     from json_to_recordset(${JSON.stringify(payments)}) as draft (
       id uuid, "guardianId" uuid, amount integer, method payment_method,
-      "chargeIds" uuid[], note text, "paidAt" timestamptz)`.execute(scope.db);
+      "chargeIds" uuid[], note text, "isSandbox" boolean, "paidAt" timestamptz)`.execute(scope.db);
   await applyCredit(scope, paymentIds);
   await publishChange(scope, 'billing', { guardianIds: drafts.map(({ guardianId }) => guardianId) });
   return paymentIds;

@@ -1,38 +1,81 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
-import { ApiError } from '../../../core/errors';
+import { ApiError, requireFound } from '../../../core/errors';
+import { lockLedger } from './lockLedger';
 import { recordPayment, type PaymentDraft } from './recordPayments';
 
-/** Records a negative entry that takes `refund.amount` from the guardian's credit, newest payment first. */
-export async function recordRefund(
-  scope: SchoolScope,
-  refund: Omit<PaymentDraft, 'chargeIds'>,
-): Promise<string> {
-  const { guardianId, amount } = refund;
-  const refundId = await recordPayment(scope, { ...refund, amount: -amount });
-  const { rows: sources } = await sql<{ amount: number }>`
-    with credit as (
-      select id, credit_amount,
+type RefundDraft = Omit<PaymentDraft, 'chargeIds' | 'isSandbox'>;
+
+interface RefundSource {
+  paymentId: string;
+  amount: number;
+  isSandbox: boolean;
+}
+
+function sumSources(sources: RefundSource[]): number {
+  return sources.reduce((total, { amount }) => total + amount, 0);
+}
+
+/** Takes up to `amount` from the guardian's credit, newest payment first. */
+async function planRefundSources(
+  { db }: SchoolScope,
+  { guardianId, amount }: RefundDraft,
+): Promise<RefundSource[]> {
+  const { rows } = await sql<RefundSource>`
+    select id as payment_id, is_sandbox, least(credit_amount, ${amount} - newer_credit) as amount
+    from (
+      select id, is_sandbox, credit_amount,
         sum(credit_amount) over (order by listed_at desc, entry_number desc) - credit_amount as newer_credit
       from payments where guardian_id = ${guardianId} and credit_amount > 0
-    ), sources as (
+    ) credit
+    where newer_credit < ${amount}`.execute(db);
+  return rows;
+}
+
+async function storeRefundSources(
+  { db }: SchoolScope,
+  refundId: string,
+  sources: RefundSource[],
+): Promise<void> {
+  await sql`
+    with sources as (
       insert into refund_sources (refund_id, payment_id, amount)
-      select ${refundId}, id, least(credit_amount, ${amount} - newer_credit)
-      from credit where newer_credit < ${amount}
+      select ${refundId}, "paymentId", amount
+      from json_to_recordset(${JSON.stringify(sources)}) as source ("paymentId" uuid, amount integer)
       returning payment_id, amount
     )
     update payments set refunded_amount = refunded_amount + sources.amount
-    from sources where payments.id = sources.payment_id
-    returning sources.amount`.execute(scope.db);
-  const coveredAmount = sources.reduce((total, source) => total + source.amount, 0);
-  if (coveredAmount < amount) {
+    from sources where payments.id = sources.payment_id`.execute(db);
+}
+
+/**
+ * Records a negative entry and returns its id. The part that sandbox credit covers is a separate
+ * sandbox entry, so that the switch to production voids it with the sandbox payments.
+ */
+export async function recordRefund(scope: SchoolScope, refund: RefundDraft): Promise<string> {
+  await lockLedger(scope);
+  const sources = await planRefundSources(scope, refund);
+  if (sumSources(sources) < refund.amount) {
     throw new ApiError(
       'refund_exceeds_credit',
-      `Refund amount ${amount} exceeds the guardian's credit of ${coveredAmount}`,
+      `Refund amount ${refund.amount} exceeds the guardian's credit of ${sumSources(sources)}`,
     );
   }
-  return refundId;
+  const refundIds: string[] = [];
+  for (const isSandbox of [false, true]) {
+    const entrySources = sources.filter((source) => source.isSandbox === isSandbox);
+    if (entrySources.length > 0) {
+      const refundId = await recordPayment(scope, {
+        ...refund,
+        isSandbox,
+        amount: -sumSources(entrySources),
+      });
+      await storeRefundSources(scope, refundId, entrySources);
+      refundIds.push(refundId);
+    }
+  }
+  return requireFound(refundIds[0], 'Refund');
 }
 
 /** Returns the amounts of the given refunds to the payments' credit. The caller holds the ledger lock. */

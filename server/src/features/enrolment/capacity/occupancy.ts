@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { ApiError, requireFound } from '../../../core/errors';
+import { isPendingContinuation } from '../requests/expressions';
 
 export interface GroupOccupancy {
   id: string;
@@ -9,6 +10,8 @@ export interface GroupOccupancy {
   /** The capacity minus the active enrolments. */
   freeCount: number;
   pendingCount: number;
+  /** The pending requests of children who continue from the previous season. */
+  continuingCount: number;
   waitingCount: number;
   /** The waiting requests that hold an offer. */
   offerCount: number;
@@ -30,12 +33,18 @@ export async function loadOccupancies(
       capacity - (select count(*) from active_enrolments(${today}) where group_id = groups.id) as free_count
     from groups, lateral (
       select count(*) filter (where status = 'pending') as pending_count,
+        count(*) filter (where ${isPendingContinuation}) as continuing_count,
         count(*) filter (where status = 'waitlist') as waiting_count,
         count(offered_at) as offer_count
       from enrolment_requests where group_id = groups.id and status in ('pending', 'waitlist')
     ) requests
     where groups.id = any(${groupIds}::uuid[])`.execute(db);
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** The free places that are left for a new applicant after the continuing and waiting children. */
+export function countAvailablePlaces({ freeCount, continuingCount, waitingCount }: GroupOccupancy): number {
+  return Math.max(0, freeCount - continuingCount - waitingCount);
 }
 
 export function requireOpenGroup(occupancies: OccupancyByGroupId, groupId: string): GroupOccupancy {

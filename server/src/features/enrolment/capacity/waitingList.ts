@@ -48,8 +48,8 @@ async function offerFreedPlaces(
   return rows.map(({ id }) => id);
 }
 
-function countUnofferedPlaces({ freeCount, offerCount }: GroupOccupancy): number {
-  return freeCount - offerCount;
+function countUnofferedPlaces({ freeCount, continuingCount, offerCount }: GroupOccupancy): number {
+  return freeCount - continuingCount - offerCount;
 }
 
 async function rebalanceLockedGroups(

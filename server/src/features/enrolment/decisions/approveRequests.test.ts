@@ -116,7 +116,7 @@ test('a bulk approval gives the places to the earliest requests', async () => {
     requestIds: applicants.map(({ requestId }) => requestId).reverse(),
   });
 
-  expect(result).toEqual({ approvedCount: 2, refusedCount: 1, duplicateCount: 0 });
+  expect(result).toEqual({ approvedCount: 2, refusedCount: 1, duplicateCount: 0, uninvitedCount: 0 });
   expect(await describeWaitingList()).toEqual(['1 Celina']);
 });
 

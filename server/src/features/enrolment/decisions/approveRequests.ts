@@ -17,6 +17,7 @@ import { createEnrolments } from '../enrolments/enrolChildren';
 import { assertNotPastFirstDate, findEnrolmentError, planEnrolments } from '../enrolments/planEnrolments';
 import { buildEnrolledText } from '../notices/noticeTexts';
 import { notifyApplicants } from '../notices/sendNotices';
+import { isPendingContinuation } from '../requests/expressions';
 import { createApplicants } from './createApplicants';
 import { selectChildMatches } from './matches';
 import { recordDecision } from './recordDecision';
@@ -37,7 +38,7 @@ function loadRequests({ db, today }: SchoolScope, keys: readonly RequestKey[]): 
     .select(['id', 'groupId', 'status', 'childId', 'discountPercent', 'discountAmount'])
     .select(sql<boolean>`json_array_length(${selectChildMatches(today)}) > 0`.as('isLikelyDuplicate'))
     .where(isAnyId('id', requestIds))
-    .orderBy(sql`status = 'waitlist' desc, sequence_number`)
+    .orderBy(sql`${isPendingContinuation} desc, status = 'waitlist' desc, sequence_number`)
     .execute();
 }
 
@@ -130,7 +131,7 @@ function filterWithinCapacity(occupancies: OccupancyByGroupId, requests: Request
 export function approveRequests(
   scope: SchoolScope,
   keys: readonly RequestKey[],
-): Promise<BulkApproval & { childIds: string[] }> {
+): Promise<Omit<BulkApproval, 'uninvitedCount'> & { childIds: string[] }> {
   const groupIds = keys.map(({ groupId }) => groupId);
   return changeOccupancy(scope, groupIds, async (occupancies) => {
     const openRequests = (await loadRequests(scope, keys)).filter(({ status }) =>

@@ -11,7 +11,12 @@ import { fetchPage, isAnyId } from '../../../core/db/queryHelpers';
 import { requireFound } from '../../../core/errors';
 import { toLocalInstant } from '../../../core/timeZone';
 import { loadOccupancies } from '../capacity/occupancy';
-import { isOffered, isOpenRequest, waitingListPosition } from '../requests/expressions';
+import {
+  isOffered,
+  isOpenRequest,
+  isPendingContinuation,
+  waitingListPosition,
+} from '../requests/expressions';
 import { guardianMatches, selectChildMatches } from './matches';
 
 const needsDecision = sql<boolean>`(enrolment_requests.status = 'pending' or ${isOffered})`;
@@ -68,6 +73,7 @@ export async function listRequests(
       'groups.name as groupName',
       waitingListPosition.as('position'),
       isOffered.as('isOffered'),
+      isPendingContinuation.as('isContinuation'),
       sql<boolean>`${isOffered} and offered_at < ${staleBefore}`.as('isOfferStale'),
       sql<string>`coalesce(children.name, child_name)`.as('childName'),
       birthDate.as('birthDate'),
@@ -86,11 +92,15 @@ export async function listRequests(
   return {
     nextOffset,
     items: requests.map((request) => {
-      const { freeCount, waitingCount } = requireFound(occupancies.get(request.groupId), 'Group');
+      const { freeCount, continuingCount, waitingCount } = requireFound(
+        occupancies.get(request.groupId),
+        'Group',
+      );
+      const waitingAheadCount = request.position === null ? waitingCount : request.position - 1;
       return {
         ...request,
         freeCount,
-        waitingCount,
+        aheadCount: request.isContinuation ? 0 : continuingCount + waitingAheadCount,
         createdAt: toLocalInstant(request.createdAt, school.timeZone),
       };
     }),

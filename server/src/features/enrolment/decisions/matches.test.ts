@@ -90,7 +90,7 @@ test('a bulk approval leaves likely duplicates open', async () => {
 
   const result = await server.call(admin, 'approveRequests', { requestIds: [requestId] });
 
-  expect(result).toEqual({ approvedCount: 0, refusedCount: 0, duplicateCount: 1 });
+  expect(result).toEqual({ approvedCount: 0, refusedCount: 0, duplicateCount: 1, uninvitedCount: 0 });
   expect(await listRequests()).toMatchObject([{ id: requestId, status: 'pending' }]);
 });
 

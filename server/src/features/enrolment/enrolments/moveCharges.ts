@@ -5,38 +5,50 @@ import { selectActiveEnrolments } from '../../../core/db/queryHelpers';
 import { cancelChargesAfterWithdrawal, issueMonthlyCharges, lockLedger } from '../../billing';
 import type { EnrolmentKey } from '../access';
 
+interface MoveBilling {
+  /** YYYY-MM. The source's charges for later months pass to the target. */
+  lastSourceMonth: string;
+  /** YYYY-MM. The target is billed from this month; null sets no limit. */
+  firstBilledMonth: string | null;
+}
+
 /**
- * Returns the month (YYYY-MM) from which the target of a move is billed, or null for no limit.
- * The target skips `lastMonth` when the source has its charge or will get it from the monthly run.
+ * The source bills `moveMonth` (YYYY-MM) if the child has a class in it there, or if it is the
+ * current month and already has a charge. Otherwise the target bills it.
  */
-export async function findFirstBilledMonth(
+export async function planMoveBilling(
   scope: SchoolScope,
   source: EnrolmentKey,
-  lastMonth: string,
-): Promise<string | null> {
+  moveMonth: string,
+): Promise<MoveBilling> {
   await lockLedger(scope);
-  const monthStart = `${lastMonth}-01`;
-  const { isBilledBySource, firstBilledMonth } = await scope.db
+  const monthStart = `${moveMonth}-01`;
+  const { hasCharge, hasClass, monthlyPrice, firstBilledMonth } = await scope.db
     .selectFrom('enrolments as e')
     .innerJoin('groups', 'groups.id', 'e.groupId')
     .select([
       'e.firstBilledMonth',
-      sql<boolean>`
-        exists (
-          select from charges
-          where child_id = e.child_id and group_id = e.group_id and month = ${monthStart} and cancelled_at is null
-        ) or groups.monthly_price > 0 and exists (
-          select from classes
-          where group_id = e.group_id and status <> 'cancelled'
-            and date between greatest(e.first_date, ${monthStart}) and e.last_date
-        )`.as('isBilledBySource'),
+      'groups.monthlyPrice',
+      sql<boolean>`exists (
+        select from charges
+        where child_id = e.child_id and group_id = e.group_id and month = ${monthStart} and cancelled_at is null
+      )`.as('hasCharge'),
+      sql<boolean>`exists (
+        select from classes
+        where group_id = e.group_id and status <> 'cancelled'
+          and date between greatest(e.first_date, ${monthStart}) and e.last_date
+      )`.as('hasClass'),
     ])
     .where('e.id', '=', source.id)
     .executeTakeFirstOrThrow();
   if (firstBilledMonth !== null && firstBilledMonth > monthStart) {
-    return getMonth(firstBilledMonth);
+    return { lastSourceMonth: moveMonth, firstBilledMonth: getMonth(firstBilledMonth) };
   }
-  return isBilledBySource ? addMonths(lastMonth, 1) : null;
+  if (!hasClass && monthStart > scope.today) {
+    return { lastSourceMonth: addMonths(moveMonth, -1), firstBilledMonth: null };
+  }
+  const isBilledBySource = hasCharge || (hasClass && monthlyPrice > 0);
+  return { lastSourceMonth: moveMonth, firstBilledMonth: isBilledBySource ? addMonths(moveMonth, 1) : null };
 }
 
 /** After a withdrawal, the source of a scheduled move no longer bills the later month of that move. */

@@ -11,7 +11,7 @@ import { buildMoveCancelledText, buildMovedText } from '../notices/noticeTexts';
 import { notifyGuardians } from '../notices/sendNotices';
 import { endEnrolmentBefore, endEnrolmentNow } from './endEnrolment';
 import { createEnrolment } from './enrolChildren';
-import { findFirstBilledMonth, transferLaterCharges } from './moveCharges';
+import { planMoveBilling, transferLaterCharges } from './moveCharges';
 import { assertNotPastFirstDate } from './planEnrolments';
 
 /** Loads an active enrolment that no move is going to end. */
@@ -50,7 +50,8 @@ export function moveEnrolment(
       await endEnrolmentNow(scope, source.id);
     }
 
-    const lastMonth = getMonth(isScheduled ? addDays(firstDate, -1) : today);
+    const moveMonth = getMonth(isScheduled ? addDays(firstDate, -1) : today);
+    const { lastSourceMonth, firstBilledMonth } = await planMoveBilling(scope, source, moveMonth);
     const { childId, discountPercent, discountAmount } = source;
     const target = await createEnrolment(scope, occupancies, {
       childId,
@@ -59,10 +60,10 @@ export function moveEnrolment(
       discountAmount,
       firstDate: isScheduled ? firstDate : null,
       previousEnrolmentId: source.id,
-      firstBilledMonth: await findFirstBilledMonth(scope, source, lastMonth),
+      firstBilledMonth,
       firstCharge: {},
     });
-    await transferLaterCharges(scope, source, groupId, lastMonth);
+    await transferLaterCharges(scope, source, groupId, lastSourceMonth);
     await notifyGuardians(scope, target, (subject) => buildMovedText(subject, target.firstDate));
     await recordAuditEvent(scope, { action: 'enrolment_moved', childId, groupId });
   });

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { recordAuditEvent } from '../../../core/audit';
 import { cancelChargesAfterWithdrawal } from '../../billing';
@@ -24,21 +23,4 @@ export function withdrawEnrolment(
     await recordAuditEvent(scope, { action: 'enrolment_withdrawn', childId, groupId });
     return true;
   });
-}
-
-/** Lists the group of an ended enrolment and those it was moved from, unless the child attends them again. */
-export async function listFormerGroupIds(
-  { db, today }: SchoolScope,
-  { id, childId }: EnrolmentKey,
-): Promise<string[]> {
-  const { rows } = await sql<{ groupId: string }>`
-    with recursive history as (
-      select group_id, previous_enrolment_id from enrolments where id = ${id}
-      union all
-      select e.group_id, e.previous_enrolment_id from history join enrolments e on e.id = history.previous_enrolment_id
-    )
-    select group_id from history
-    except
-    select group_id from active_enrolments(${today}) where child_id = ${childId}`.execute(db);
-  return rows.map(({ groupId }) => groupId);
 }

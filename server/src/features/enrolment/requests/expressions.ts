@@ -13,3 +13,5 @@ export const waitingListPosition = sql<number | null>`
   ) end`;
 
 export const isOffered = sql<boolean>`(enrolment_requests.status = 'waitlist' and enrolment_requests.offered_at is not null)`;
+
+export const isPendingContinuation = sql<boolean>`(enrolment_requests.status = 'pending' and enrolment_requests.is_continuation)`;

@@ -1,7 +1,8 @@
 import type { OpenGroup } from '@attendance/contract';
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { requireFound } from '../../../core/errors';
 import { selectGroupSummaries } from '../../groups';
-import { isOpenGroup } from '../capacity/occupancy';
+import { countAvailablePlaces, isOpenGroup, loadOccupancies } from '../capacity/occupancy';
 
 /** Lists the groups that applicants can choose from. There are none after the trial. */
 export async function listOpenGroups(scope: SchoolScope): Promise<OpenGroup[]> {
@@ -13,9 +14,11 @@ export async function listOpenGroups(scope: SchoolScope): Promise<OpenGroup[]> {
     .orderBy('groups.name')
     .orderBy('groups.firstDate')
     .execute();
+  const groupIds = groups.map(({ id }) => id);
+  const occupancies = await loadOccupancies(scope, groupIds);
   return groups.map((group) => ({
     ...group,
     upcomingFirstDate: group.firstDate > scope.today ? group.firstDate : null,
-    availableCount: Math.max(0, group.capacity - group.enrolledCount - group.waitingCount),
+    availableCount: countAvailablePlaces(requireFound(occupancies.get(group.id), 'Group')),
   }));
 }

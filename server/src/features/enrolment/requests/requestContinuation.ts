@@ -13,8 +13,9 @@ export function requestContinuation(
   const groupIds = copies.map(({ groupId }) => groupId);
   return changeOccupancy(scope, groupIds, async () => {
     const { numAffectedRows } = await sql`
-      insert into enrolment_requests (group_id, child_id, discount_percent, discount_amount, status, created_at)
-      select copy."groupId", e.child_id, e.discount_percent, e.discount_amount, 'pending', ${scope.now}
+      insert into enrolment_requests
+        (group_id, child_id, discount_percent, discount_amount, is_continuation, status, created_at)
+      select copy."groupId", e.child_id, e.discount_percent, e.discount_amount, true, 'pending', ${scope.now}
       from json_to_recordset(${JSON.stringify(copies)}) as copy ("sourceGroupId" uuid, "groupId" uuid)
       join groups on groups.id = copy."groupId"
       join enrolments e on e.group_id = copy."sourceGroupId" and e.last_date is null

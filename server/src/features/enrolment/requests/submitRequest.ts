@@ -4,7 +4,7 @@ import type { MemberScope } from '../../../core/access/memberScope';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import type { EnrolmentRequests } from '../../../core/db/schema.generated';
 import { ApiError } from '../../../core/errors';
-import { requireOpenGroup } from '../capacity/occupancy';
+import { countAvailablePlaces, requireOpenGroup } from '../capacity/occupancy';
 import { changeOccupancy } from '../capacity/waitingList';
 import { assertEnrollable, planEnrolment } from '../enrolments/planEnrolments';
 import { isOpenRequest, waitingListPosition } from './expressions';
@@ -27,7 +27,8 @@ export function submitRequest(
     throw new ApiError('enrolment_closed', 'New requests are disabled because the trial has expired');
   }
   return changeOccupancy(scope, [values.groupId], async (occupancies) => {
-    const { freeCount, pendingCount, waitingCount } = requireOpenGroup(occupancies, values.groupId);
+    const occupancy = requireOpenGroup(occupancies, values.groupId);
+    const { pendingCount, waitingCount } = occupancy;
     const existingRequest = await db
       .selectFrom('enrolmentRequests')
       .select(['id', 'status', waitingListPosition.as('position')])
@@ -47,7 +48,7 @@ export function submitRequest(
     }
 
     const state: RequestState =
-      freeCount > waitingCount
+      countAvailablePlaces(occupancy) > 0
         ? { status: 'pending', position: null }
         : { status: 'waitlist', position: waitingCount + 1 };
     const { id } = await db
