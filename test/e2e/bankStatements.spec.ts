@@ -100,7 +100,7 @@ test(
       await page.goto('/billing/monthly');
       await pressButton(page, 'Issue 400 charges');
       await pressButton(getDialog(page), 'Issue');
-      await expect(getScreen(page).getByText('Nothing to issue')).toBeVisible();
+      await expect(getScreen(page).getByText('This month is billed')).toBeVisible();
       // New charges fall due in a week at the earliest, and this server runs on the real clock.
       await school.runInScope(({ db }) => db.updateTable('charges').set({ dueDate: yesterday }).execute());
     });

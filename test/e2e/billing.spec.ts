@@ -64,7 +64,7 @@ test("monthly and single charges of a group add up in the month's total", async 
   await selectBillingAction(page, 'Monthly charges');
   await pressButton(page, 'Issue 3 charges');
   await pressButton(getDialog(page), 'Issue');
-  await expect(getScreen(page).getByText('Nothing to issue')).toBeVisible();
+  await expect(getScreen(page).getByText('This month is billed')).toBeVisible();
   await pressButton(page, 'Back');
   await selectBillingAction(page, 'New charge');
   await page.getByRole('radio', { name: 'Whole group' }).click();

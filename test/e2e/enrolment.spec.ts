@@ -61,7 +61,6 @@ test('a visitor goes from the public link to a paid first charge', async ({ demo
   await pressButton(visitor, 'Register');
   await fillFields(visitor, { 'Full name': 'Ewa Lis', 'E-mail': email, Password: FIXTURE_PASSWORD });
   await pressButton(visitor, 'Register');
-  await pressButton(visitor, 'Accept invitation');
   await expect(getScreen(visitor)).toContainText('200.00 PLN');
   await pressButton(getScreen(visitor), 'Pay');
   await pressButton(getDialog(visitor), /^PayU/);

@@ -60,7 +60,11 @@ test("a guardian's safety note reaches the teacher's list of participants", asyn
   await expect(teacherPage.getByRole('button', { name: 'Call Anna Nowak' })).toBeVisible();
 });
 
-test('a guardian adds a first child from an empty Home', async ({ school, openDevice }) => {
+test('a guardian adds a first child from an empty Home and is offered the groups', async ({
+  school,
+  openDevice,
+}) => {
+  const group = await school.addGroup();
   const page = await openDevice(await school.addGuardian());
   await expect(getScreen(page).getByText('No children yet — join with a code')).toBeVisible();
 
@@ -68,6 +72,8 @@ test('a guardian adds a first child from an empty Home', async ({ school, openDe
   await fillFields(getDialog(page), { 'Child’s name': 'Ola Nowak', 'Birth date': '03.02.2019' });
   await pressButton(getDialog(page), 'Save');
 
+  await expect(page.getByRole('radio', { name: group.name })).toBeVisible();
+  await pressButton(page, 'Back');
   await expect(getScreen(page).getByRole('button', { name: /Ola Nowak.*Choose classes/ })).toBeVisible();
   await expect(getScreen(page).getByText('No classes today')).toBeVisible();
 });

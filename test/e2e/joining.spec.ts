@@ -34,7 +34,6 @@ test(
     await pressButton(guardianPage, 'Join');
     await pressButton(guardianPage, 'Register');
     await registerAccount(guardianPage, 'Ewa Lis');
-    await pressButton(guardianPage, 'Join');
 
     await expect(getScreen(guardianPage).getByText(EMPTY_HOME_TEXT)).toBeVisible();
     await openSection(adminPage, 'Users and roles');
@@ -82,7 +81,6 @@ test('an invited guardian registers from the mailed link and sees their child', 
   await page.goto(await waitForMailLink(backend.standIns, email, '/invitation/'));
   await pressButton(page, 'Register');
   await registerAccount(page, 'Ewa Lis');
-  await pressButton(page, 'Accept invitation');
   await openSection(page, 'More');
   await pressButton(page, 'Children');
 

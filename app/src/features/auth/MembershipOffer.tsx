@@ -1,15 +1,19 @@
 import type { Role } from '@attendance/contract';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useSessionState } from '../../session/useSession';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout/Card';
 import { Stack } from '../../ui/layout/Stack';
+import { LoadingState } from '../../ui/state/QueryView';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
+import { useAsyncAction } from '../../ui/useAsyncAction';
 import { AlternativeAction } from './AlternativeAction';
 import { useAuthMessages } from './messages';
+import { setPendingAcceptance, takePendingAcceptance } from './pendingAcceptance';
 import { useSignOut } from './useSignOut';
 
 interface MembershipOfferProps {
@@ -26,7 +30,29 @@ export function MembershipOffer({ offer, path, acceptLabel, onAccept }: Membersh
   const account = useSessionState((state) => state.account);
   const signOut = useSignOut(path);
   const { openScreen } = useScreenNavigation();
-  const sessionParams = { next: path, email: offer.email };
+  const isFocused = useIsFocused();
+  const acceptance = useAsyncAction(onAccept);
+
+  // A visitor who comes back without signing in cancels the acceptance.
+  const resumeAcceptance = useEffectEvent(() => {
+    if (takePendingAcceptance() === path && account) {
+      acceptance.run();
+    }
+  });
+  useEffect(() => {
+    if (isFocused) {
+      resumeAcceptance();
+    }
+  }, [isFocused]);
+
+  function acceptAsVisitor(screenName: 'Register' | 'SignIn'): void {
+    setPendingAcceptance(path);
+    openScreen(screenName, { next: path, email: offer.email });
+  }
+
+  if (acceptance.isPending) {
+    return <LoadingState />;
+  }
   return (
     <>
       <Card style={{ alignItems: 'center', padding: spacing.xl }}>
@@ -54,15 +80,11 @@ export function MembershipOffer({ offer, path, acceptLabel, onAccept }: Membersh
         </>
       ) : (
         <>
-          <Button
-            variant="filled"
-            label={t('register')}
-            onPress={() => openScreen('Register', sessionParams)}
-          />
+          <Button variant="filled" label={t('register')} onPress={() => acceptAsVisitor('Register')} />
           <AlternativeAction
             prompt={t('hasAccount')}
             label={t('signIn')}
-            onPress={() => openScreen('SignIn', sessionParams)}
+            onPress={() => acceptAsVisitor('SignIn')}
           />
         </>
       )}

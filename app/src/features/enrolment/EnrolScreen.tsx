@@ -7,13 +7,14 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { joinDetails } from '../../i18n/useFormatters';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { useMembership } from '../../session/useSession';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/controls/Chips';
 import { SearchInput } from '../../ui/controls/SearchInput';
 import { Section } from '../../ui/layout/Section';
 import { Stack } from '../../ui/layout/Stack';
 import { List } from '../../ui/list/List';
 import { VirtualList } from '../../ui/list/VirtualList';
+import { HeaderButton } from '../../ui/screen/HeaderButton';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/state/EmptyState';
 import { getVisibleData, QueryView } from '../../ui/state/QueryView';
@@ -124,7 +125,7 @@ function LoadedEnrolScreen({ options }: { options: EnrolmentOptions }): ReactEle
       subtitle={children.length === 1 ? child?.name : null}
       scrolls={false}
       actions={
-        child && <IconButton icon={UserPlus} label={t('addChild')} onPress={() => setIsAddingChild(true)} />
+        child && <HeaderButton icon={UserPlus} label={t('addChild')} onPress={() => setIsAddingChild(true)} />
       }
       toolbar={childChips}
       footer={child ? requestFooter : addChildFooter}

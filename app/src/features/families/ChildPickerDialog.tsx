@@ -11,6 +11,7 @@ function ChildSearchList({ onSelect }: SearchListProps<ChildSearchResult>): Reac
   return (
     <PersonSearchList
       query={query}
+      search={search}
       onSearch={setSearch}
       onSelect={onSelect}
       getDescription={(child) => joinDetails(child.guardianName, ...child.groupNames)}

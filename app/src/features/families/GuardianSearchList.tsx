@@ -12,6 +12,7 @@ export function GuardianSearchList({ onSelect }: SearchListProps<GuardianSummary
   return (
     <PersonSearchList
       query={query}
+      search={search}
       onSearch={setSearch}
       onSelect={onSelect}
       getDescription={({ childNames, email }) => childNames.join(', ') || joinDetails(t('noChildren'), email)}

@@ -1,6 +1,7 @@
 import type { Page } from '@attendance/contract';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { Avatar } from '../../ui/Avatar';
@@ -21,12 +22,14 @@ export interface SearchListProps<Item> {
 
 interface PersonSearchListProps<Item> extends SearchListProps<Item> {
   query: UseInfiniteQueryResult<Page<Item>>;
+  search: string;
   onSearch: (search: string) => void;
   getDescription: (item: Item) => string;
 }
 
 export function PersonSearchList<Item extends Person>({
   query,
+  search,
   onSearch,
   getDescription,
   onSelect,
@@ -46,7 +49,7 @@ export function PersonSearchList<Item extends Person>({
           onPress={() => onSelect(person)}
         />
       )}
-      empty={{ icon: SearchX, title: common('noResults') }}
+      empty={search ? { icon: SearchX, title: common('noResults') } : { icon: Users, title: t('noPeople') }}
     />
   );
 }

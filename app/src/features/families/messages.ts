@@ -9,6 +9,7 @@ export const useFamiliesMessages = defineMessages('families', {
     en: 'Allergies, medicines or who collects the child. Teachers see this.',
     pl: 'Alergie, leki lub kto odbiera dziecko. Zobaczą to nauczyciele.',
   },
+  noPeople: { en: 'Add a child under Families first', pl: 'Najpierw dodaj dziecko w sekcji Rodziny' },
   searchPeople: { en: 'Search by name or phone', pl: 'Szukaj: nazwisko lub telefon' },
   noChildren: { en: 'No children', pl: 'Brak dzieci' },
   age: {

@@ -1,13 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useApiPagedQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
 import { useLanguage } from '../../i18n/defineMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../../ui/Badge';
-import { IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { PagedList } from '../../ui/list/VirtualList';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
@@ -30,10 +29,10 @@ export function InboxScreen(): ReactElement {
     <Screen
       title={t('title')}
       scrolls={false}
-      actions={
+      footer={
         unread.count > 0 && (
-          <IconButton
-            icon={CheckCheck}
+          <Button
+            variant="plain"
             label={t('markAllSeen')}
             onPress={() => write('markNotificationsSeen', {})}
           />

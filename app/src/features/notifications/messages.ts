@@ -22,6 +22,14 @@ export const useNotificationsMessages = defineMessages('notifications', {
       many: 'Jeszcze {{count}} powiadomień',
     },
   },
+  moreChanges: {
+    en: { one: '{{count}} more change', other: '{{count}} more changes' },
+    pl: {
+      one: 'Jeszcze {{count}} zmiana w planie',
+      few: 'Jeszcze {{count}} zmiany w planie',
+      many: 'Jeszcze {{count}} zmian w planie',
+    },
+  },
   dismiss: { en: 'Dismiss notification', pl: 'Ukryj powiadomienie' },
   permissionTitle: { en: 'Never miss a cancelled class', pl: 'Nie przegap odwołanych zajęć' },
   permissionMessage: {

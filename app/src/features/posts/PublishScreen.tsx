@@ -67,6 +67,7 @@ export function PublishScreen(): ReactElement {
               icon: Megaphone,
               title: type ? common('noResults') : t('adminEmptyTitle'),
               message: t('adminEmptyMessage'),
+              action: { label: t('writePost'), onPress: openNewPostForm },
             }}
           />
         }

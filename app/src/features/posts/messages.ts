@@ -20,6 +20,7 @@ export const usePostsMessages = defineMessages('posts', {
     en: 'Write to everyone or to chosen groups. They get a notification and an e-mail.',
     pl: 'Napisz do wszystkich albo do wybranych grup. Odbiorcy dostaną powiadomienie i e-mail.',
   },
+  writePost: { en: 'Write to families', pl: 'Napisz do rodziców' },
   newPost: { en: 'New post', pl: 'Nowa publikacja' },
   unread: { en: 'New', pl: 'Nowe' },
   edited: { en: 'edited', pl: 'edytowano' },

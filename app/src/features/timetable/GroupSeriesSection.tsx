@@ -1,9 +1,8 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
-import { IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Section } from '../../ui/layout/Section';
 import { List } from '../../ui/list/List';
 import { ListRow } from '../../ui/list/ListRow';
@@ -21,8 +20,8 @@ export function GroupSeriesSection({ groupId }: { groupId: string }): ReactEleme
     <Section
       title={t('weeklyClasses')}
       action={
-        <IconButton
-          icon={CalendarDays}
+        <Button
+          variant="plain"
           label={t('showInTimetable')}
           onPress={() => openScreen('Timetable', { groupId })}
         />

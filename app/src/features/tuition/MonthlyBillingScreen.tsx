@@ -132,7 +132,7 @@ export function MonthlyBillingScreen(): ReactElement {
         renderRow={(charge) => <PlannedChargeRow charge={charge} />}
         empty={{
           icon: CalendarCheck,
-          title: t('nothingToIssue'),
+          title: t(existingChargesText ? 'monthBilled' : 'nothingToIssue'),
           message: existingChargesText ?? t('noClassesHint'),
         }}
       />

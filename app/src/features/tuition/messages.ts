@@ -23,6 +23,12 @@ export const useTuitionMessages = defineMessages('tuition', {
       many: 'Za ten miesiąc naliczono już {{count}} opłat. Nikt nie zapłaci dwa razy.',
     },
   },
+  unbilledMonth: {
+    en: 'Not yet charged for {{month}}: {{amount}}',
+    pl: 'Do naliczenia za {{month}}: {{amount}}',
+  },
+  billMonth: { en: 'Bill the month', pl: 'Nalicz opłaty' },
+  monthBilled: { en: 'This month is billed', pl: 'Opłaty są naliczone' },
   nothingToIssue: { en: 'Nothing to issue', pl: 'Nie ma nic do naliczenia' },
   noClassesHint: {
     en: 'A child is charged for a month in which their paid group has a class planned.',

@@ -2,20 +2,20 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonMessages } from '../../i18n/commonMessages';
-import { Button, IconButton, type ButtonProps } from '../Button';
-import type { IconSource } from '../Icon';
+import { IconButton } from '../Button';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
+import { HeaderButton, type HeaderButtonProps } from './HeaderButton';
 import { ScreenChromeContext } from './screenChrome';
 
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string | null;
-  /** The screen's filled button. On a phone it shows only its icon. */
-  primaryAction?: ButtonProps & { icon: IconSource };
-  /** Icon buttons or an ActionMenu. */
+  /** The screen's filled button. On a phone it shows only its icon, unless it has a `compactLabel`. */
+  primaryAction?: HeaderButtonProps;
+  /** A HeaderButton, icon buttons or an ActionMenu. */
   actions?: ReactNode;
 }
 
@@ -29,7 +29,6 @@ export function ScreenHeader({
   const common = useCommonMessages();
   const { isWide } = useLayout();
   const { roleSwitcher, headerActions } = use(ScreenChromeContext);
-  const PrimaryButton = isWide ? Button : IconButton;
   const isCompact = onBack !== undefined && !isWide;
   return (
     <View>
@@ -61,7 +60,7 @@ export function ScreenHeader({
           ) : null}
         </Stack>
         {actions}
-        {primaryAction && <PrimaryButton variant="filled" {...primaryAction} />}
+        {primaryAction && <HeaderButton variant="filled" compactLabel={null} {...primaryAction} />}
       </Row>
     </View>
   );

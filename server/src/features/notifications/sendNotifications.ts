@@ -38,10 +38,15 @@ async function storeNotifications(
     insert into notifications (message_id, guardian_id, membership_id)
     select id, unnest(guardian_ids), null::uuid from drafts
     union all
-    select id, null, unnest(membership_ids) from drafts`.execute(db);
+    select drafts.id, null, memberships.id from drafts
+    join memberships on memberships.id = any(membership_ids)
+    where memberships.user_id is distinct from current_user_id()`.execute(db);
 }
 
-/** Stores `drafts` in the caller's transaction. Sockets and e-mail get them only if it commits. */
+/**
+ * Stores `drafts` in the caller's transaction. Sockets and e-mail get them only if it commits.
+ * The acting user's own staff memberships are skipped.
+ */
 export async function sendNotifications(
   scope: SchoolScope,
   drafts: readonly NotificationDraft[],

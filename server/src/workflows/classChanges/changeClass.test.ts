@@ -40,6 +40,15 @@ describe('cancelling', () => {
     }
   });
 
+  test('does not notify a teacher of their own change as admin', async () => {
+    const { school, teacher, classId, listNotices } = await createPlannedClass();
+    const teachingAdmin = await school.addMembership(teacher, 'admin');
+
+    await server.call(teachingAdmin, 'cancelClass', { classId });
+
+    expect(await listNotices(teacher)).toEqual([]);
+  });
+
   test('mails a guardian who has no login', async () => {
     const { school, admin, groupId, classId } = await createPlannedClass();
     const record = await school.addGuardianRecord({ email: 'bez.konta@example.com' });

@@ -5,7 +5,9 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Section } from '../../../ui/layout/Section';
+import { Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
+import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
 import { EmptyState } from '../../../ui/state/EmptyState';
 import { QueryView } from '../../../ui/state/QueryView';
@@ -49,12 +51,22 @@ function DayContent({
   const dayOff = schedule.daysOff.find(
     ({ firstDate, lastDate }) => firstDate <= now.date && lastDate >= now.date,
   );
+  const isDayFree = todayClasses.length === 0;
+  const freeDayContent = { icon: Coffee, title: t('emptyTitle'), message: dayOff?.name };
   return (
     <>
-      {todayClasses.length === 0 && (
-        <EmptyState icon={Coffee} title={t('emptyTitle')} message={dayOff?.name} />
+      {currentClass ? (
+        <Stack>
+          {isDayFree && <Notice tone="neutral" {...freeDayContent} />}
+          <CurrentClassCard item={currentClass} now={now} />
+          <UnreadChanges />
+        </Stack>
+      ) : (
+        <>
+          <UnreadChanges />
+          {isDayFree && <EmptyState {...freeDayContent} />}
+        </>
       )}
-      {currentClass && <CurrentClassCard item={currentClass} now={now} />}
       <ClassSection
         title={t(currentClass?.date === now.date ? 'otherClasses' : 'todayClasses')}
         classes={todayClasses.filter((item) => item !== currentClass)}
@@ -78,7 +90,6 @@ export function TodayScreen(): ReactElement {
   const query = useApiQuery('getTeacherSchedule', {}, { isPersisted: true });
   return (
     <Screen title={t('title')} subtitle={capitalizeText(formatDate(now.date, 'weekdayLong'))}>
-      <UnreadChanges />
       <QueryView query={query}>{(schedule) => <DayContent schedule={schedule} now={now} />}</QueryView>
     </Screen>
   );

@@ -1,14 +1,14 @@
 import { TRANSFER_VIEWS, type ImportedTransfer } from '@attendance/contract';
 import Check from 'lucide-react-native/icons/check';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import type { BadgeProps } from '../../../ui/Badge';
-import { Button, IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { SearchInput } from '../../../ui/controls/SearchInput';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { PagedList } from '../../../ui/list/VirtualList';
@@ -40,13 +40,11 @@ export function TransfersScreen(): ReactElement {
     <Screen
       title={t('title')}
       scrolls={false}
-      actions={
-        <IconButton
-          icon={FileUp}
-          label={t('importStatement')}
-          onPress={() => openScreen('StatementImport')}
-        />
-      }
+      primaryAction={{
+        label: t('importStatement'),
+        icon: Plus,
+        onPress: () => openScreen('StatementImport'),
+      }}
       toolbar={
         <>
           <SegmentedControl

@@ -4,6 +4,7 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { Notice } from '../../../ui/Notice';
 import { UnassignedTransfersNotice } from '../../bankStatements/UnassignedTransfersNotice';
+import { UnbilledMonthNotice } from '../../tuition/UnbilledMonthNotice';
 import { useAdminBillingMessages } from './messages';
 
 export function BillingAlerts(): ReactElement {
@@ -21,6 +22,7 @@ export function BillingAlerts(): ReactElement {
         />
       )}
       <UnassignedTransfersNotice />
+      <UnbilledMonthNotice />
       {alerts && !alerts.hasAccountNumber && (
         <Notice
           icon={Landmark}

@@ -42,6 +42,7 @@ export function BillingScreen(): ReactElement {
       scrolls={false}
       primaryAction={{
         label: t('recordPayment'),
+        compactLabel: t('record'),
         icon: BanknoteArrowUp,
         onPress: () => setDialog({ type: 'payer' }),
       }}

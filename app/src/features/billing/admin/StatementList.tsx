@@ -1,11 +1,10 @@
 import type { StatementEntry } from '@attendance/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery, useApiQuery } from '../../../api/useApiQuery';
 import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
-import { IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/layout/Section';
 import { ListRow } from '../../../ui/list/ListRow';
 import { PagedList } from '../../../ui/list/VirtualList';
@@ -80,8 +79,8 @@ function StatementHeader({ guardianId }: { guardianId: string }): ReactElement |
       title={billing.guardianName}
       description={t('transferReference', { reference: billing.transferReference })}
       action={
-        <IconButton
-          icon={Users}
+        <Button
+          variant="plain"
           label={t('openFamily')}
           onPress={() => openScreen('FamilyDetail', { guardianId })}
         />

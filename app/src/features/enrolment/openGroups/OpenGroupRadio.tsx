@@ -27,6 +27,8 @@ export function OpenGroupRadio({ group, isChecked, onSelect }: OpenGroupRadioPro
     getWeeklyTimesText(group.weeklyTimes),
     ...new Set(group.weeklyTimes.map(({ locationName, address }) => `${locationName}, ${address}`)),
   ];
+  // An import creates groups with neither a price nor classes. They must not be advertised as free.
+  const isPriceKnown = group.monthlyPrice > 0 || group.weeklyTimes.length > 0;
   return (
     <CheckRow
       role="radio"
@@ -35,9 +37,11 @@ export function OpenGroupRadio({ group, isChecked, onSelect }: OpenGroupRadioPro
       isChecked={isChecked}
       onChange={() => onSelect(group.id)}
     >
-      <Text variant="secondary" isStrong style={{ marginRight: spacing.xs }}>
-        {getPriceText(group.monthlyPrice)}
-      </Text>
+      {isPriceKnown && (
+        <Text variant="secondary" isStrong style={{ marginRight: spacing.xs }}>
+          {getPriceText(group.monthlyPrice)}
+        </Text>
+      )}
       {group.availableCount > 0 ? (
         <Badge
           tone="positive"

@@ -1,8 +1,7 @@
 import type { EnrolmentRequest } from '@attendance/contract';
-import FileCheck from 'lucide-react-native/icons/file-check';
 import { useState, type ReactElement } from 'react';
 import { formatPhone, useFormatters } from '../../../i18n/useFormatters';
-import { IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { ContactButtons } from '../../../ui/ContactButtons';
 import { Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
@@ -26,8 +25,8 @@ export function RequestSummary({ request }: { request: EnrolmentRequest }): Reac
         })}
         actions={
           consentText !== null && (
-            <IconButton
-              icon={FileCheck}
+            <Button
+              variant="plain"
               label={t('showConsent')}
               onPress={() => setIsConsentShown(!isConsentShown)}
             />

@@ -10,15 +10,15 @@ import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
-import { Button, IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { FilterSelect } from '../../../ui/controls/FilterSelect';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { toggleItem } from '../../../ui/form/SelectField';
 import { Row } from '../../../ui/layout/Stack';
 import { PagedList } from '../../../ui/list/VirtualList';
+import { HeaderButton } from '../../../ui/screen/HeaderButton';
 import { Screen } from '../../../ui/screen/Screen';
 import { Text } from '../../../ui/Text';
-import { useLayout } from '../../../ui/theme/useLayout';
 import { useGroupOptions } from '../../groups/useGroupOptions';
 import { BulkActions } from './BulkActions';
 import { BulkApprovalNotice } from './BulkApprovalNotice';
@@ -32,7 +32,6 @@ export function RequestsScreen(): ReactElement {
   const { openScreen, setParams } = useScreenNavigation();
   const { groupId = null } = useScreenParams<'Requests'>();
   const groupOptions = useGroupOptions();
-  const LinkButton = useLayout().isWide ? Button : IconButton;
   const [filter, setFilter] = useState<RequestFilter>('open');
   const [openedId, setOpenedId] = useState<string | null>(null);
   // Null outside selection mode.
@@ -103,12 +102,7 @@ export function RequestsScreen(): ReactElement {
       title={t('title')}
       scrolls={false}
       actions={
-        <LinkButton
-          variant="tinted"
-          icon={QrCode}
-          label={t('enrolmentLink')}
-          onPress={() => openScreen('EnrolmentLink')}
-        />
+        <HeaderButton icon={QrCode} label={t('enrolmentLink')} onPress={() => openScreen('EnrolmentLink')} />
       }
       toolbar={toolbar}
       footer={selectionFooter}

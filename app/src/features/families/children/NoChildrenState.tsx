@@ -21,7 +21,12 @@ export function NoChildrenState(): ReactElement {
         action={{ variant: 'filled', icon: Plus, label: t('addChild'), onPress: () => setIsAdding(true) }}
       />
       <Button variant="plain" label={t('joinWithCode')} onPress={() => openScreen('Join')} />
-      {isAdding && <AddChildDialog onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <AddChildDialog
+          onAdded={(childId) => openScreen('Enrol', { childId })}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </Stack>
   );
 }

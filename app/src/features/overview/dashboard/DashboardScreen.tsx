@@ -6,14 +6,13 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
-import { Button, IconButton } from '../../../ui/Button';
 import { Columns } from '../../../ui/layout/Columns';
 import { Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
+import { HeaderButton } from '../../../ui/screen/HeaderButton';
 import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
-import { useLayout } from '../../../ui/theme/useLayout';
 import { GroupRow } from '../../groups/GroupRow';
 import { ClassRow } from '../../timetable/ClassRow';
 import { LinkedSection } from '../LinkedSection';
@@ -91,19 +90,13 @@ export function DashboardScreen(): ReactElement {
     {},
     { isPersisted: true, refetchIntervalMs: REFETCH_INTERVAL_MS },
   );
-  const PreviewButton = useLayout().isWide ? Button : IconButton;
   return (
     <Screen
       title={t('title')}
       subtitle={capitalizeText(formatDate(today, 'weekdayLong'))}
       width="wide"
       actions={
-        <PreviewButton
-          variant="plain"
-          icon={Eye}
-          label={previewText('title')}
-          onPress={() => openScreen('GuardianPreview')}
-        />
+        <HeaderButton icon={Eye} label={previewText('title')} onPress={() => openScreen('GuardianPreview')} />
       }
     >
       <QueryView query={query}>

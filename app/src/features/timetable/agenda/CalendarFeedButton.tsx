@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { SECTION_ICONS, useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
-import { IconButton } from '../../../ui/Button';
+import { HeaderButton } from '../../../ui/screen/HeaderButton';
 
 export function CalendarFeedButton(): ReactElement {
   const getSectionLabel = useSectionLabel();
   const { openScreen } = useScreenNavigation();
   return (
-    <IconButton
+    <HeaderButton
       icon={SECTION_ICONS.CalendarFeed}
       label={getSectionLabel('CalendarFeed')}
       onPress={() => openScreen('CalendarFeed')}

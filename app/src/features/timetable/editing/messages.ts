@@ -68,7 +68,7 @@ export const useEditingMessages = defineMessages('classEditing', {
     pl: 'Po podaniu daty zmiana obejmie wszystkie zajęcia grupy do tego dnia.',
   },
   weeklyClasses: { en: 'Weekly classes', pl: 'Cotygodniowe zajęcia' },
-  showInTimetable: { en: 'Show in timetable', pl: 'Pokaż w grafiku' },
+  showInTimetable: { en: 'Timetable', pl: 'Grafik' },
   seriesUntil: { en: 'Every week until {{date}}', pl: 'Co tydzień do {{date}}' },
   upcomingClassCount: {
     en: { one: '{{count}} class left', other: '{{count}} classes left' },

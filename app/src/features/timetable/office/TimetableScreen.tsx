@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
-import { Button, IconButton } from '../../../ui/Button';
+import { HeaderButton } from '../../../ui/screen/HeaderButton';
 import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
 import { spacing } from '../../../ui/theme/tokens';
@@ -35,7 +35,6 @@ export function TimetableScreen(): ReactElement {
   );
   const [addition, setAddition] = useState<{ date?: string } | null>(null);
 
-  const DaysOffButton = isWide ? Button : IconButton;
   const empty = Object.values(filter).some(Boolean)
     ? {
         icon: CalendarDays,
@@ -59,14 +58,7 @@ export function TimetableScreen(): ReactElement {
       width="wide"
       scrolls={false}
       toolbar={toolbar}
-      actions={
-        <DaysOffButton
-          variant="plain"
-          icon={CalendarOff}
-          label={t('daysOff')}
-          onPress={() => openScreen('DaysOff')}
-        />
-      }
+      actions={<HeaderButton icon={CalendarOff} label={t('daysOff')} onPress={() => openScreen('DaysOff')} />}
       primaryAction={{ label: t('addClasses'), icon: Plus, onPress: () => setAddition({}) }}
     >
       <QueryView query={query}>
