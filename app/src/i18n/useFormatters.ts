@@ -46,7 +46,14 @@ export function formatPhone(phone: string): string {
   return phone.replace(/(\d{3})(\d{3})(\d{3})$/, '\u00a0$1\u00a0$2\u00a0$3').trim();
 }
 
+type OptionalText = string | null | undefined | false;
+
 /** Joins the non-empty parts of a detail line. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `lines` with line breaks. */
+export function joinLines(...lines: OptionalText[]): string {
+  return lines.filter(Boolean).join('\n');
 }

@@ -1,6 +1,7 @@
 import { absenceRangeInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { DateField } from '../../ui/form/DateField';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
@@ -17,6 +18,7 @@ interface AbsenceRangeDialogProps {
 
 export function AbsenceRangeDialog({ childId, defaultDate, onClose }: AbsenceRangeDialogProps): ReactElement {
   const t = useAbsencesMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const form = useSchemaForm({
     schema: absenceRangeInput,
@@ -30,8 +32,8 @@ export function AbsenceRangeDialog({ childId, defaultDate, onClose }: AbsenceRan
   return (
     <FormDialog title={t('report')} submitLabel={t('report')} form={form} onClose={onClose}>
       <Columns minColumnWidth={180}>
-        <DateField form={form} name="firstDate" label={t('firstDate')} />
-        <DateField form={form} name="lastDate" label={t('lastDate')} />
+        <DateField form={form} name="firstDate" label={common('firstDate')} />
+        <DateField form={form} name="lastDate" label={common('lastDate')} />
       </Columns>
       <Text variant="secondary" color="muted">
         {t('rangeHint')}

@@ -32,8 +32,6 @@ export const useAbsencesMessages = defineMessages('absences', {
   grant: { en: 'Grant a make-up', pl: 'Przyznaj odrabianie' },
   reportRange: { en: 'Away for longer?', pl: 'Dłuższa nieobecność?' },
   rangeRowHint: { en: 'One day or a range of dates', pl: 'Jeden dzień lub dłuższy okres' },
-  firstDate: { en: 'First day', pl: 'Pierwszy dzień' },
-  lastDate: { en: 'Last day', pl: 'Ostatni dzień' },
   rangeHint: {
     en: 'Every class on these dates is excused. Those at least 2 hours away earn a make-up, and make-ups booked for them are returned.',
     pl: 'Usprawiedliwimy wszystkie zajęcia w tych dniach. Te, do których zostały co najmniej 2 godziny, będzie można odrobić, a zarezerwowane na nie odrabianie wróci do wykorzystania.',

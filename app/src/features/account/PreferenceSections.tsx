@@ -1,6 +1,7 @@
 import type { Language } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { usePreferences } from '../../preferences';
 import { useAccount } from '../../session/useSession';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
@@ -16,6 +17,7 @@ const THEMES = ['system', 'light', 'dark'] as const;
 
 export function PreferenceSections(): ReactElement {
   const t = useAccountMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const preferences = usePreferences();
   const account = useAccount();
@@ -29,9 +31,9 @@ export function PreferenceSections(): ReactElement {
   return (
     <>
       <Columns minColumnWidth={280} gap="lg">
-        <Section title={t('language')}>
+        <Section title={common('language')}>
           <SegmentedControl
-            label={t('language')}
+            label={common('language')}
             options={LANGUAGE_OPTIONS}
             value={preferences.language}
             onChange={selectLanguage}

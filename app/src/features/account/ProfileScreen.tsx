@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { formatPhone } from '../../i18n/useFormatters';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useAccount, useCaller } from '../../session/useSession';
 import { Avatar } from '../../ui/Avatar';
@@ -51,6 +52,7 @@ function ProfileCard(): ReactElement {
 
 export function ProfileScreen(): ReactElement {
   const t = useAccountMessages();
+  const getSectionLabel = useSectionLabel();
   const signOut = useSignOut();
   const { previewGuardianId } = useCaller();
   const { openScreen } = useScreenNavigation();
@@ -58,13 +60,13 @@ export function ProfileScreen(): ReactElement {
 
   if (previewGuardianId) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={getSectionLabel('Profile')}>
         <EmptyState icon={EyeOff} title={t('previewTitle')} message={t('previewMessage')} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('title')}>
+    <Screen title={getSectionLabel('Profile')}>
       <ProfileCard />
       <PreferenceSections />
       <List>

@@ -1,14 +1,11 @@
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useAccountMessages = defineMessages('account', {
-  title: { en: 'Profile', pl: 'Profil' },
   editProfile: { en: 'Edit profile', pl: 'Edytuj profil' },
-  phone: { en: 'Phone', pl: 'Telefon' },
   phoneHint: {
     en: 'The school and your children’s teachers can call this number.',
     pl: 'Pod ten numer zadzwoni szkoła lub nauczyciel Twojego dziecka.',
   },
-  language: { en: 'Language', pl: 'Język' },
   theme: { en: 'Theme', pl: 'Motyw' },
   system: { en: 'System', pl: 'Systemowy' },
   light: { en: 'Light', pl: 'Jasny' },

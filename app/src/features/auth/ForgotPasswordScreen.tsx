@@ -2,6 +2,7 @@ import { passwordResetRequestInput } from '@attendance/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useScreenParams } from '../../navigation/useScreenNavigation';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
@@ -13,6 +14,7 @@ import { useAuthMessages } from './messages';
 
 export function ForgotPasswordScreen(): ReactElement {
   const t = useAuthMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const { email } = useScreenParams<'ForgotPassword'>();
   const [recipient, setRecipient] = useState<string | null>(null);
@@ -36,7 +38,7 @@ export function ForgotPasswordScreen(): ReactElement {
       ) : (
         <>
           <Text color="muted">{t('forgotPasswordHint')}</Text>
-          <TextField form={form} name="email" kind="email" label={t('email')} />
+          <TextField form={form} name="email" kind="email" label={common('email')} />
           <SubmitButton form={form} submitLabel={t('sendLink')} />
         </>
       )}

@@ -1,5 +1,6 @@
 import { registrationInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useLanguage } from '../../i18n/defineMessages';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { useServices } from '../../services';
@@ -16,6 +17,7 @@ export const CREATE_SCHOOL_PATH = '/create-school';
 
 export function RegisterScreen(): ReactElement {
   const t = useAuthMessages();
+  const common = useCommonMessages();
   const language = useLanguage();
   const { session } = useServices();
   const { replaceScreen } = useScreenNavigation();
@@ -30,7 +32,7 @@ export function RegisterScreen(): ReactElement {
     <AuthScreen title={t('register')}>
       {next === CREATE_SCHOOL_PATH && <Text color="muted">{t('registerForSchool')}</Text>}
       <TextField form={form} name="displayName" kind="name" label={t('fullName')} />
-      <TextField form={form} name="email" kind="email" label={t('email')} />
+      <TextField form={form} name="email" kind="email" label={common('email')} />
       <TextField
         form={form}
         name="password"

@@ -1,5 +1,6 @@
 import { signInInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
@@ -14,6 +15,7 @@ import { useSessionStart } from './useSessionStart';
 
 export function SignInScreen(): ReactElement {
   const t = useAuthMessages();
+  const common = useCommonMessages();
   const { session } = useServices();
   const { openScreen, replaceScreen } = useScreenNavigation();
   const { next, email } = useScreenParams<'SignIn'>();
@@ -25,7 +27,7 @@ export function SignInScreen(): ReactElement {
   });
   return (
     <AuthScreen title={t('signIn')}>
-      <TextField form={form} name="email" kind="email" label={t('email')} />
+      <TextField form={form} name="email" kind="email" label={common('email')} />
       <TextField form={form} name="password" kind="password" label={t('password')} />
       <SubmitButton form={form} submitLabel={t('signIn')} />
       <Stack gap="none">

@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import School from 'lucide-react-native/icons/school';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useLanguage } from '../../i18n/defineMessages';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { usePreferences } from '../../preferences';
@@ -36,6 +37,7 @@ function WelcomeHeader(): ReactElement {
 
 function WelcomeActions(): ReactElement {
   const t = useAuthMessages();
+  const common = useCommonMessages();
   const { openScreen } = useScreenNavigation();
   return (
     <>
@@ -43,7 +45,7 @@ function WelcomeActions(): ReactElement {
       <List>
         <ListRow
           icon={KeyRound}
-          title={t('joinWithCode')}
+          title={common('joinWithCode')}
           subtitle={t('joinWithCodeHint')}
           onPress={() => openScreen('Join')}
         />

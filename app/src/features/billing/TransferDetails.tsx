@@ -1,6 +1,7 @@
 import { buildTransferQrPayload, formatAccountNumber, type BankTransfer } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CopyButton } from '../../ui/CopyButton';
 import { createAmountCodec } from '../../ui/form/textCodecs';
@@ -42,6 +43,7 @@ function CopyRow({ label, text, copiedText = text }: CopyRowProps): ReactElement
 
 function TransferSection({ transfer, amount }: { transfer: BankTransfer; amount: number }): ReactElement {
   const t = useBillingMessages();
+  const common = useCommonMessages();
   const { formatAmount } = useFormatters();
   return (
     <Section title={t('payByTransfer')} description={t('transferHint')}>
@@ -54,7 +56,7 @@ function TransferSection({ transfer, amount }: { transfer: BankTransfer; amount:
         />
         {amount > 0 && (
           <CopyRow
-            label={t('amount')}
+            label={common('amount')}
             text={formatAmount(amount)}
             copiedText={bankAmountCodec.formatValue(amount)}
           />

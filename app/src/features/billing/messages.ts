@@ -2,8 +2,6 @@ import { OPENING_BALANCE_TITLES } from '@attendance/contract';
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useBillingMessages = defineMessages('billing', {
-  payments: { en: 'Payments', pl: 'Płatności' },
-  view: { en: 'View', pl: 'Widok' },
   due: { en: 'Due', pl: 'Bieżące' },
   charges: { en: 'Charges', pl: 'Należności' },
   transactions: { en: 'Transactions', pl: 'Transakcje' },
@@ -60,7 +58,6 @@ export const useBillingMessages = defineMessages('billing', {
   },
   recipient: { en: 'Recipient', pl: 'Odbiorca' },
   accountNumber: { en: 'Account number', pl: 'Numer rachunku' },
-  amount: { en: 'Amount', pl: 'Kwota' },
   transferTitle: { en: 'Title', pl: 'Tytuł' },
   transferQrCode: { en: 'Transfer QR code', pl: 'Kod QR przelewu' },
   transferQrHint: { en: 'Scan it in your banking app.', pl: 'Zeskanuj w aplikacji swojego banku.' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/layout/Card';
 import { Screen } from '../../ui/screen/Screen';
@@ -11,10 +12,11 @@ import { useCalendarFeedMessages } from './messages';
 
 export function CalendarFeedScreen(): ReactElement {
   const t = useCalendarFeedMessages();
+  const getSectionLabel = useSectionLabel();
   const write = useApiWrite();
   const query = useApiQuery('getCalendarFeed', {});
   return (
-    <Screen title={t('title')}>
+    <Screen title={getSectionLabel('CalendarFeed')}>
       <QueryView query={query}>
         {({ url }) => (
           <>

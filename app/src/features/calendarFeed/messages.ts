@@ -1,7 +1,6 @@
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useCalendarFeedMessages = defineMessages('calendarFeed', {
-  title: { en: 'Calendar feed', pl: 'Mój kalendarz' },
   heading: { en: 'Classes in your own calendar', pl: 'Zajęcia w Twoim kalendarzu' },
   description: {
     en: 'Subscribe once in Google Calendar, Apple Calendar or Outlook. Moved and cancelled classes update on their own.',

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useAudience } from '../../session/useSession';
 import { Section } from '../../ui/layout/Section';
@@ -15,11 +16,12 @@ import { useEnrolmentMessages } from './messages';
 /** A child's groups and open requests, with the actions of a guardian or an admin. */
 export function ChildEnrolments({ childId }: { childId: string }): ReactElement {
   const t = useEnrolmentMessages();
+  const common = useCommonMessages();
   const isAdmin = useAudience() === 'admin';
   const { openScreen } = useScreenNavigation();
   const query = useApiQuery('getChildEnrolments', { childId }, { isPersisted: !isAdmin });
   return (
-    <Section title={t('groups')}>
+    <Section title={common('groups')}>
       <QueryView query={query}>
         {({ enrolments, requests }) => (
           <List>

@@ -4,18 +4,10 @@ import { FieldFrame, type FieldProps } from '../../ui/form/FieldFrame';
 import { SelectButton } from '../../ui/form/SelectField';
 import { ChildPickerDialog } from './ChildPickerDialog';
 
-interface ChildPickerFieldProps<Values extends FieldValues> extends FieldProps<Values> {
-  /** The name of the child whose id is the field's default value. */
-  defaultName?: string;
-}
-
 /** A field whose value is a child's id. */
-export function ChildPickerField<Values extends FieldValues>({
-  defaultName,
-  ...props
-}: ChildPickerFieldProps<Values>): ReactElement {
+export function ChildPickerField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const [selectedName, setSelectedName] = useState(defaultName);
+  const [selectedName, setSelectedName] = useState<string>();
   return (
     <FieldFrame {...props}>
       {({ value, onChange }, isInvalid) => (

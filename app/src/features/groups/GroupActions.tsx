@@ -21,15 +21,25 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
   const { id: groupId, name } = group;
 
   async function confirmArchiving(): Promise<void> {
-    const confirmation = { title: t('archiveTitle', { name }), message: t('archiveMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: t('archive'), isDestructive: true })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('archiveTitle', { name }),
+      message: t('archiveMessage'),
+      confirmLabel: t('archive'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await write('archiveGroup', { groupId });
     }
   }
 
   async function confirmDeletion(): Promise<void> {
-    const confirmation = { title: t('deleteTitle', { name }), message: t('deleteMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: common('delete'), isDestructive: true })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('deleteTitle', { name }),
+      message: t('deleteMessage'),
+      confirmLabel: common('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await write('deleteGroup', { groupId });
       goBack();
     }

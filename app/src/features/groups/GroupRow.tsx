@@ -1,7 +1,7 @@
 import type { GroupSummary } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { joinDetails, useFormatters } from '../../i18n/useFormatters';
+import { joinDetails, joinLines, useFormatters } from '../../i18n/useFormatters';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { Badge } from '../../ui/Badge';
 import { Stack } from '../../ui/layout/Stack';
@@ -40,15 +40,15 @@ export function GroupRow({ group, onPress }: { group: GroupSummary; onPress: () 
   const today = useSchoolTime().date;
   const hasEnded = group.lastDate !== null && group.lastDate < today;
   const startText = t('startsOn', { date: formatDate(group.firstDate) });
-  const subtitleLines = [
+  const subtitle = joinLines(
     hasEnded ? startText : getWeeklyTimesText(group.weeklyTimes) || t('noWeeklyTimes'),
     joinDetails(group.teacherName ?? t('noTeacher'), group.firstDate > today && startText),
-  ];
+  );
   return (
     <ListRow
       leading={<GroupStripe groupId={group.id} />}
       title={group.name}
-      subtitle={subtitleLines.join('\n')}
+      subtitle={subtitle}
       trailing={hasEnded ? <Badge label={t('ended')} /> : group.isActive && <OccupancyMeter group={group} />}
       onPress={onPress}
     />

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '../../ui/theme/tokens';
 import { useIdentityColors, useTheme } from '../../ui/theme/useTheme';
 
-export function GroupStripe({ groupId }: { groupId: string }): ReactElement {
-  const { isDark } = useTheme();
+export function GroupStripe({ groupId, isMuted }: { groupId: string; isMuted?: boolean }): ReactElement {
+  const { colors, isDark } = useTheme();
   const { foreground, background } = useIdentityColors(groupId);
-  return <View style={[styles.stripe, { backgroundColor: isDark ? background : foreground }]} />;
+  const groupColor = isDark ? background : foreground;
+  return <View style={[styles.stripe, { backgroundColor: isMuted ? colors.divider : groupColor }]} />;
 }
 
 const styles = StyleSheet.create({ stripe: { alignSelf: 'stretch', width: 4, borderRadius: radius.pill } });

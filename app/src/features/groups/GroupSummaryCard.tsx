@@ -1,25 +1,13 @@
 import type { GroupSummary } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../i18n/useFormatters';
+import { HeroValue } from '../../ui/HeroValue';
 import { HeroCard } from '../../ui/layout/Card';
 import { Columns } from '../../ui/layout/Columns';
 import { Stack } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
 import { useGroupsMessages } from './messages';
 import { useOccupancyText } from './useOccupancyText';
-
-function LabelledValue({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <Stack gap="none">
-      <Text variant="caption" color="onHeroMuted">
-        {label}
-      </Text>
-      <Text variant="secondary" isStrong color="onHero">
-        {value}
-      </Text>
-    </Stack>
-  );
-}
 
 export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactElement {
   const t = useGroupsMessages();
@@ -36,16 +24,16 @@ export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactEleme
         </Text>
       </Stack>
       <Columns minColumnWidth={120}>
-        <LabelledValue label={t('teacher')} value={group.teacherName ?? t('noTeacher')} />
-        <LabelledValue label={t('monthlyPrice')} value={formatAmount(group.monthlyPrice)} />
+        <HeroValue label={t('teacher')} value={group.teacherName ?? t('noTeacher')} />
+        <HeroValue label={t('monthlyPrice')} value={formatAmount(group.monthlyPrice)} />
       </Columns>
       <Columns minColumnWidth={120}>
-        <LabelledValue label={t('firstDate')} value={formatDate(group.firstDate)} />
-        <LabelledValue label={t('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} />
+        <HeroValue label={t('firstDate')} value={formatDate(group.firstDate)} />
+        <HeroValue label={t('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} />
       </Columns>
       <Columns minColumnWidth={120}>
-        <LabelledValue label={t('category')} value={group.category ?? '—'} />
-        <LabelledValue label={t('makeupWindow')} value={t('dayCount', { count: group.makeupWindowDays })} />
+        <HeroValue label={t('category')} value={group.category ?? '—'} />
+        <HeroValue label={t('makeupWindow')} value={t('dayCount', { count: group.makeupWindowDays })} />
       </Columns>
     </HeroCard>
   );

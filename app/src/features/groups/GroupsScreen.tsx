@@ -1,30 +1,28 @@
-import { normalizeSearchText, type GroupSummary } from '@attendance/contract';
+import type { GroupSummary } from '@attendance/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useCommonMessages } from '../../i18n/commonMessages';
-import { joinDetails } from '../../i18n/useFormatters';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/controls/Chips';
+import { matchesSearch } from '../../ui/controls/matchesSearch';
 import { SearchInput } from '../../ui/controls/SearchInput';
-import { Row, Stack } from '../../ui/layout/Stack';
+import { Row } from '../../ui/layout/Stack';
 import { VirtualList } from '../../ui/list/VirtualList';
 import { Screen } from '../../ui/screen/Screen';
-import { EmptyState } from '../../ui/state/EmptyState';
-import { QueryView } from '../../ui/state/QueryView';
+import { QueryEmptyState } from '../../ui/state/QueryView';
 import { GroupFormDialog } from './GroupFormDialog';
 import { GroupRow } from './GroupRow';
 import { useGroupsMessages } from './messages';
 import { formatWeeklyRooms } from './useWeeklyTimesText';
 
-function matchesSearch({ name, category, teacherName, weeklyTimes }: GroupSummary, search: string): boolean {
-  const text = normalizeSearchText(joinDetails(name, category, teacherName, formatWeeklyRooms(weeklyTimes)));
-  return normalizeSearchText(search)
-    .split(' ')
-    .every((word) => text.includes(word));
+function searchGroups(groups: GroupSummary[], search: string): GroupSummary[] {
+  return groups.filter(({ name, category, teacherName, weeklyTimes }) =>
+    matchesSearch(search, name, category, teacherName, formatWeeklyRooms(weeklyTimes)),
+  );
 }
 
 export function GroupsScreen(): ReactElement {
@@ -64,14 +62,10 @@ export function GroupsScreen(): ReactElement {
             <Button variant="plain" label={t('newSeason')} onPress={() => openScreen('NewSeason')} />
           </Row>
         }
-        items={query.data?.filter((group) => matchesSearch(group, search)) ?? []}
+        items={searchGroups(query.data ?? [], search)}
         getKey={(group) => group.id}
         renderRow={(group) => <GroupRow group={group} onPress={() => openGroup(group.id)} />}
-        emptyContent={
-          <Stack>
-            <QueryView query={query}>{() => <EmptyState {...emptyState} />}</QueryView>
-          </Stack>
-        }
+        emptyContent={<QueryEmptyState query={query} {...emptyState} />}
       />
       {isAdding && <GroupFormDialog onCreated={openGroup} onClose={() => setIsAdding(false)} />}
     </Screen>

@@ -11,8 +11,7 @@ import { Stack } from '../../ui/layout/Stack';
 import { VirtualList } from '../../ui/list/VirtualList';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
-import { EmptyState } from '../../ui/state/EmptyState';
-import { getVisibleData, QueryView } from '../../ui/state/QueryView';
+import { getVisibleData, QueryEmptyState } from '../../ui/state/QueryView';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { GuardianContacts } from '../families/guardians/GuardianContacts';
@@ -55,13 +54,7 @@ export function ParticipantsScreen(): ReactElement {
             <ParticipantContacts participant={participant} />
           </>
         )}
-        emptyContent={
-          <Stack>
-            <QueryView query={query}>
-              {() => <EmptyState icon={Users} title={t('noParticipants')} />}
-            </QueryView>
-          </Stack>
-        }
+        emptyContent={<QueryEmptyState query={query} icon={Users} title={t('noParticipants')} />}
       />
     </Screen>
   );

@@ -4,10 +4,11 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ApiError } from '../../api/apiError';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useErrorText } from '../../i18n/useErrorText';
+import { HeroValue } from '../../ui/HeroValue';
 import { Icon, type IconSource } from '../../ui/Icon';
 import { Card } from '../../ui/layout/Card';
-import { Stack } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme/colors';
 import { useTheme } from '../../ui/theme/useTheme';
@@ -34,25 +35,19 @@ function Verdict({ tone, icon, title, message }: VerdictProps): ReactElement {
   );
 }
 
-function NameList({ label, names }: { label: string; names: string[] }): ReactElement | null {
-  return names.length === 0 ? null : (
-    <Stack gap="none">
-      <Text variant="caption" color="onHeroMuted">
-        {label}
-      </Text>
-      <Text color="onHero">{names.join(', ')}</Text>
-    </Stack>
-  );
-}
-
 export function AcceptedScan({ holder }: { holder: IdHolder }): ReactElement {
   const t = useIdCardMessages();
+  const common = useCommonMessages();
   return (
     <>
       <Verdict tone="positive" icon={ShieldCheck} title={t('valid')} />
       <IdCardView name={holder.name} role={holder.role} photoPath={holder.photoPath}>
-        <NameList label={t('groups')} names={holder.groupNames} />
-        <NameList label={t('children')} names={holder.childNames} />
+        {holder.groupNames.length > 0 && (
+          <HeroValue label={common('groups')} value={holder.groupNames.join(', ')} />
+        )}
+        {holder.childNames.length > 0 && (
+          <HeroValue label={common('children')} value={holder.childNames.join(', ')} />
+        )}
       </IdCardView>
     </>
   );

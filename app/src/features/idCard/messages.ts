@@ -23,6 +23,4 @@ export const useIdCardMessages = defineMessages('idCard', {
   valid: { en: 'Valid ID card', pl: 'Legitymacja ważna' },
   invalid: { en: 'Not a valid ID card', pl: 'Legitymacja nieważna' },
   notChecked: { en: 'The card could not be checked', pl: 'Nie udało się sprawdzić legitymacji' },
-  groups: { en: 'Groups', pl: 'Grupy' },
-  children: { en: 'Children', pl: 'Dzieci' },
 });

@@ -38,13 +38,13 @@ export function InviteStaffDialog({ defaultGroupId, onClose }: InviteStaffDialog
         form={form}
         name="email"
         kind="email"
-        label={t('email')}
+        label={common('email')}
         hint={t('emailHint', { dayCount: INVITATION_VALID_DAYS })}
       />
       <ChipsField
         form={form}
         name="role"
-        label={t('role')}
+        label={common('role')}
         hint={getRoleDescription(role)}
         options={STAFF_ROLES.map((value) => ({ value, label: common(value) }))}
       />
@@ -52,7 +52,7 @@ export function InviteStaffDialog({ defaultGroupId, onClose }: InviteStaffDialog
         <GroupSelectField
           form={form}
           name="groupIds"
-          label={t('groups')}
+          label={common('groups')}
           hint={t('groupsHint')}
           isOptional
           isMultiple

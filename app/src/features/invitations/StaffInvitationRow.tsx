@@ -33,7 +33,7 @@ export function StaffInvitationRow({ invitation }: { invitation: StaffInvitation
         <ActionMenu
           title={email}
           actions={[
-            { label: t('resend'), icon: Send, onPress: resendInvitation },
+            { label: common('resend'), icon: Send, onPress: resendInvitation },
             {
               label: t('revoke'),
               icon: MailX,

@@ -2,13 +2,10 @@ import { defineMessages } from '../../i18n/defineMessages';
 
 export const useInvitationsMessages = defineMessages('invitations', {
   inviteStaff: { en: 'Invite staff', pl: 'Zaproś do zespołu' },
-  email: { en: 'E-mail', pl: 'E-mail' },
   emailHint: {
     en: 'We will send a link that works once, for {{dayCount}} days.',
     pl: 'Wyślemy jednorazowy link, ważny przez {{dayCount}} dni.',
   },
-  role: { en: 'Role', pl: 'Rola' },
-  groups: { en: 'Groups', pl: 'Grupy' },
   groupsHint: {
     en: 'On accepting, this person takes those that have no teacher.',
     pl: 'Po przyjęciu zaproszenia ta osoba obejmie te, które nie mają nauczyciela.',
@@ -17,6 +14,5 @@ export const useInvitationsMessages = defineMessages('invitations', {
   sent: { en: 'Invitation sent to {{email}}', pl: 'Wysłano zaproszenie na adres {{email}}' },
   validUntil: { en: 'Invited, valid until {{date}}', pl: 'Zaproszenie ważne do {{date}}' },
   expired: { en: 'Invitation expired', pl: 'Zaproszenie wygasło' },
-  resend: { en: 'Send again', pl: 'Wyślij ponownie' },
   revoke: { en: 'Revoke invitation', pl: 'Wycofaj zaproszenie' },
 });

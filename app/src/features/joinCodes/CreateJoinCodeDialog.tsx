@@ -41,10 +41,10 @@ export function CreateJoinCodeDialog({ onCreated, onClose }: CreateJoinCodeDialo
 
   return (
     <FormDialog title={t('newCode')} form={form} submitLabel={t('create')} onClose={onClose}>
-      <FieldFrame form={form} name="role" label={t('role')} hint={getRoleDescription(role)}>
+      <FieldFrame form={form} name="role" label={common('role')} hint={getRoleDescription(role)}>
         {() => (
           <SegmentedControl
-            label={t('role')}
+            label={common('role')}
             options={ROLES.map((value) => ({ value, label: common(value) }))}
             value={role}
             onChange={selectRole}
@@ -55,7 +55,7 @@ export function CreateJoinCodeDialog({ onCreated, onClose }: CreateJoinCodeDialo
         <GroupSelectField
           form={form}
           name="groupId"
-          label={t('group')}
+          label={common('group')}
           hint={t(`${role}GroupHint`)}
           isOptional
         />

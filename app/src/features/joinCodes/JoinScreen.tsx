@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../api/apiError';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useErrorText } from '../../i18n/useErrorText';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { useAudience } from '../../session/useSession';
@@ -47,7 +48,7 @@ function JoinCodeOffer({ code }: { code: string }): ReactElement {
 }
 
 export function JoinScreen(): ReactElement {
-  const t = useJoinMessages();
+  const common = useCommonMessages();
   const audience = useAudience();
   const write = useApiWrite();
   const joinSchool = useJoinSchool();
@@ -60,7 +61,7 @@ export function JoinScreen(): ReactElement {
   }
 
   return (
-    <AuthScreen title={t('title')}>
+    <AuthScreen title={common('joinWithCode')}>
       {params.code ? (
         <JoinCodeOffer code={params.code} />
       ) : (

@@ -1,7 +1,6 @@
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useJoinMessages = defineMessages('join', {
-  title: { en: 'Join with code', pl: 'Dołącz z kodem' },
   code: { en: 'Code', pl: 'Kod' },
   codeHint: { en: 'The 8 characters that your school gave you', pl: '8 znaków, które dostajesz od szkoły' },
   join: { en: 'Join', pl: 'Dołącz' },

@@ -1,7 +1,6 @@
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useJoinCodesMessages = defineMessages('joinCodes', {
-  title: { en: 'Join codes', pl: 'Kody dołączenia' },
   introduction: {
     en: 'Whoever has a code can join in its role. A family that is already on your list needs an e-mailed invitation instead, which links the children to the account.',
     pl: 'Kto ma kod, może dołączyć w przypisanej do niego roli. Rodzinie, która jest już na Twojej liście, wyślij zaproszenie e-mailem: ono połączy dzieci z kontem.',
@@ -16,8 +15,6 @@ export const useJoinCodesMessages = defineMessages('joinCodes', {
   guardianCode: { en: 'Code for guardians', pl: 'Kod dla opiekunów' },
   teacherCode: { en: 'Code for a teacher', pl: 'Kod dla nauczyciela' },
   adminCode: { en: 'Code for an admin', pl: 'Kod dla administratora' },
-  role: { en: 'Role', pl: 'Rola' },
-  group: { en: 'Group', pl: 'Grupa' },
   guardianGroupHint: {
     en: 'It is suggested when the guardian enrols a child. The code holds no place.',
     pl: 'Podpowiemy ją przy zapisie dziecka. Kod nie rezerwuje miejsca.',

@@ -1,6 +1,7 @@
 import { locationInput, type SchoolLocation } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
@@ -13,6 +14,7 @@ interface LocationDialogProps {
 
 export function LocationDialog({ location, onClose }: LocationDialogProps): ReactElement {
   const t = useLocationsMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const form = useSchemaForm({
     schema: locationInput,
@@ -26,7 +28,7 @@ export function LocationDialog({ location, onClose }: LocationDialogProps): Reac
   });
   return (
     <FormDialog title={t(location ? 'editLocation' : 'addLocation')} form={form} onClose={onClose}>
-      <TextField form={form} name="name" label={t('name')} />
+      <TextField form={form} name="name" label={common('name')} />
       <TextField form={form} name="address" label={t('address')} />
     </FormDialog>
   );

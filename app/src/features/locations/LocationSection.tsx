@@ -25,14 +25,13 @@ function EditMenu({ name, onEdit, onDelete }: EditMenuProps): ReactElement {
   const common = useCommonMessages();
 
   async function confirmDeletion(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: t('deleteTitle', { name }),
-        message: t('deleteMessage'),
-        confirmLabel: common('delete'),
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await requestConfirmation({
+      title: common('deleteTitle', { name }),
+      message: t('deleteMessage'),
+      confirmLabel: common('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await onDelete();
     }
   }

@@ -1,6 +1,7 @@
 import { roomInput, type Room } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { IntegerField } from '../../ui/form/ParsedField';
 import { TextField } from '../../ui/form/TextField';
@@ -15,6 +16,7 @@ interface RoomDialogProps {
 
 export function RoomDialog({ locationId, room, onClose }: RoomDialogProps): ReactElement {
   const t = useLocationsMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const form = useSchemaForm({
     schema: roomInput,
@@ -28,8 +30,8 @@ export function RoomDialog({ locationId, room, onClose }: RoomDialogProps): Reac
   });
   return (
     <FormDialog title={t(room ? 'editRoom' : 'addRoom')} form={form} onClose={onClose}>
-      <TextField form={form} name="name" label={t('name')} />
-      <IntegerField form={form} name="capacity" label={t('capacity')} />
+      <TextField form={form} name="name" label={common('name')} />
+      <IntegerField form={form} name="capacity" label={common('capacity')} />
     </FormDialog>
   );
 }

@@ -11,14 +11,11 @@ export const useLocationsMessages = defineMessages('locations', {
   editLocation: { en: 'Edit location', pl: 'Edytuj lokalizację' },
   addRoom: { en: 'Add room', pl: 'Dodaj salę' },
   editRoom: { en: 'Edit room', pl: 'Edytuj salę' },
-  name: { en: 'Name', pl: 'Nazwa' },
   address: { en: 'Address', pl: 'Adres' },
-  capacity: { en: 'Capacity', pl: 'Liczba miejsc' },
   roomCapacity: {
     en: { one: '{{count}} place', other: '{{count}} places' },
     pl: { one: '{{count}} miejsce', few: '{{count}} miejsca', many: '{{count}} miejsc' },
   },
-  deleteTitle: { en: 'Delete “{{name}}”?', pl: 'Usunąć „{{name}}”?' },
   deleteMessage: {
     en: 'Past classes will still show it.',
     pl: 'Nazwa pozostanie widoczna przy minionych zajęciach.',

@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
-import { joinDetails, useFormatters } from '../../i18n/useFormatters';
+import { joinDetails, joinLines, useFormatters } from '../../i18n/useFormatters';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/list/ListRow';
@@ -34,7 +34,7 @@ export function MakeupRow({
             )
           : t('toBook')
       }
-      subtitle={[showsChildName && makeup.childName, getMissedClassText(makeup)].filter(Boolean).join('\n')}
+      subtitle={joinLines(showsChildName && makeup.childName, getMissedClassText(makeup))}
       onPress={() => openScreen('BookMakeup', { makeupId: makeup.id })}
     >
       {targetClass ? (

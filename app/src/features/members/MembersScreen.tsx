@@ -1,13 +1,15 @@
-import { normalizeSearchText, ROLES, type Role, type SchoolMember } from '@attendance/contract';
+import { ROLES, type Role, type SchoolMember } from '@attendance/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery, useApiQuery } from '../../api/useApiQuery';
 import { useCommonMessages } from '../../i18n/commonMessages';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useCaller } from '../../session/useSession';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { FilterSelect } from '../../ui/controls/FilterSelect';
+import { matchesSearch } from '../../ui/controls/matchesSearch';
 import { SearchInput } from '../../ui/controls/SearchInput';
 import { Section } from '../../ui/layout/Section';
 import { List } from '../../ui/list/List';
@@ -45,7 +47,7 @@ function MemberRow({ member, onPress }: { member: SchoolMember; onPress: () => v
 function InvitationsSection({ search }: { search: string }): ReactElement | null {
   const t = useMembersMessages();
   const { data = [] } = useApiQuery('listStaffInvitations', {});
-  const invitations = data.filter(({ email }) => email.includes(normalizeSearchText(search)));
+  const invitations = data.filter(({ email }) => matchesSearch(search, email));
   if (invitations.length === 0) {
     return null;
   }
@@ -62,6 +64,7 @@ function InvitationsSection({ search }: { search: string }): ReactElement | null
 
 export function MembersScreen(): ReactElement {
   const t = useMembersMessages();
+  const getSectionLabel = useSectionLabel();
   const invitationText = useInvitationsMessages();
   const common = useCommonMessages();
   const [search, setSearch] = useState('');
@@ -72,7 +75,7 @@ export function MembersScreen(): ReactElement {
   const roleOptions = ROLES.map((value) => ({ value, label: common(value) }));
   return (
     <Screen
-      title={t('title')}
+      title={getSectionLabel('Members')}
       scrolls={false}
       primaryAction={{
         label: invitationText('inviteStaff'),
@@ -89,7 +92,7 @@ export function MembersScreen(): ReactElement {
             <Section
               title={t('withAccess')}
               action={
-                <FilterSelect label={t('role')} options={roleOptions} value={role} onChange={setRole} />
+                <FilterSelect label={common('role')} options={roleOptions} value={role} onChange={setRole} />
               }
             />
           </>

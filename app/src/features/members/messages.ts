@@ -14,9 +14,7 @@ export const useRoleDescription = defineMessages<Role>('roleDescriptions', {
 });
 
 export const useMembersMessages = defineMessages('members', {
-  title: { en: 'Users and roles', pl: 'Użytkownicy i role' },
   search: { en: 'Name, e-mail or phone', pl: 'Nazwisko, e-mail lub telefon' },
-  role: { en: 'Role', pl: 'Rola' },
   roles: { en: 'Roles', pl: 'Role' },
   invitations: { en: 'Invitations', pl: 'Zaproszenia' },
   withAccess: { en: 'People with access', pl: 'Osoby z dostępem' },

@@ -32,7 +32,7 @@ interface PostRowProps {
   onPress?: () => void;
 }
 
-function StatusBadge({ post }: { post: PostSummary }): ReactElement | null {
+function PostStatusBadge({ post }: { post: PostSummary }): ReactElement | null {
   const t = usePostsMessages();
   const isAdmin = useAudience() === 'admin';
   if (post.isWithdrawn) {
@@ -69,7 +69,7 @@ export function PostRow({ post, isSelected, onPress }: PostRowProps): ReactEleme
       onPress={onPress ?? (() => openScreen('PostDetail', { postId: post.id }))}
     >
       <RowExcerpt text={post.excerpt} lineCount={2} />
-      <StatusBadge post={post} />
+      <PostStatusBadge post={post} />
     </ListRow>
   );
 }

@@ -40,7 +40,7 @@ export function MembershipList({ onSelect }: { onSelect?: () => void }): ReactEl
       <List>
         <ListRow
           icon={KeyRound}
-          title={t('joinWithCode')}
+          title={common('joinWithCode')}
           onPress={() => selectRow(() => openScreen('Join'))}
         />
         <ListRow

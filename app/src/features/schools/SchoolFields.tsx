@@ -1,6 +1,7 @@
 import { TIME_ZONES, type SchoolInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useServices } from '../../services';
 import { ChipsField } from '../../ui/form/ChoiceFields';
 import { FieldFrame } from '../../ui/form/FieldFrame';
@@ -19,6 +20,7 @@ interface SchoolFieldsProps {
 
 export function SchoolFields({ form, isTimeZoneLocked }: SchoolFieldsProps): ReactElement {
   const t = useSchoolsMessages();
+  const common = useCommonMessages();
   const getTimeZoneName = useTimeZoneName();
   const { locale } = useServices().platform;
   const timeZone = useWatch({ control: form.control, name: 'timeZone' });
@@ -34,7 +36,7 @@ export function SchoolFields({ form, isTimeZoneLocked }: SchoolFieldsProps): Rea
       <ChipsField
         form={form}
         name="language"
-        label={t('language')}
+        label={common('language')}
         hint={t('languageHint')}
         options={LANGUAGE_OPTIONS}
       />

@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { useAccount } from '../../session/useSession';
 import { List } from '../../ui/list/List';
@@ -19,6 +20,7 @@ import { useSchoolsMessages } from './messages';
 export function SchoolPickerScreen(): ReactElement {
   const t = useSchoolsMessages();
   const accountText = useAccountMessages();
+  const getSectionLabel = useSectionLabel();
   const joinSchool = useJoinSchool();
   const signOut = useSignOut();
   const { email, memberships } = useAccount();
@@ -38,7 +40,7 @@ export function SchoolPickerScreen(): ReactElement {
         {!hasMemberships && (
           <ListRow icon={School} title={t('createSchool')} onPress={() => openScreen('CreateSchool')} />
         )}
-        <ListRow icon={CircleUser} title={accountText('title')} onPress={() => openScreen('Profile')} />
+        <ListRow icon={CircleUser} title={getSectionLabel('Profile')} onPress={() => openScreen('Profile')} />
         <ListRow icon={LogOut} title={accountText('signOut')} onPress={signOut} />
       </List>
     </Screen>

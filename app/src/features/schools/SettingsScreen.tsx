@@ -9,6 +9,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { Section } from '../../ui/layout/Section';
 import { List } from '../../ui/list/List';
@@ -47,12 +48,13 @@ const SECTIONS = [
 
 export function SettingsScreen(): ReactElement {
   const t = useSchoolsMessages();
+  const getSectionLabel = useSectionLabel();
   const trialText = useTrialMessages();
   const { openScreen } = useScreenNavigation();
   const schoolQuery = useApiQuery('getSchool', {});
   const { data: trial } = useApiQuery('getTrialStatus', {});
   return (
-    <Screen title={t('settings')}>
+    <Screen title={getSectionLabel('Settings')}>
       <QueryView query={schoolQuery}>{(school) => <SchoolCard school={school} />}</QueryView>
       <List>
         <ListRow

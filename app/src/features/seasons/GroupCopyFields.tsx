@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { Button } from '../../ui/Button';
 import { OptionPicker } from '../../ui/controls/OptionPicker';
 import { AmountField } from '../../ui/form/ParsedField';
@@ -18,6 +19,7 @@ import { suggestGroupName } from './seasonDefaults';
 
 export function GroupCopyFields({ form }: { form: SchemaForm<SeasonInput> }): ReactElement {
   const t = useSeasonsMessages();
+  const common = useCommonMessages();
   const { data: groups = [] } = useApiQuery('listGroups', {});
   const options = useGroupOptions();
   const { fields: copies, append, remove } = useFieldArray({ control: form.control, name: 'groups' });
@@ -49,7 +51,7 @@ export function GroupCopyFields({ form }: { form: SchemaForm<SeasonInput> }): Re
 
   return (
     <Section
-      title={t('groups')}
+      title={common('groups')}
       action={
         canAddAll && <Button variant="plain" label={t('allGroups')} onPress={() => addCopies(otherGroups)} />
       }
@@ -73,7 +75,7 @@ export function GroupCopyFields({ form }: { form: SchemaForm<SeasonInput> }): Re
       {isPickerOpen && (
         <OptionPicker
           isMultiple
-          title={t('groups')}
+          title={common('groups')}
           options={options}
           selectedValues={copiedIds}
           onSelect={toggleGroup}

@@ -1,6 +1,7 @@
 import { seasonInput, type SeasonCopy } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { SwitchField } from '../../ui/form/ChoiceFields';
 import { DateField } from '../../ui/form/DateField';
@@ -17,6 +18,7 @@ import { SeasonSummary } from './SeasonSummary';
 
 function SeasonFormScreen({ onCreated }: { onCreated: (season: SeasonCopy) => void }): ReactElement {
   const t = useSeasonsMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
   const form = useSchemaForm({
@@ -31,8 +33,8 @@ function SeasonFormScreen({ onCreated }: { onCreated: (season: SeasonCopy) => vo
     <FormScreen title={t('title')} form={form} submitLabel={t('createSeason')}>
       <Text color="muted">{t('intro')}</Text>
       <Columns minColumnWidth={170}>
-        <DateField form={form} name="firstDate" label={t('firstDate')} />
-        <DateField form={form} name="lastDate" label={t('lastDate')} />
+        <DateField form={form} name="firstDate" label={common('firstDate')} />
+        <DateField form={form} name="lastDate" label={common('lastDate')} />
       </Columns>
       <SwitchField
         form={form}

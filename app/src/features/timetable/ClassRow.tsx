@@ -1,13 +1,12 @@
 import type { ClassSummary } from '@attendance/contract';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { capitalizeText, joinDetails, useFormatters } from '../../i18n/useFormatters';
+import { StyleSheet } from 'react-native';
+import { capitalizeText, joinDetails, joinLines, useFormatters } from '../../i18n/useFormatters';
 import { Row, Stack } from '../../ui/layout/Stack';
 import { ListRow } from '../../ui/list/ListRow';
 import { Text } from '../../ui/Text';
-import { radius } from '../../ui/theme/tokens';
-import { useIdentityColors, useTheme } from '../../ui/theme/useTheme';
 import type { PressHandler } from '../../ui/useAsyncAction';
+import { GroupStripe } from '../groups/GroupStripe';
 import { ClassStatusBadges, hasStatusBadges } from './ClassStatusBadges';
 
 interface ClassRowProps {
@@ -25,9 +24,6 @@ interface ClassRowProps {
 }
 
 function ClassTime({ item }: { item: ClassSummary }): ReactElement {
-  const { colors, isDark } = useTheme();
-  const { foreground, background } = useIdentityColors(item.groupId);
-  const groupColor = isDark ? background : foreground;
   const isCancelled = item.status === 'cancelled';
   return (
     <Row gap="md" style={styles.leading}>
@@ -39,7 +35,7 @@ function ClassTime({ item }: { item: ClassSummary }): ReactElement {
           {item.endTime}
         </Text>
       </Stack>
-      <View style={[styles.stripe, { backgroundColor: isCancelled ? colors.divider : groupColor }]} />
+      <GroupStripe groupId={item.groupId} isMuted={isCancelled} />
     </Row>
   );
 }
@@ -54,17 +50,17 @@ export function ClassRow({
   onPress,
 }: ClassRowProps): ReactElement {
   const { formatDate } = useFormatters();
-  const subtitleLines = [
+  const subtitle = joinLines(
     joinDetails(showsDate && capitalizeText(formatDate(item.date, 'weekdayShort')), childName),
     item.cancellationReason ?? joinDetails(item.locationName, item.roomName),
     details,
-  ];
+  );
   const hasBadges = hasStatusBadges(item) || Children.toArray(children).length > 0;
   return (
     <ListRow
       leading={<ClassTime item={item} />}
       title={item.groupName}
-      subtitle={subtitleLines.filter(Boolean).join('\n')}
+      subtitle={subtitle}
       isStruckThrough={item.status === 'cancelled'}
       actions={actions}
       onPress={onPress}
@@ -82,5 +78,4 @@ export function ClassRow({
 const styles = StyleSheet.create({
   leading: { alignSelf: 'stretch' },
   times: { minWidth: 44 },
-  stripe: { alignSelf: 'stretch', width: 4, borderRadius: radius.pill },
 });

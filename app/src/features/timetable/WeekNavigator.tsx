@@ -1,18 +1,15 @@
 import { addDays, getWeekRange, getWeekStart } from '@attendance/contract';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSchoolTime } from '../../session/useSchoolTime';
-import { Button, IconButton } from '../../ui/Button';
-import { Row } from '../../ui/layout/Stack';
+import { Button } from '../../ui/Button';
+import { LazyCalendarDialog } from '../../ui/controls/LazyCalendarDialog';
+import { Stepper } from '../../ui/controls/Stepper';
 import { Text } from '../../ui/Text';
 import { size } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useScheduleMessages } from './messages';
-
-const CalendarDialog = lazy(() => import('../../ui/controls/CalendarDialog'));
 
 interface WeekNavigatorProps {
   /** Any date of the displayed week. */
@@ -29,7 +26,10 @@ export function WeekNavigator({ date, onChange }: WeekNavigatorProps): ReactElem
   const { firstDate, lastDate } = getWeekRange(date);
   const weekText = `${formatDate(firstDate, 'short')} – ${formatDate(lastDate)}`;
   return (
-    <Row gap="none">
+    <Stepper
+      previous={{ label: t('previousWeek'), onPress: () => onChange(addDays(firstDate, -7)) }}
+      next={{ label: t('nextWeek'), onPress: () => onChange(addDays(firstDate, 7)) }}
+    >
       <Touchable
         aria-label={`${t('chooseWeek')}: ${weekText}`}
         onPress={() => setIsCalendarOpen(true)}
@@ -45,23 +45,15 @@ export function WeekNavigator({ date, onChange }: WeekNavigatorProps): ReactElem
           onPress={() => onChange(undefined)}
         />
       )}
-      <IconButton
-        icon={ChevronLeft}
-        label={t('previousWeek')}
-        onPress={() => onChange(addDays(firstDate, -7))}
-      />
-      <IconButton icon={ChevronRight} label={t('nextWeek')} onPress={() => onChange(addDays(firstDate, 7))} />
       {isCalendarOpen && (
-        <Suspense>
-          <CalendarDialog
-            title={t('chooseWeek')}
-            date={date}
-            onSelect={onChange}
-            onClose={() => setIsCalendarOpen(false)}
-          />
-        </Suspense>
+        <LazyCalendarDialog
+          title={t('chooseWeek')}
+          date={date}
+          onSelect={onChange}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
-    </Row>
+    </Stepper>
   );
 }
 

@@ -1,6 +1,7 @@
 import { activationRequestInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useAccount } from '../../session/useSession';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { TextField } from '../../ui/form/TextField';
@@ -10,6 +11,7 @@ import { useTrialMessages } from './messages';
 
 export function ActivationDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useTrialMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const { email, phone } = useAccount();
   const form = useSchemaForm({
@@ -23,7 +25,7 @@ export function ActivationDialog({ onClose }: { onClose: () => void }): ReactEle
   return (
     <FormDialog title={t('requestActivation')} form={form} submitLabel={t('send')} onClose={onClose}>
       <Text color="muted">{t('requestHint', { email })}</Text>
-      <TextField form={form} name="phone" kind="phone" label={t('phone')} isOptional />
+      <TextField form={form} name="phone" kind="phone" label={common('phone')} isOptional />
       <TextField form={form} name="message" kind="multiline" label={t('message')} isOptional />
     </FormDialog>
   );

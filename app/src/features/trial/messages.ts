@@ -24,7 +24,6 @@ export const useTrialMessages = defineMessages('trial', {
   bannerAction: { en: 'Activate', pl: 'Aktywuj' },
   requestActivation: { en: 'Request activation', pl: 'Poproś o aktywację' },
   requestHint: { en: 'We will reply to {{email}}.', pl: 'Odpowiemy na adres {{email}}.' },
-  phone: { en: 'Phone', pl: 'Telefon' },
   message: { en: 'Message', pl: 'Wiadomość' },
   send: { en: 'Send request', pl: 'Wyślij prośbę' },
   requested: { en: 'Request sent: {{time}}', pl: 'Prośbę wysłano: {{time}}' },

@@ -5,7 +5,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
-import { Row, Stack } from '../layout/Stack';
+import { RowBody } from '../list/RowBody';
 import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
 import { Touchable } from '../Touchable';
@@ -51,26 +51,15 @@ export function CheckRow({
         color={isChecked ? 'accent' : 'outline'}
         size={24}
       />
-      <Stack gap="none" fills>
-        <Text>{label}</Text>
-        {description ? (
-          <Text variant="secondary" color="muted">
-            {description}
-          </Text>
-        ) : null}
-        {children ? (
-          <Row wraps gap="xs" style={styles.extra}>
-            {children}
-          </Row>
-        ) : null}
-      </Stack>
+      <RowBody title={<Text>{label}</Text>} description={description}>
+        {children}
+      </RowBody>
       {trailing}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  extra: { marginTop: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { normalizeSearchText } from '@attendance/contract';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { Button } from '../Button';
 import { List } from '../list/List';
@@ -8,6 +7,7 @@ import { VirtualList } from '../list/VirtualList';
 import { Dialog } from '../overlay/Dialog';
 import { EmptyState } from '../state/EmptyState';
 import { CheckRow } from './CheckRow';
+import { matchesSearch } from './matchesSearch';
 import type { Option } from './option';
 import { SearchInput } from './SearchInput';
 
@@ -66,9 +66,7 @@ export function OptionPicker<Value>({
       {isSearchable ? (
         <VirtualList
           header={<SearchInput label={common('search')} onSearch={setSearch} />}
-          items={options.filter((option) =>
-            normalizeSearchText(option.label).includes(normalizeSearchText(search)),
-          )}
+          items={options.filter((option) => matchesSearch(search, option.label))}
           getKey={(option) => String(option.value)}
           renderRow={renderOption}
           emptyContent={emptyContent}

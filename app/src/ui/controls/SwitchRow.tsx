@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Stack } from '../layout/Stack';
+import { RowBody } from '../list/RowBody';
 import { Text } from '../Text';
 import { radius, size, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
@@ -20,14 +20,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
   const { run } = useAsyncAction(() => onChange(!isOn));
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={run} style={styles.row}>
-      <Stack gap="none" fills>
-        <Text>{label}</Text>
-        {description ? (
-          <Text variant="secondary" color="muted">
-            {description}
-          </Text>
-        ) : null}
-      </Stack>
+      <RowBody title={<Text>{label}</Text>} description={description} />
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>

@@ -1,14 +1,13 @@
 import { isValidDate } from '@attendance/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { IconButton } from '../Button';
+import { LazyCalendarDialog } from '../controls/LazyCalendarDialog';
 import type { FieldProps } from './FieldFrame';
 import { ParsedField } from './ParsedField';
 import { dateCodec } from './textCodecs';
-
-const CalendarDialog = lazy(() => import('../controls/CalendarDialog'));
 
 /** A date that is picked from a calendar or typed as day, month and year. The value is YYYY-MM-DD. */
 export function DateField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
@@ -34,14 +33,12 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
         }}
       />
       {isCalendarOpen && (
-        <Suspense>
-          <CalendarDialog
-            title={props.label}
-            date={isValidDate(value ?? '') ? value : undefined}
-            onSelect={onChange}
-            onClose={() => setIsCalendarOpen(false)}
-          />
-        </Suspense>
+        <LazyCalendarDialog
+          title={props.label}
+          date={isValidDate(value ?? '') ? value : undefined}
+          onSelect={onChange}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </>
   );

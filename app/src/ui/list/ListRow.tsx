@@ -2,12 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconSource } from '../Icon';
-import { Row, Stack } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { useAsyncAction, type PressHandler } from '../useAsyncAction';
+import { RowBody } from './RowBody';
 
 interface ListRowProps {
   title: string;
@@ -42,21 +43,16 @@ export function ListRow({
   const content = (
     <>
       {icon ? <Icon source={icon} color="accent" /> : leading}
-      <Stack gap="none" fills>
-        <Text isStrong isStruckThrough={isStruckThrough} color={isStruckThrough ? 'muted' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="muted">
-            {subtitle}
+      <RowBody
+        title={
+          <Text isStrong isStruckThrough={isStruckThrough} color={isStruckThrough ? 'muted' : 'text'}>
+            {title}
           </Text>
-        ) : null}
-        {children ? (
-          <Row wraps gap="xs" style={styles.extra}>
-            {children}
-          </Row>
-        ) : null}
-      </Stack>
+        }
+        description={subtitle}
+      >
+        {children}
+      </RowBody>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {onPress && !actions && <Icon source={ChevronRight} color="outline" />}
     </>
@@ -89,7 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  extra: { marginTop: spacing.xs },
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
   actions: { marginLeft: -spacing.sm, paddingRight: spacing.xs },
   selected: { backgroundColor: colors.accentTint },

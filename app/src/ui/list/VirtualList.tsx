@@ -6,8 +6,8 @@ import { useCommonMessages } from '../../i18n/commonMessages';
 import { Button } from '../Button';
 import { Stack } from '../layout/Stack';
 import { useScrollProps } from '../screen/useScrollProps';
-import { EmptyState, type EmptyStateProps } from '../state/EmptyState';
-import { getVisibleData, QueryView } from '../state/QueryView';
+import type { EmptyStateProps } from '../state/EmptyState';
+import { getVisibleData, QueryEmptyState } from '../state/QueryView';
 import { spacing } from '../theme/tokens';
 import { ListCell } from './List';
 
@@ -75,11 +75,7 @@ export function PagedList<Item>({ query, empty, ...rowProps }: PagedListProps<It
     <VirtualList
       {...rowProps}
       items={getVisibleData(query)?.items ?? []}
-      emptyContent={
-        <Stack>
-          <QueryView query={query}>{() => <EmptyState {...empty} />}</QueryView>
-        </Stack>
-      }
+      emptyContent={<QueryEmptyState query={query} {...empty} />}
       footer={
         query.hasNextPage ? (
           <Button variant="plain" label={common('showMore')} onPress={loadNextPage} />

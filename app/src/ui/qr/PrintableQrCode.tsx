@@ -1,16 +1,14 @@
 import escapeHtml from 'escape-html';
-import { setStringAsync } from 'expo-clipboard';
 import Link from 'lucide-react-native/icons/link';
 import Printer from 'lucide-react-native/icons/printer';
 import { toString as renderQrCode } from 'qrcode';
 import type { ReactElement } from 'react';
-import { useCommonMessages } from '../../i18n/commonMessages';
 import { defineMessages } from '../../i18n/defineMessages';
 import { useServices } from '../../services';
 import { Button } from '../Button';
 import { Columns } from '../layout/Columns';
 import { Stack } from '../layout/Stack';
-import { showToast } from '../overlay/overlayStore';
+import { useCopyText } from '../useCopyText';
 import { QrCode } from './QrCode';
 
 const useMessages = defineMessages('printableQrCode', {
@@ -45,19 +43,13 @@ async function buildPosterHtml(link: string, { title, lines }: Poster): Promise<
 /** The QR code of a link, with buttons that copy the link and print the code as an A4 poster. */
 export function PrintableQrCode({ value, label, poster }: PrintableQrCodeProps): ReactElement {
   const t = useMessages();
-  const common = useCommonMessages();
+  const copyText = useCopyText();
   const { files } = useServices().platform;
-
-  async function copyLink(): Promise<void> {
-    await setStringAsync(value);
-    showToast(common('copied'));
-  }
-
   return (
     <Stack gap="lg">
       <QrCode value={value} label={label} />
       <Columns minColumnWidth={150} gap="sm">
-        <Button icon={Link} label={t('copyLink')} onPress={copyLink} />
+        <Button icon={Link} label={t('copyLink')} onPress={() => copyText(value)} />
         <Button
           icon={Printer}
           label={t('print')}

@@ -8,9 +8,9 @@ import { useCommonMessages } from '../../i18n/commonMessages';
 import { useErrorText } from '../../i18n/useErrorText';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { EmptyState } from './EmptyState';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
 
-type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
   refetch: () => unknown;
 };
 
@@ -32,19 +32,10 @@ export function getVisibleData<Data>({ data, error }: QueryState<Data>): Data | 
   return hasErrorCode(error, 'not_found', 'forbidden') ? undefined : data;
 }
 
-interface QueryViewProps<Data> {
-  query: QueryState<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-/** Renders the data of `query`, or its loading, offline or error state. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+/** The loading, offline or error state of a query that has no visible data. */
+export function QueryStatus({ query }: { query: QueryState<unknown> }): ReactElement {
   const common = useCommonMessages();
   const getErrorText = useErrorText();
-  const data = getVisibleData(query);
-  if (data !== undefined) {
-    return children(data);
-  }
   if (query.isPaused || hasErrorCode(query.error, 'offline')) {
     return <EmptyState icon={WifiOff} title={common('offline')} message={common('offlineHint')} />;
   }
@@ -58,4 +49,23 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     );
   }
   return <LoadingState />;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the data of `query`, or its status. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  const data = getVisibleData(query);
+  return data === undefined ? <QueryStatus query={query} /> : children(data);
+}
+
+/** The content of a list without rows: the status of `query` or, once it has data, an EmptyState. */
+export function QueryEmptyState({
+  query,
+  ...props
+}: EmptyStateProps & { query: QueryState<unknown> }): ReactElement {
+  return <QueryView query={query}>{() => <EmptyState {...props} />}</QueryView>;
 }

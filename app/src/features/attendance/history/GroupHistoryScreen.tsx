@@ -1,13 +1,11 @@
 import { MARK_STATUSES, type GroupHistory } from '@attendance/contract';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Table from 'lucide-react-native/icons/table-2';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { formatPercent } from '../../../i18n/useFormatters';
 import { useScreenParams } from '../../../navigation/useScreenNavigation';
-import { IconButton } from '../../../ui/Button';
+import { Stepper } from '../../../ui/controls/Stepper';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { VirtualList } from '../../../ui/list/VirtualList';
 import { Screen } from '../../../ui/screen/Screen';
@@ -41,28 +39,21 @@ function HistoryToolbar({ history, pageIndex, onPageChange }: HistoryToolbarProp
   const t = useHistoryMessages();
   return (
     <>
-      <Row>
+      <Stepper
+        previous={{
+          label: t('earlier'),
+          isDisabled: !history.hasEarlierClasses,
+          onPress: () => onPageChange(pageIndex + 1),
+        }}
+        next={{ label: t('later'), isDisabled: pageIndex === 0, onPress: () => onPageChange(pageIndex - 1) }}
+      >
         <Stack fills gap="none">
           <Text variant="figure">{formatPercent(history.percent)}</Text>
           <Text variant="caption" color="muted">
             {t('overall')}
           </Text>
         </Stack>
-        <IconButton
-          variant="tinted"
-          icon={ChevronLeft}
-          label={t('earlier')}
-          isDisabled={!history.hasEarlierClasses}
-          onPress={() => onPageChange(pageIndex + 1)}
-        />
-        <IconButton
-          variant="tinted"
-          icon={ChevronRight}
-          label={t('later')}
-          isDisabled={pageIndex === 0}
-          onPress={() => onPageChange(pageIndex - 1)}
-        />
-      </Row>
+      </Stepper>
       {history.participants.length > 0 && <HistoryHeader classes={history.classes} />}
     </>
   );

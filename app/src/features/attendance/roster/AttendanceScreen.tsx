@@ -8,9 +8,10 @@ import { useSchoolTime } from '../../../session/useSchoolTime';
 import { useAudience } from '../../../session/useSession';
 import { VirtualList } from '../../../ui/list/VirtualList';
 import { Notice } from '../../../ui/Notice';
+import { QueryStatusScreen } from '../../../ui/screen/QueryStatusScreen';
 import { Screen } from '../../../ui/screen/Screen';
 import { EmptyState } from '../../../ui/state/EmptyState';
-import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
+import { getVisibleData } from '../../../ui/state/QueryView';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/tokens';
 import { useMarkSubjectSeen } from '../../notifications/useMarkSubjectSeen';
@@ -94,11 +95,7 @@ export function AttendanceScreen(): ReactElement {
   useMarkSubjectSeen(classId);
 
   if (!data) {
-    return (
-      <Screen title={t('title')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <QueryStatusScreen title={t('title')} query={query} />;
   }
   const { roster } = data;
   const isEditable = roster.status !== 'cancelled' && roster.date <= today;

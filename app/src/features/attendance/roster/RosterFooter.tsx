@@ -57,7 +57,7 @@ function SaveStatus({ roster }: { roster: Roster }): ReactElement {
 export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement {
   const t = useRosterMessages();
   const common = useCommonMessages();
-  const sync = useSyncMessages();
+  const syncText = useSyncMessages();
   const membership = useMembership();
   const { queue, drafts } = useUserStores();
   const marks = useChangedMarks(roster.id, rows);
@@ -73,7 +73,7 @@ export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement 
     }
     setHasStorageFailed(false);
     drafts.removeMarks(roster.id, marks);
-    AccessibilityInfo.announceForAccessibility(sync('unsent'));
+    AccessibilityInfo.announceForAccessibility(syncText('unsent'));
   }
 
   return (

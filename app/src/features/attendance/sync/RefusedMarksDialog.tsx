@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { NamedJournalRecord } from '../../../offline/journal';
 import { useQueueState, useUserStores } from '../../../offline/useAttendanceQueue';
@@ -15,6 +16,7 @@ import { useSyncMessages } from './messages';
 
 function RefusedRecord({ record }: { record: NamedJournalRecord }): ReactElement {
   const t = useSyncMessages();
+  const common = useCommonMessages();
   const { formatDateTime } = useFormatters();
   const { queue } = useUserStores();
   const { groupName, date, startTime } = record.markedClass;
@@ -30,7 +32,7 @@ function RefusedRecord({ record }: { record: NamedJournalRecord }): ReactElement
               .map(({ childId, status }) => (
                 <ListRow
                   key={childId}
-                  title={record.childNames[childId] ?? t('unnamedChild')}
+                  title={record.childNames[childId] ?? common('child')}
                   trailing={<StatusBadge status={status} />}
                 />
               ))}
@@ -38,7 +40,7 @@ function RefusedRecord({ record }: { record: NamedJournalRecord }): ReactElement
         </Stack>
       ))}
       <Columns minColumnWidth={150} gap="sm">
-        <Button label={t('resend')} onPress={() => queue.resendRefusals(record)} />
+        <Button label={common('resend')} onPress={() => queue.resendRefusals(record)} />
         <Button variant="destructive" label={t('dismiss')} onPress={() => queue.dismissRefusals(record)} />
       </Columns>
     </Section>

@@ -37,8 +37,6 @@ export const useSyncMessages = defineMessages('attendanceSync', {
   show: { en: 'Show', pl: 'Pokaż' },
   refusedTitle: { en: 'Marks not saved', pl: 'Niezapisane wpisy' },
   dismiss: { en: 'Dismiss', pl: 'Usuń z listy' },
-  resend: { en: 'Send again', pl: 'Wyślij ponownie' },
-  unnamedChild: { en: 'Child', pl: 'Dziecko' },
   class_cancelled: { en: 'The class was cancelled', pl: 'Zajęcia zostały odwołane' },
   class_in_future: { en: 'The class is on a later date', pl: 'Zajęcia odbędą się w późniejszym terminie' },
   class_not_found: {

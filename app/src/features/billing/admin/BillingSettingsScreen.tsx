@@ -15,8 +15,7 @@ import { Section } from '../../../ui/layout/Section';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { showToast } from '../../../ui/overlay/overlayStore';
-import { Screen } from '../../../ui/screen/Screen';
-import { QueryView } from '../../../ui/state/QueryView';
+import { QueryStatusScreen } from '../../../ui/screen/QueryStatusScreen';
 import { useBillingMessages } from '../messages';
 import { useAdminBillingMessages } from './messages';
 
@@ -76,9 +75,5 @@ export function BillingSettingsScreen(): ReactElement {
     // The key restarts a form that was filled from an outdated cache.
     return <BillingSettingsForm key={JSON.stringify(query.data)} settings={query.data} />;
   }
-  return (
-    <Screen title={t('settings')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStatusScreen title={t('settings')} query={query} />;
 }

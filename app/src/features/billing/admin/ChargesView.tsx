@@ -75,13 +75,13 @@ export function ChargesView({ onAdd, ...monthProps }: MonthViewProps & { onAdd: 
                 <SearchInput label={t('searchChildren')} onSearch={setSearch} />
                 <Row wraps>
                   <FilterSelect
-                    label={t('status')}
+                    label={common('status')}
                     options={statusOptions}
                     value={status}
                     onChange={setStatus}
                   />
                   <FilterSelect
-                    label={t('group')}
+                    label={common('group')}
                     options={groupOptions}
                     value={groupId}
                     onChange={setGroupId}

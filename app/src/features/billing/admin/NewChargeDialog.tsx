@@ -2,6 +2,7 @@ import { addDays, singleChargeInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { ChipsField } from '../../../ui/form/ChoiceFields';
 import { DateField } from '../../../ui/form/DateField';
@@ -24,6 +25,7 @@ interface NewChargeDialogProps {
 
 export function NewChargeDialog({ onIssued, onClose }: NewChargeDialogProps): ReactElement {
   const t = useAdminBillingMessages();
+  const common = useCommonMessages();
   const { date } = useSchoolTime();
   const write = useApiWrite();
   const showIssuedCharges = useIssuedChargesToast();
@@ -46,9 +48,9 @@ export function NewChargeDialog({ onIssued, onClose }: NewChargeDialogProps): Re
     <FormDialog title={t('newCharge')} submitLabel={t('issueCharge')} form={form} onClose={onClose}>
       <ChipsField form={form} name="target" label={t('chargeTarget')} options={targetOptions} />
       {isForGroup ? (
-        <GroupSelectField form={form} name="groupId" label={t('group')} />
+        <GroupSelectField form={form} name="groupId" label={common('group')} />
       ) : (
-        <ChildPickerField form={form} name="childId" label={t('child')} />
+        <ChildPickerField form={form} name="childId" label={common('child')} />
       )}
       <TextField
         form={form}
@@ -60,7 +62,7 @@ export function NewChargeDialog({ onIssued, onClose }: NewChargeDialogProps): Re
         <AmountField
           form={form}
           name="amount"
-          label={t('amount')}
+          label={common('amount')}
           hint={isForGroup ? t('amountPerChildHint') : undefined}
         />
         <DateField form={form} name="dueDate" label={t('dueDate')} />

@@ -1,6 +1,7 @@
 import { MANUAL_PAYMENT_METHODS, type Infer, type refundInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { ChipsField } from '../../../ui/form/ChoiceFields';
 import { DateField } from '../../../ui/form/DateField';
 import { AmountField } from '../../../ui/form/ParsedField';
@@ -22,13 +23,14 @@ export function PaymentFields<Values extends PaymentValues>({
   amountHint,
 }: PaymentFieldsProps<Values>): ReactElement {
   const t = useAdminBillingMessages();
+  const common = useCommonMessages();
   const billingText = useBillingMessages();
   const methodOptions = MANUAL_PAYMENT_METHODS.map((value) => ({ value, label: billingText(value) }));
   return (
     <>
-      <AmountField form={form} name={'amount' as Path<Values>} label={t('amount')} hint={amountHint} />
+      <AmountField form={form} name={'amount' as Path<Values>} label={common('amount')} hint={amountHint} />
       <ChipsField form={form} name={'method' as Path<Values>} label={t('method')} options={methodOptions} />
-      <DateField form={form} name={'date' as Path<Values>} label={t('date')} />
+      <DateField form={form} name={'date' as Path<Values>} label={common('date')} />
       <TextField
         form={form}
         name={'note' as Path<Values>}

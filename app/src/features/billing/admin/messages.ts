@@ -62,7 +62,6 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
   paid: { en: 'Paid', pl: 'Opłacone' },
   open: { en: 'Unpaid', pl: 'Nieopłacone' },
   cancelled: { en: 'Cancelled', pl: 'Anulowane' },
-  status: { en: 'Status', pl: 'Status' },
   searchChildren: { en: 'Search by child', pl: 'Szukaj dziecka' },
   noChargesHint: {
     en: 'Issue the monthly charges, or add a single one.',
@@ -72,11 +71,8 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
   chargeTarget: { en: 'For', pl: 'Dla kogo' },
   oneChild: { en: 'One child', pl: 'Jedno dziecko' },
   wholeGroup: { en: 'Whole group', pl: 'Cała grupa' },
-  child: { en: 'Child', pl: 'Dziecko' },
-  group: { en: 'Group', pl: 'Grupa' },
   description: { en: 'Description', pl: 'Opis' },
   descriptionPlaceholder: { en: 'e.g. Costume for the show', pl: 'np. Strój na występ' },
-  amount: { en: 'Amount', pl: 'Kwota' },
   amountPerChildHint: {
     en: 'Each enrolled child is charged this amount.',
     pl: 'Tę kwotę naliczymy każdemu zapisanemu dziecku.',
@@ -124,7 +120,6 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
   recordPersonPayment: { en: 'Record payment: {{name}}', pl: 'Nowa wpłata: {{name}}' },
   choosePayer: { en: 'Who paid?', pl: 'Od kogo jest wpłata?' },
   method: { en: 'Method', pl: 'Sposób' },
-  date: { en: 'Date', pl: 'Data' },
   note: { en: 'Note', pl: 'Notatka' },
   noteHint: { en: 'Only the office sees it.', pl: 'Widzi ją tylko biuro.' },
   chooseChargesHint: {

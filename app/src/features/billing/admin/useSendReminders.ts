@@ -10,7 +10,12 @@ export function useSendReminders(): (family?: FamilyArrears) => Promise<void> {
   const write = useApiWrite();
   return async (family) => {
     const title = family ? t('remindTitle', { name: family.guardianName }) : t('remindAllTitle');
-    if (!(await requestConfirmation({ title, message: t('remindMessage'), confirmLabel: t('send') }))) {
+    const isConfirmed = await requestConfirmation({
+      title,
+      message: t('remindMessage'),
+      confirmLabel: t('send'),
+    });
+    if (!isConfirmed) {
       return;
     }
     const { sentCount, withoutEmailCount, alreadyRemindedCount } = await write('sendPaymentReminders', {

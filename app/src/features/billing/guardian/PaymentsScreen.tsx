@@ -2,6 +2,8 @@ import type { Payment } from '@attendance/contract';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useApiPagedQuery } from '../../../api/useApiQuery';
+import { useCommonMessages } from '../../../i18n/commonMessages';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { PagedList } from '../../../ui/list/VirtualList';
@@ -35,17 +37,19 @@ function TransactionHistory({ unsettledPayments }: { unsettledPayments: Payment[
 
 export function PaymentsScreen(): ReactElement {
   const t = useBillingMessages();
+  const getSectionLabel = useSectionLabel();
+  const common = useCommonMessages();
   const { setParams } = useScreenNavigation();
   const params = useScreenParams<'Payments'>();
   const query = useOwnBilling();
   const view = VIEWS.find((name) => name === params.view) ?? 'due';
   return (
     <Screen
-      title={t('payments')}
+      title={getSectionLabel('Payments')}
       scrolls={view === 'due'}
       toolbar={
         <SegmentedControl
-          label={t('view')}
+          label={common('view')}
           options={VIEWS.map((value) => ({ value, label: t(value) }))}
           value={view}
           onChange={(value) => setParams({ view: value })}

@@ -6,7 +6,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
-import { formatPercent, useFormatters } from '../../../i18n/useFormatters';
+import { formatPercent, joinLines, useFormatters } from '../../../i18n/useFormatters';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { useAudience } from '../../../session/useSession';
 import { Badge } from '../../../ui/Badge';
@@ -60,16 +60,16 @@ export function EnrolmentRow({ enrolment }: EnrolmentProps): ReactElement {
   const getPriceText = useMonthlyPriceText();
   const today = useSchoolTime().date;
   const { weeklyTimes, firstDate, lastDate, discountPercent, discountAmount } = enrolment;
-  const detailLines = [
+  const details = joinLines(
     getWeeklyTimesText(weeklyTimes),
     formatWeeklyRooms(weeklyTimes),
     enrolment.teacherName,
-  ];
+  );
   const discount = discountAmount === null ? formatPercent(discountPercent) : formatAmount(discountAmount);
   return (
     <ListRow
       title={enrolment.groupName}
-      subtitle={detailLines.filter(Boolean).join('\n')}
+      subtitle={details}
       actions={enrolment.canWithdraw && <EnrolmentMenu enrolment={enrolment} />}
     >
       <Badge label={getPriceText(calculateDiscountedPrice(enrolment.monthlyPrice, enrolment))} />

@@ -25,7 +25,6 @@ function GroupRadioList({
   selectedGroup,
   onSelect,
 }: GroupListProps & { onSelect: (groupId: string) => void }): ReactElement {
-  const t = usePublicFormMessages();
   const groupsText = useOpenGroupsMessages();
   const common = useCommonMessages();
   const [search, setSearch] = useState('');
@@ -35,7 +34,7 @@ function GroupRadioList({
   return (
     <Stack gap="sm">
       {isSearchable && <SearchInput label={groupsText('searchGroups')} onSearch={setSearch} />}
-      <View role="radiogroup" aria-label={t('group')}>
+      <View role="radiogroup" aria-label={common('group')}>
         <List>
           {matches.slice(0, visibleCount).map((group) => (
             <OpenGroupRadio
@@ -66,18 +65,19 @@ export function GroupSection({
   selectedGroup,
 }: GroupListProps & { form: SchemaForm<PublicRequestInput> }): ReactElement {
   const t = usePublicFormMessages();
+  const common = useCommonMessages();
   const [isChanging, setIsChanging] = useState(false);
   const visibleGroups = selectedGroup && !isChanging ? [selectedGroup] : groups;
   return (
     <Section
-      title={t('group')}
+      title={common('group')}
       action={
         visibleGroups.length < groups.length && (
           <Button variant="plain" label={t('changeGroup')} onPress={() => setIsChanging(true)} />
         )
       }
     >
-      <FieldFrame form={form} name="groupId" label={t('group')} isLabelHidden>
+      <FieldFrame form={form} name="groupId" label={common('group')} isLabelHidden>
         {({ onChange }) => (
           <GroupRadioList
             groups={visibleGroups}

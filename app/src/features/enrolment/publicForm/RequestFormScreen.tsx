@@ -3,6 +3,7 @@ import type { ApiResult, PublicRequestInput, RequestState } from '@attendance/co
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useLanguage } from '../../../i18n/defineMessages';
 import { CheckboxField } from '../../../ui/form/ChoiceFields';
 import { DateField } from '../../../ui/form/DateField';
@@ -36,6 +37,7 @@ export function RequestFormScreen({
   onSent,
 }: RequestFormScreenProps): ReactElement {
   const t = usePublicFormMessages();
+  const common = useCommonMessages();
   const groupsText = useOpenGroupsMessages();
   const language = useLanguage();
   const write = useApiWrite();
@@ -74,14 +76,14 @@ export function RequestFormScreen({
         <Text color="onHeroMuted">{t('formIntro')}</Text>
       </HeroCard>
       <GroupSection form={form} groups={groups} selectedGroup={selectedGroup} />
-      <Section title={t('child')}>
+      <Section title={common('child')}>
         <TextField form={form} name="childName" kind="name" label={t('childName')} />
-        <DateField form={form} name="birthDate" label={t('birthDate')} />
+        <DateField form={form} name="birthDate" label={common('birthDate')} />
       </Section>
       <Section title={t('guardian')}>
         <TextField form={form} name="guardianName" kind="name" label={t('guardianName')} />
-        <TextField form={form} name="email" kind="email" label={t('email')} hint={t('emailHint')} />
-        <TextField form={form} name="phone" kind="phone" label={t('phone')} />
+        <TextField form={form} name="email" kind="email" label={common('email')} hint={t('emailHint')} />
+        <TextField form={form} name="phone" kind="phone" label={common('phone')} />
       </Section>
       <CheckboxField
         form={form}

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { DateField } from '../../../ui/form/DateField';
@@ -40,6 +41,7 @@ export function EnrolmentTermsDialog({
   ...dialogProps
 }: EnrolmentTermsDialogProps): ReactElement {
   const t = useEnrolmentMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const today = useSchoolTime().date;
   const [isDateShown, setIsDateShown] = useState(false);
@@ -76,7 +78,7 @@ export function EnrolmentTermsDialog({
                   : t('noClassesPlanned')
               }
               action={
-                isDateShown ? undefined : { label: t('changeFirstDate'), onPress: () => setIsDateShown(true) }
+                isDateShown ? undefined : { label: common('change'), onPress: () => setIsDateShown(true) }
               }
             />
             {preview.monthlyPrice > 0 && (

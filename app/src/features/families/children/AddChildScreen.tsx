@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useScreenParams } from '../../../navigation/useScreenNavigation';
-import { Screen } from '../../../ui/screen/Screen';
-import { QueryView } from '../../../ui/state/QueryView';
+import { QueryStatusScreen } from '../../../ui/screen/QueryStatusScreen';
 import { NEW_GUARDIAN, toGuardianChoice } from '../guardians/guardianChoice';
 import { useFamiliesMessages } from '../messages';
 import { AddChildForm } from './AddChildForm';
@@ -14,11 +13,7 @@ function AddSiblingForm({ guardianId }: { guardianId: string }): ReactElement {
   if (query.data) {
     return <AddChildForm primaryGuardian={toGuardianChoice(query.data.guardian)} />;
   }
-  return (
-    <Screen title={t('addChild')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStatusScreen title={t('addChild')} query={query} />;
 }
 
 export function AddChildScreen(): ReactElement {

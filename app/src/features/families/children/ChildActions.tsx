@@ -23,15 +23,24 @@ export function ChildActions({ child }: { child: ChildProfile }): ReactElement {
   const { id: childId, name } = child;
 
   async function confirmArchiving(): Promise<void> {
-    const confirmation = { title: t('archiveChildTitle', { name }), message: t('archiveChildMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: t('archive') })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('archiveChildTitle', { name }),
+      message: t('archiveChildMessage'),
+      confirmLabel: t('archive'),
+    });
+    if (isConfirmed) {
       await write('archiveChild', { childId });
     }
   }
 
   async function confirmDeletion(): Promise<void> {
-    const confirmation = { title: t('deleteChildTitle', { name }), message: t('deleteChildMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: common('delete'), isDestructive: true })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('deleteChildTitle', { name }),
+      message: t('deleteChildMessage'),
+      confirmLabel: common('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await write('deleteChild', { childId });
       goBack();
     }

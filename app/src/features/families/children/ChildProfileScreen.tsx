@@ -10,7 +10,7 @@ import { useSchoolTime } from '../../../session/useSchoolTime';
 import { useAudience } from '../../../session/useSession';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
-import { getVisibleData, QueryView } from '../../../ui/state/QueryView';
+import { getVisibleData, QueryStatus } from '../../../ui/state/QueryView';
 import { ChildAttendanceSection } from '../../absences/ChildAttendanceSection';
 import { ChildEnrolments } from '../../enrolment/ChildEnrolments';
 import { useMarkSubjectSeen } from '../../notifications/useMarkSubjectSeen';
@@ -65,7 +65,7 @@ export function ChildProfileScreen(): ReactElement {
           <ChildAttendanceSection childId={childId} />
         </>
       ) : (
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryStatus query={query} />
       )}
     </Screen>
   );

@@ -20,8 +20,13 @@ function GuardianLinkMenu({ childId, guardian }: { childId: string; guardian: Gu
   const link = { childId, guardianId: guardian.id };
 
   async function confirmUnlinking(): Promise<void> {
-    const confirmation = { title: t('unlinkTitle', { name: guardian.name }), message: t('unlinkMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: t('unlink'), isDestructive: true })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('unlinkTitle', { name: guardian.name }),
+      message: t('unlinkMessage'),
+      confirmLabel: t('unlink'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await write('unlinkGuardian', link);
     }
   }

@@ -1,6 +1,7 @@
 import { guardianInput, type Guardian } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { FormDialog } from '../../../ui/form/FormDialog';
 import { TextField } from '../../../ui/form/TextField';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
@@ -15,6 +16,7 @@ export function EditGuardianDialog({
   onClose: () => void;
 }): ReactElement {
   const t = useGuardiansMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const form = useSchemaForm({
     schema: guardianInput,
@@ -27,11 +29,11 @@ export function EditGuardianDialog({
   return (
     <FormDialog title={t('editGuardian')} form={form} onClose={onClose}>
       <TextField form={form} name="name" kind="name" label={t('guardianName')} />
-      <TextField form={form} name="phone" kind="phone" label={t('phone')} isOptional />
+      <TextField form={form} name="phone" kind="phone" label={common('phone')} isOptional />
       {guardian.loginStatus === 'active' ? (
         <Notice tone="neutral" title={t('loginEmailNotice', { email: guardian.email ?? '' })} />
       ) : (
-        <TextField form={form} name="email" kind="email" label={t('email')} isOptional />
+        <TextField form={form} name="email" kind="email" label={common('email')} isOptional />
       )}
     </FormDialog>
   );

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { Avatar } from '../../../ui/Avatar';
 import { Chips } from '../../../ui/controls/Chips';
@@ -22,6 +23,7 @@ import { useGuardiansMessages } from './messages';
 
 export function FamiliesScreen(): ReactElement {
   const t = useGuardiansMessages();
+  const getSectionLabel = useSectionLabel();
   const familiesText = useFamiliesMessages();
   const common = useCommonMessages();
   const { isWide } = useLayout();
@@ -52,7 +54,7 @@ export function FamiliesScreen(): ReactElement {
         <>
           <SearchInput label={familiesText('searchPeople')} onSearch={setSearch} />
           <Chips
-            label={t('title')}
+            label={getSectionLabel('Families')}
             options={FAMILY_FILTERS.map((value) => ({ value, label: t(value) }))}
             value={filter}
             onChange={setFilter}
@@ -75,7 +77,7 @@ export function FamiliesScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('title')}
+      title={getSectionLabel('Families')}
       width="wide"
       scrolls={false}
       actions={<FamiliesMenu />}

@@ -26,19 +26,25 @@ export function FamilyMenu({ guardian }: { guardian: Guardian }): ReactElement {
       sourceName: guardian.name,
       targetText: joinDetails(target.name, target.email),
     });
-    if (
-      await requestConfirmation({ title: t('mergeTitle'), message, confirmLabel: t('mergeConfirmation') })
-    ) {
+    const isConfirmed = await requestConfirmation({
+      title: t('mergeTitle'),
+      message,
+      confirmLabel: t('mergeConfirmation'),
+    });
+    if (isConfirmed) {
       await write('mergeGuardian', { guardianId: guardian.id, targetGuardianId: target.id });
       setParams({ guardianId: target.id });
     }
   }
 
   async function confirmArchiving(): Promise<void> {
-    const confirmation = { title: t('archiveFamilyTitle'), message: t('archiveFamilyMessage') };
-    if (
-      await requestConfirmation({ ...confirmation, confirmLabel: t('archiveFamily'), isDestructive: true })
-    ) {
+    const isConfirmed = await requestConfirmation({
+      title: t('archiveFamilyTitle'),
+      message: t('archiveFamilyMessage'),
+      confirmLabel: t('archiveFamily'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await write('archiveFamily', { guardianId: guardian.id });
     }
   }

@@ -44,7 +44,7 @@ export function GuardianChoiceFields<Values extends FieldValues>({
         <Stack fills>
           <Text isStrong>{choice.name}</Text>
         </Stack>
-        <Button variant="plain" label={t('change')} onPress={() => setChoice(NEW_GUARDIAN)} />
+        <Button variant="plain" label={common('change')} onPress={() => setChoice(NEW_GUARDIAN)} />
       </Row>
     );
   }
@@ -52,8 +52,8 @@ export function GuardianChoiceFields<Values extends FieldValues>({
     <>
       <Button icon={Search} label={t('chooseExisting')} onPress={() => setIsPickerOpen(true)} />
       <TextField form={form} name={getPath('name')} kind="name" label={t('guardianName')} />
-      <TextField form={form} name={getPath('phone')} kind="phone" label={t('phone')} isOptional />
-      <TextField form={form} name={getPath('email')} kind="email" label={t('email')} isOptional />
+      <TextField form={form} name={getPath('phone')} kind="phone" label={common('phone')} isOptional />
+      <TextField form={form} name={getPath('email')} kind="email" label={common('email')} isOptional />
       {duplicate && (
         <Notice
           tone="warning"

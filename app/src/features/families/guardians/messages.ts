@@ -1,7 +1,6 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useGuardiansMessages = defineMessages('guardians', {
-  title: { en: 'Families', pl: 'Rodziny' },
   family: { en: 'Family', pl: 'Rodzina' },
   current: { en: 'All', pl: 'Wszystkie' },
   withoutLogin: { en: 'No login', pl: 'Bez konta' },
@@ -25,13 +24,10 @@ export const useGuardiansMessages = defineMessages('guardians', {
   removeGuardian: { en: 'Remove guardian', pl: 'Usuń opiekuna' },
   editGuardian: { en: 'Edit guardian', pl: 'Edytuj dane opiekuna' },
   guardianName: { en: 'Guardian’s name', pl: 'Imię i nazwisko opiekuna' },
-  phone: { en: 'Phone', pl: 'Telefon' },
-  email: { en: 'E-mail', pl: 'E-mail' },
   loginEmailNotice: { en: 'Signs in as {{email}}', pl: 'Loguje się adresem {{email}}' },
   noPhone: { en: 'No phone', pl: 'Brak telefonu' },
   noContacts: { en: 'No phone or e-mail', pl: 'Brak telefonu i e-maila' },
   chooseExisting: { en: 'Choose from the list', pl: 'Wybierz z listy' },
-  change: { en: 'Change', pl: 'Zmień' },
   duplicateNotice: {
     en: '{{name}} already has these contact details',
     pl: '{{name}} ma już te dane kontaktowe',

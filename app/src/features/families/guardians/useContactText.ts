@@ -1,10 +1,9 @@
 import type { Guardian } from '@attendance/contract';
-import { formatPhone } from '../../../i18n/useFormatters';
+import { formatPhone, joinLines } from '../../../i18n/useFormatters';
 import { useGuardiansMessages } from './messages';
 
 /** Returns a function that formats a phone number and an e-mail address on separate lines. */
 export function useContactText(): (contacts: Pick<Guardian, 'phone' | 'email'>) => string {
   const t = useGuardiansMessages();
-  return ({ phone, email }) =>
-    [phone && formatPhone(phone), email].filter(Boolean).join('\n') || t('noContacts');
+  return ({ phone, email }) => joinLines(phone && formatPhone(phone), email) || t('noContacts');
 }

@@ -21,8 +21,12 @@ export function useInviteAllGuardians(): () => Promise<void> {
   const t = useGuardiansMessages();
   const inviteGuardians = useInviteGuardians();
   return async () => {
-    const confirmation = { title: t('inviteAll'), message: t('inviteAllMessage') };
-    if (await requestConfirmation({ ...confirmation, confirmLabel: t('sendInvitations') })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('inviteAll'),
+      message: t('inviteAllMessage'),
+      confirmLabel: t('sendInvitations'),
+    });
+    if (isConfirmed) {
       await inviteGuardians();
     }
   };

@@ -7,9 +7,8 @@ import { Section } from '../../../ui/layout/Section';
 import { Stack } from '../../../ui/layout/Stack';
 import { List } from '../../../ui/list/List';
 import { Notice } from '../../../ui/Notice';
-import { ChildClassBadges, hasChildClassBadges } from '../../attendance/ChildClassBadges';
 import { UnreadChanges } from '../../notifications/UnreadChanges';
-import { ClassRow } from '../../timetable/ClassRow';
+import { ChildClassRow } from '../../timetable/ChildClassRow';
 import { arrangeClasses } from './arrangeClasses';
 import { useHomeMessages } from './messages';
 import { NextClassCard } from './NextClassCard';
@@ -18,10 +17,9 @@ interface ClassSectionProps {
   title: string;
   classes: ChildClass[];
   showsDate?: boolean;
-  onOpen: (item: ChildClass) => void;
 }
 
-function ClassSection({ title, classes, showsDate, onOpen }: ClassSectionProps): ReactElement | null {
+function ClassSection({ title, classes, showsDate }: ClassSectionProps): ReactElement | null {
   if (classes.length === 0) {
     return null;
   }
@@ -29,15 +27,7 @@ function ClassSection({ title, classes, showsDate, onOpen }: ClassSectionProps):
     <Section title={title}>
       <List>
         {classes.map((item) => (
-          <ClassRow
-            key={item.id + item.childId}
-            item={item}
-            childName={item.childName}
-            showsDate={showsDate}
-            onPress={() => onOpen(item)}
-          >
-            {hasChildClassBadges(item) && <ChildClassBadges item={item} />}
-          </ClassRow>
+          <ChildClassRow key={item.id + item.childId} item={item} showsDate={showsDate} />
         ))}
       </List>
     </Section>
@@ -52,8 +42,6 @@ export function HomeClasses({ home, children }: { home: Home; children: ReactNod
   const { todayClasses, upcomingClasses, featuredClass } = arrangeClasses(home.classes, now);
   const isOutdated = now.date > home.lastDate;
   const isListed = (item: ChildClass): boolean => item !== featuredClass;
-  const openClass = ({ id, childId }: ChildClass): void =>
-    openScreen('ClassDetail', { classId: id, childId });
 
   return (
     <Stack gap="xl">
@@ -64,21 +52,21 @@ export function HomeClasses({ home, children }: { home: Home; children: ReactNod
           <Notice tone="neutral" icon={CalendarOff} title={t('noClassesToday')} />
         )}
         {featuredClass && (
-          <NextClassCard item={featuredClass} now={now} onPress={() => openClass(featuredClass)} />
+          <NextClassCard
+            item={featuredClass}
+            now={now}
+            onPress={() =>
+              openScreen('ClassDetail', { classId: featuredClass.id, childId: featuredClass.childId })
+            }
+          />
         )}
         {children}
       </Stack>
       <ClassSection
         title={t(featuredClass?.date === now.date ? 'alsoToday' : 'today')}
         classes={todayClasses.filter(isListed)}
-        onOpen={openClass}
       />
-      <ClassSection
-        title={t('nextClasses')}
-        classes={upcomingClasses.filter(isListed)}
-        showsDate
-        onOpen={openClass}
-      />
+      <ClassSection title={t('nextClasses')} classes={upcomingClasses.filter(isListed)} showsDate />
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import type { Home } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Columns } from '../../../ui/layout/Columns';
@@ -67,12 +68,16 @@ function HomeContent({ home }: { home: Home }): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const t = useHomeMessages();
+  const getSectionLabel = useSectionLabel();
   const { formatDate } = useFormatters();
   const today = useSchoolTime().date;
   const query = useApiQuery('getHome', {}, { isPersisted: true });
   return (
-    <Screen title={t('title')} subtitle={capitalizeText(formatDate(today, 'weekdayLong'))} width="wide">
+    <Screen
+      title={getSectionLabel('Home')}
+      subtitle={capitalizeText(formatDate(today, 'weekdayLong'))}
+      width="wide"
+    >
       <QueryView query={query}>{(home) => <HomeContent home={home} />}</QueryView>
     </Screen>
   );

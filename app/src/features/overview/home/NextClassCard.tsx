@@ -2,6 +2,7 @@ import { addDays, type ChildClass, type LocalInstant } from '@attendance/contrac
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { capitalizeText, joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { Icon } from '../../../ui/Icon';
 import { HeroCard } from '../../../ui/layout/Card';
@@ -20,12 +21,13 @@ interface NextClassCardProps {
 
 function useDayText({ date, startsAt }: ChildClass, now: LocalInstant): string {
   const t = useHomeMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   if (date === now.date) {
     return t(startsAt <= now.instant ? 'inProgress' : 'today');
   }
   const dateText = formatDate(date, 'weekdayLong');
-  return date === addDays(now.date, 1) ? joinDetails(t('tomorrow'), dateText) : capitalizeText(dateText);
+  return date === addDays(now.date, 1) ? joinDetails(common('tomorrow'), dateText) : capitalizeText(dateText);
 }
 
 export function NextClassCard({ item, now, onPress }: NextClassCardProps): ReactElement {

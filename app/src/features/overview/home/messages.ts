@@ -1,9 +1,7 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useHomeMessages = defineMessages('home', {
-  title: { en: 'Home', pl: 'Start' },
   today: { en: 'Today', pl: 'Dzisiaj' },
-  tomorrow: { en: 'Tomorrow', pl: 'Jutro' },
   inProgress: { en: 'In progress', pl: 'Trwają teraz' },
   alsoToday: { en: 'Also today', pl: 'Również dzisiaj' },
   noClassesToday: { en: 'No classes today', pl: 'Dzisiaj nie ma zajęć' },

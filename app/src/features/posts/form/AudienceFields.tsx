@@ -2,6 +2,7 @@ import type { PostEditInput } from '@attendance/contract';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { ChipsField } from '../../../ui/form/ChoiceFields';
 import type { SchemaForm } from '../../../ui/form/useSchemaForm';
 import { Stack } from '../../../ui/layout/Stack';
@@ -18,17 +19,18 @@ interface AudienceFieldsProps {
 
 export function AudienceFields({ form, summary }: AudienceFieldsProps): ReactElement {
   const t = usePostFormMessages();
-  const posts = usePostsMessages();
+  const common = useCommonMessages();
+  const postsText = usePostsMessages();
   const audience = useWatch({ control: form.control, name: 'audience' });
   const options = [
-    { value: 'all', label: posts('everyone') },
+    { value: 'all', label: postsText('everyone') },
     { value: 'groups', label: t('chosenGroups') },
   ];
   return (
     <Stack gap="sm">
       <ChipsField form={form} name="audience" label={t('audience')} options={options} />
       {audience === 'groups' && (
-        <GroupSelectField form={form} name="groupIds" label={t('groups')} isMultiple />
+        <GroupSelectField form={form} name="groupIds" label={common('groups')} isMultiple />
       )}
       {summary && (
         <Notice

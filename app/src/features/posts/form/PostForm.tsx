@@ -9,6 +9,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type DefaultValues } from 'react-hook-form';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { UserFacingError } from '../../../i18n/useErrorText';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { ChipsField, SwitchField } from '../../../ui/form/ChoiceFields';
@@ -48,7 +49,8 @@ function buildDefaultValues({ post, initialType = 'news' }: PostFormProps): Defa
 export function PostForm(props: PostFormProps): ReactElement {
   const { post } = props;
   const t = usePostFormMessages();
-  const posts = usePostsMessages();
+  const common = useCommonMessages();
+  const postsText = usePostsMessages();
   const write = useApiWrite();
   const { goBack } = useScreenNavigation();
   const [isUploading, setIsUploading] = useState(false);
@@ -80,20 +82,20 @@ export function PostForm(props: PostFormProps): ReactElement {
     });
   }
 
-  const typeOptions = POST_TYPES.map((value) => ({ value, label: posts(value) }));
+  const typeOptions = POST_TYPES.map((value) => ({ value, label: postsText(value) }));
   return (
     <FormScreen
-      title={post ? t('editPost') : posts('newPost')}
+      title={post ? t('editPost') : postsText('newPost')}
       form={form}
       submitLabel={post ? undefined : t('publish')}
     >
-      {!post && <ChipsField form={form} name="type" label={posts('type')} options={typeOptions} />}
+      {!post && <ChipsField form={form} name="type" label={postsText('type')} options={typeOptions} />}
       <AudienceFields form={form} summary={audienceSummary} />
       <TextField form={form} name="title" label={t('title')} />
       {type === 'event' && (
         <>
           <Columns minColumnWidth={180}>
-            <DateField form={form} name="eventDate" label={t('eventDate')} />
+            <DateField form={form} name="eventDate" label={common('date')} />
             <TimeField form={form} name="eventTime" label={t('eventTime')} isOptional />
           </Columns>
           <TextField form={form} name="eventPlace" label={t('eventPlace')} isOptional />

@@ -2,8 +2,7 @@ import { POST_TYPES } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useScreenParams } from '../../../navigation/useScreenNavigation';
-import { Screen } from '../../../ui/screen/Screen';
-import { QueryView } from '../../../ui/state/QueryView';
+import { QueryStatusScreen } from '../../../ui/screen/QueryStatusScreen';
 import { usePostFormMessages } from './messages';
 import { PostForm } from './PostForm';
 
@@ -19,8 +18,6 @@ export function EditPostScreen(): ReactElement {
   return query.data ? (
     <PostForm post={query.data} />
   ) : (
-    <Screen title={t('editPost')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryStatusScreen title={t('editPost')} query={query} />
   );
 }

@@ -13,7 +13,6 @@ export const usePostFormMessages = defineMessages('postForm', {
   body: { en: 'Text', pl: 'Treść' },
   audience: { en: 'Audience', pl: 'Odbiorcy' },
   chosenGroups: { en: 'Selected groups', pl: 'Wybrane grupy' },
-  groups: { en: 'Groups', pl: 'Grupy' },
   reach: { en: 'Reaches {{recipients}}', pl: 'Dotrze do {{recipients}}' },
   recipients: { en: '{{guardians}} and {{teachers}}', pl: '{{guardians}} i {{teachers}}' },
   guardianCount: {
@@ -32,7 +31,6 @@ export const usePostFormMessages = defineMessages('postForm', {
     en: 'With neither an account nor an e-mail, so tell them yourself: {{unreachableCount}}.',
     pl: 'Bez konta i adresu e-mail, do powiadomienia osobiście: {{unreachableCount}}.',
   },
-  eventDate: { en: 'Date', pl: 'Data' },
   eventTime: { en: 'Time', pl: 'Godzina' },
   eventPlace: { en: 'Place', pl: 'Miejsce' },
   surveyLastDate: { en: 'Last day to answer', pl: 'Ostatni dzień na odpowiedź' },

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Button } from '../../../ui/Button';
 import { IntegerField } from '../../../ui/form/ParsedField';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
@@ -25,6 +26,7 @@ const firstLocationInput = locationInput.shape({ room: roomInput });
 export function LocationsStep({ onNext, onPrevious }: StepProps): ReactElement {
   const t = useSetupMessages();
   const locationText = useLocationsMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const query = useApiQuery('listLocations', {});
   const [isAdding, setIsAdding] = useState(false);
@@ -72,8 +74,8 @@ export function LocationsStep({ onNext, onPrevious }: StepProps): ReactElement {
               />
               <TextField form={form} name="address" label={locationText('address')} />
               <Columns minColumnWidth={140}>
-                <TextField form={form} name="room.name" label={t('roomName')} />
-                <IntegerField form={form} name="room.capacity" label={locationText('capacity')} />
+                <TextField form={form} name="room.name" label={common('room')} />
+                <IntegerField form={form} name="room.capacity" label={common('capacity')} />
               </Columns>
             </Stack>
           )

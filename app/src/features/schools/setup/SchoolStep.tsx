@@ -4,7 +4,7 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
 import { useHasUnsavedChanges } from '../../../ui/form/useHasUnsavedChanges';
-import { QueryView } from '../../../ui/state/QueryView';
+import { QueryStatus } from '../../../ui/state/QueryView';
 import { SchoolFields } from '../SchoolFields';
 import { useSchoolUpdateForm } from '../useSchoolUpdateForm';
 import { StepScreen, type StepProps } from './StepScreen';
@@ -37,7 +37,7 @@ export function SchoolStep({ onNext }: StepProps): ReactElement {
   }
   return (
     <StepScreen step="school" nextButton={null}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryStatus query={query} />
     </StepScreen>
   );
 }

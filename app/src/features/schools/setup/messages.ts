@@ -19,7 +19,6 @@ export const useSetupMessages = defineMessages('setup', {
   },
   locationName: { en: 'Location name', pl: 'Nazwa lokalizacji' },
   locationExample: { en: 'e.g. City centre', pl: 'np. Centrum' },
-  roomName: { en: 'Room', pl: 'Sala' },
   defaultRoomName: { en: 'Main hall', pl: 'Sala główna' },
 
   groupsTitle: { en: 'Groups', pl: 'Grupy' },

@@ -1,6 +1,7 @@
 import { addDays, type ScheduleRange } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { capitalizeText, joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { ListCell } from '../../../ui/list/List';
@@ -25,12 +26,13 @@ export interface AgendaProps<Item> {
 
 function DayHeading({ date, today }: { date: string; today: string }): ReactElement {
   const t = useScheduleMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const year = date.slice(0, 4);
   const dateText = formatDate(date, 'weekdayLong') + (today.startsWith(year) ? '' : ` ${year}`);
   const text = joinDetails(
     date === today && t('today'),
-    date === addDays(today, 1) && t('tomorrow'),
+    date === addDays(today, 1) && common('tomorrow'),
     dateText,
   );
   return (

@@ -1,5 +1,6 @@
 import type { ChildClass } from '@attendance/contract';
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Chips } from '../../../ui/controls/Chips';
 import type { Option } from '../../../ui/controls/option';
 import { useScheduleMessages } from '../messages';
@@ -22,9 +23,10 @@ interface ChildFilterProps {
 
 export function ChildFilter({ options, childId, onChange }: ChildFilterProps): ReactElement | null {
   const t = useScheduleMessages();
+  const common = useCommonMessages();
   return options.length > 1 ? (
     <Chips
-      label={t('child')}
+      label={common('child')}
       options={[{ value: null, label: t('allChildren') }, ...options]}
       value={childId}
       onChange={onChange}

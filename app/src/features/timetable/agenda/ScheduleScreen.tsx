@@ -1,14 +1,12 @@
-import { addDays, getWeekRange, LIMITS, type ChildClass, type ScheduleRange } from '@attendance/contract';
+import { addDays, getWeekRange, LIMITS, type ScheduleRange } from '@attendance/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Button } from '../../../ui/Button';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
-import { ChildClassBadges, hasChildClassBadges } from '../../attendance/ChildClassBadges';
-import { ClassRow } from '../ClassRow';
+import { ChildClassRow } from '../ChildClassRow';
 import { useScheduleMessages } from '../messages';
 import { WeekNavigator } from '../WeekNavigator';
 import { CalendarFeedButton } from './CalendarFeedButton';
@@ -39,19 +37,6 @@ function getRange(period: Period, today: string, weekDate: string): ScheduleRang
     case 'past':
       return { firstDate: addDays(today, -LIMITS.dateRangeDays), lastDate: addDays(today, -1) };
   }
-}
-
-function ChildClassRow({ item }: { item: ChildClass }): ReactElement {
-  const { openScreen } = useScreenNavigation();
-  return (
-    <ClassRow
-      item={item}
-      childName={item.childName}
-      onPress={() => openScreen('ClassDetail', { classId: item.id, childId: item.childId })}
-    >
-      {hasChildClassBadges(item) && <ChildClassBadges item={item} />}
-    </ClassRow>
-  );
 }
 
 export function ScheduleScreen(): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { DateField } from '../../../ui/form/DateField';
 import { FormDialog } from '../../../ui/form/FormDialog';
 import { SelectField } from '../../../ui/form/SelectField';
@@ -15,6 +16,7 @@ import { useDaysOffMessages } from './messages';
 
 export function DayOffDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useDaysOffMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const { data: locations = [] } = useApiQuery('listLocations', {});
   const form = useSchemaForm({
@@ -35,16 +37,16 @@ export function DayOffDialog({ onClose }: { onClose: () => void }): ReactElement
   const locationOptions = locations.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <FormDialog title={t('addDaysOff')} form={form} onClose={onClose}>
-      <TextField form={form} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
+      <TextField form={form} name="name" label={common('name')} placeholder={t('namePlaceholder')} />
       <Columns minColumnWidth={200}>
-        <DateField form={form} name="firstDate" label={t('firstDate')} />
-        <DateField form={form} name="lastDate" label={t('lastDate')} />
+        <DateField form={form} name="firstDate" label={common('firstDate')} />
+        <DateField form={form} name="lastDate" label={common('lastDate')} />
       </Columns>
       <SelectField
         form={form}
         name="locationId"
-        label={t('location')}
-        options={[{ value: null, label: t('wholeSchool') }, ...locationOptions]}
+        label={common('location')}
+        options={[{ value: null, label: common('wholeSchool') }, ...locationOptions]}
       />
       <CancellationNotice classCount={preview.data?.classCount ?? 0} />
     </FormDialog>

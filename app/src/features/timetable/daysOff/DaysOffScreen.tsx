@@ -27,7 +27,7 @@ function DeleteDayOffButton({ dayOff: { id: dayOffId, name } }: { dayOff: DayOff
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('deleteTitle', { name }),
+      title: common('deleteTitle', { name }),
       message: t('deleteMessage'),
       confirmLabel: common('delete'),
       isDestructive: true,

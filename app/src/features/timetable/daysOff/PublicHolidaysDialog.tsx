@@ -2,6 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useLanguage } from '../../../i18n/defineMessages';
 import { capitalizeText, joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { Button } from '../../../ui/Button';
@@ -16,6 +17,7 @@ import { useDaysOffMessages } from './messages';
 
 export function PublicHolidaysDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useDaysOffMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const write = useApiWrite();
   const query = useApiQuery('listPublicHolidays', { language: useLanguage() });
@@ -56,7 +58,7 @@ export function PublicHolidaysDialog({ onClose }: { onClose: () => void }): Reac
           ) : (
             <List>
               <CheckRow
-                label={t('selectAll')}
+                label={common('selectAll')}
                 isChecked={selectedHolidays.length === openHolidays.length}
                 onChange={(isChecked) =>
                   setSelectedDates(isChecked ? openHolidays.map(({ date }) => date) : [])

@@ -8,12 +8,7 @@ export const useDaysOffMessages = defineMessages('daysOff', {
     en: 'Close the school or one location for a holiday or a break. Its classes are cancelled for you.',
     pl: 'Zamknij szkołę lub jedną lokalizację na święto albo ferie. Zajęcia zostaną odwołane automatycznie.',
   },
-  name: { en: 'Name', pl: 'Nazwa' },
   namePlaceholder: { en: 'Winter break', pl: 'Ferie zimowe' },
-  firstDate: { en: 'First day', pl: 'Pierwszy dzień' },
-  lastDate: { en: 'Last day', pl: 'Ostatni dzień' },
-  location: { en: 'Location', pl: 'Lokalizacja' },
-  wholeSchool: { en: 'Whole school', pl: 'Cała szkoła' },
   cancelledCount: {
     en: { one: '{{count}} class will be cancelled', other: '{{count}} classes will be cancelled' },
     pl: {
@@ -39,9 +34,7 @@ export const useDaysOffMessages = defineMessages('daysOff', {
     en: 'All holidays of the next 12 months are days off',
     pl: 'Wszystkie święta w najbliższych 12 miesiącach są już wolne',
   },
-  selectAll: { en: 'Select all', pl: 'Zaznacz wszystkie' },
   deleteDayOff: { en: 'Delete: {{name}}', pl: 'Usuń: {{name}}' },
-  deleteTitle: { en: 'Delete “{{name}}”?', pl: 'Usunąć „{{name}}”?' },
   deleteMessage: {
     en: 'Upcoming classes on these days will take place again, and families will be notified.',
     pl: 'Nadchodzące zajęcia w tych dniach znów się odbędą, a rodzice dostaną powiadomienie.',

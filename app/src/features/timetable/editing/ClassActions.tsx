@@ -23,7 +23,12 @@ export function ClassActions({ item }: { item: ManagedClass }): ReactElement {
 
   async function confirmRestoration(): Promise<void> {
     const message = hasEnded ? undefined : t('notificationHint');
-    if (await requestConfirmation({ title: t('restoreTitle'), message, confirmLabel: t('restore') })) {
+    const isConfirmed = await requestConfirmation({
+      title: t('restoreTitle'),
+      message,
+      confirmLabel: t('restore'),
+    });
+    if (isConfirmed) {
       await runWithClashConfirmation((allowsClashes) =>
         write('restoreClass', { classId: item.id, allowsClashes }),
       );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { FilterSelect } from '../../../ui/controls/FilterSelect';
 import { spacing } from '../../../ui/theme/tokens';
 import { useGroupOptions } from '../../groups/useGroupOptions';
-import { useScheduleMessages } from '../messages';
 import { listRoomOptions } from '../roomOptions';
 
 export type TimetableFilter = Partial<Record<'locationId' | 'roomId' | 'teacherId' | 'groupId', string>>;
@@ -16,7 +16,7 @@ interface TimetableFiltersProps {
 }
 
 export function TimetableFilters({ filter, onChange }: TimetableFiltersProps): ReactElement {
-  const t = useScheduleMessages();
+  const common = useCommonMessages();
   const { data: locations = [] } = useApiQuery('listLocations', {});
   const { data: teachers = [] } = useApiQuery('listTeachers', {});
   const groupOptions = useGroupOptions();
@@ -24,25 +24,25 @@ export function TimetableFilters({ filter, onChange }: TimetableFiltersProps): R
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: spacing.sm }}>
       <FilterSelect
-        label={t('group')}
+        label={common('group')}
         options={groupOptions}
         value={groupId}
         onChange={(id) => onChange({ groupId: id ?? undefined })}
       />
       <FilterSelect
-        label={t('teacher')}
+        label={common('teacher')}
         options={teachers.map(({ id, name }) => ({ value: id, label: name }))}
         value={teacherId}
         onChange={(id) => onChange({ teacherId: id ?? undefined })}
       />
       <FilterSelect
-        label={t('location')}
+        label={common('location')}
         options={locations.map(({ id, name }) => ({ value: id, label: name }))}
         value={locationId}
         onChange={(id) => onChange({ locationId: id ?? undefined, roomId: undefined })}
       />
       <FilterSelect
-        label={t('room')}
+        label={common('room')}
         options={listRoomOptions(locations.filter(({ id }) => !locationId || id === locationId))}
         value={roomId}
         onChange={(id) => onChange({ roomId: id ?? undefined })}
