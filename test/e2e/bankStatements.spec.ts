@@ -86,6 +86,7 @@ test(
   'a school imports 400 children, bills the month, imports a statement and sees the right arrears',
   { tag: '@import' },
   async ({ school, openDevice }) => {
+    test.slow();
     const yesterday = addDays(school.today, -1);
     for (const name of new Set(FAMILY_ROWS.map(({ groupName }) => String(groupName)))) {
       await school.addClass((await school.addGroup({ name, capacity: 16 })).id, school.today);

@@ -54,7 +54,6 @@ const TRANSFER_WARNINGS = [
   'deferred',
   'voided',
 ] as const;
-export type TransferWarning = (typeof TRANSFER_WARNINGS)[number];
 
 export const TRANSFER_VIEWS = ['unassigned', 'assigned', 'ignored'] as const;
 export type TransferView = (typeof TRANSFER_VIEWS)[number];

@@ -18,7 +18,7 @@ export const exportInput = object({
 });
 export type ExportInput = Infer<typeof exportInput>;
 
-export const periodExportInput = exportInput
+const periodExportInput = exportInput
   .shape({ firstDate: field.date, lastDate: field.date })
   .test(createDateRangeRule('firstDate', 'lastDate'));
 export type PeriodExportInput = Infer<typeof periodExportInput>;

@@ -13,7 +13,7 @@ export const useExportsMessages = defineMessages('exports', {
   exportSection: { en: 'Export', pl: 'Eksport' },
   exportSectionHint: {
     en: 'To Excel or CSV. Each export is noted in the audit log.',
-    pl: 'Do Excela lub CSV. Każdy eksport zapisujemy w dzienniku zdarzeń.',
+    pl: 'Do Excela lub CSV. Każdy eksport zapisujemy w dzienniku zmian.',
   },
   exportFamilies: { en: 'Families', pl: 'Rodziny' },
   exportFamiliesHint: {

@@ -67,6 +67,7 @@ export function TransfersScreen(): ReactElement {
       }
     >
       <PagedList
+        key={view}
         query={query}
         getKey={({ id }) => id}
         empty={

@@ -3,7 +3,7 @@ export type ColumnType = 'text' | 'date' | 'amount' | 'integer' | 'decimal';
 /** A date is YYYY-MM-DD text, and an amount is integer grosze. */
 export type OutputValue = string | number | null;
 
-export interface SheetColumn {
+interface SheetColumn {
   heading: string;
   type: ColumnType;
   /** In characters. */
