@@ -75,6 +75,7 @@ export function createTestDevice(serverUrl: string) {
     const stores = createUserStores(services, session.store.getState().account!.id);
     const { queryClient, persistOptions } = stores;
     queryClient.mount();
+    stores.watchMemberships();
     const stopQueue = stores.queue.start();
     await persistQueryClientRestore({
       queryClient,

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 import { useServices } from '../services';
 import { useCaller } from '../session/useSession';
-import { isConnectionError } from './apiError';
+import { hasErrorCode, isConnectionError } from './apiError';
 
 type ApiWrite = <Name extends RouteName>(
   name: Name,
@@ -24,14 +24,15 @@ export function useApiWrite(): ApiWrite {
       const signature = JSON.stringify([name, args, upload?.length]);
       const idempotencyKey = unansweredKeys.current.get(signature) ?? platform.generateId();
       unansweredKeys.current.set(signature, idempotencyKey);
-      let isAnswered = true;
+      let isOutcomeKnown = true;
       try {
         return await callApi(name, args, { caller, idempotencyKey, upload });
       } catch (error) {
-        isAnswered = !isConnectionError(error);
+        // The server reports an internal error also when its connection is cut during the commit.
+        isOutcomeKnown = !isConnectionError(error) && !hasErrorCode(error, 'internal_error');
         throw error;
       } finally {
-        if (isAnswered) {
+        if (isOutcomeKnown) {
           unansweredKeys.current.delete(signature);
           void queryClient.invalidateQueries();
         }

@@ -1,6 +1,7 @@
 import { ROLES, SETUP_STEP_COUNT } from '@attendance/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactElement } from 'react';
+import { SyncBanner } from '../features/attendance/sync/SyncBanner';
 import { useAudience, useMembership } from '../session/useSession';
 import { ScreenChromeContext, type ScreenChrome } from '../ui/screen/screenChrome';
 import { useLayout } from '../ui/theme/useLayout';
@@ -24,7 +25,12 @@ const ALL_SCREENS: ScreenDefinition[] = [
   { name: 'More', path: 'more', audiences: ROLES, getComponent: () => MoreScreen },
 ];
 
-const USER_CHROME: ScreenChrome = { rootScreenNames: ['SchoolPicker'], tabScreenNames: [] };
+const USER_CHROME: ScreenChrome = {
+  rootScreenNames: ['SchoolPicker'],
+  tabScreenNames: [],
+  // A teacher whose last membership has ended can still have unsent or refused marks.
+  banners: <SyncBanner />,
+};
 
 function useScreens(): { tabScreens: ScreenDefinition[]; stackScreens: ScreenDefinition[] } {
   const audience = useAudience();

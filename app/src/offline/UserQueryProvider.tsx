@@ -18,6 +18,7 @@ export function UserQueryProvider({ children }: { children: ReactNode }): ReactE
     stores.drafts.restore().catch(console.warn);
     return stores.queue.start();
   }, [stores, userId]);
+  useEffect(() => stores.watchMemberships(), [stores]);
 
   return (
     <PersistQueryClientProvider

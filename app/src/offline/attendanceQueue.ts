@@ -32,14 +32,16 @@ export class AttendanceQueue {
   private readonly services: Services;
   private readonly queryClient: QueryClient;
   private readonly userId: string;
+  private readonly storeCache: () => Promise<void>;
   private readonly journal: Journal;
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private isRunning = false;
 
-  constructor(services: Services, queryClient: QueryClient, userId: string) {
+  constructor(services: Services, queryClient: QueryClient, userId: string, storeCache: () => Promise<void>) {
     this.services = services;
     this.queryClient = queryClient;
     this.userId = userId;
+    this.storeCache = storeCache;
     this.journal = new Journal(services.platform.storage, userId);
   }
 
@@ -67,6 +69,7 @@ export class AttendanceQueue {
       unsentMarks: marks,
       refusedMarks: [],
     };
+    platform.requestPersistentStorage?.().catch(console.warn);
     return this.updateJournal(() => this.journal.addRecord(record, childNames));
   }
 
@@ -120,13 +123,14 @@ export class AttendanceQueue {
 
   private async deliverRecord(record: JournalRecord): Promise<void> {
     const refusedMarks = await sendRecord(this.services.callApi, this.userId, record);
-    // The record overlays the cached rosters, so it stays until they have been refetched.
+    // The record overlays the cached rosters, so it stays until they have been refetched and stored.
     // A fetch already in flight may have read them before the marks were stored.
     await this.queryClient.cancelQueries({ type: 'active' });
     await this.queryClient.invalidateQueries();
     if (!onlineManager.isOnline()) {
       throw new ApiError('offline');
     }
+    await this.storeCache();
     await this.updateJournal(() =>
       refusedMarks.length > 0
         ? this.journal.storeRefusals(record, refusedMarks)

@@ -1,9 +1,14 @@
 import type { Account } from '@attendance/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import {
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import { createStore, type StoreApi } from 'zustand';
 import type { Caller } from '../api/apiClient';
+import { hasErrorCode } from '../api/apiError';
 import { PERSISTED_QUERY_LIFETIME_MS } from '../api/useApiQuery';
 import type { Services } from '../services';
 import { getCacheKeyPrefix } from '../session/storageKeys';
@@ -24,21 +29,41 @@ export interface UserStores {
   storedRouteNames: StoreApi<string[]>;
   queue: AttendanceQueue;
   drafts: AttendanceDrafts;
+  /** Drops a membership's cached queries when it ends. Returns the function that stops watching. */
+  watchMemberships: () => () => void;
 }
 
 function listRouteNames({ clientState }: PersistedClient): string[] {
   return clientState.queries.map(({ queryKey }) => String(queryKey[0]));
 }
 
+function hasEndedMembership({ queryKey }: Query, account: Account | null): boolean {
+  const membershipId = (queryKey[2] as Caller | undefined)?.membershipId;
+  return Boolean(membershipId) && !account?.memberships.some(({ id }) => id === membershipId);
+}
+
 /** The library's default keeps only successful queries, which drops cached data after one failed refetch. */
-function shouldStoreQuery({ meta, state, queryKey }: Query, account: Account | null): boolean {
-  if (meta?.isPersisted !== true || state.data === undefined) {
+function shouldStoreQuery(query: Query, account: Account | null): boolean {
+  const { meta, state } = query;
+  if (meta?.isPersisted !== true || state.data === undefined || hasEndedMembership(query, account)) {
     return false;
   }
-  const { membershipId } = queryKey[2] as Caller;
-  const hasAccess =
-    membershipId === null || Boolean(account?.memberships.some(({ id }) => id === membershipId));
-  return hasAccess && Date.now() - state.dataUpdatedAt < PERSISTED_QUERY_LIFETIME_MS;
+  return Date.now() - state.dataUpdatedAt < PERSISTED_QUERY_LIFETIME_MS;
+}
+
+function createQueryClient(): QueryClient {
+  const queryCache = new QueryCache({
+    onError: (error, query) => {
+      // What the server now refuses must not reappear offline.
+      if (query.meta?.isPersisted && hasErrorCode(error, 'not_found', 'forbidden')) {
+        query.setState({ data: undefined });
+      }
+    },
+  });
+  return new QueryClient({
+    queryCache,
+    defaultOptions: { queries: { retry: false, staleTime: STALE_TIME_MS } },
+  });
 }
 
 function createPersistOptions(
@@ -84,15 +109,26 @@ function createPersistOptions(
 }
 
 export function createUserStores(services: Services, userId: string): UserStores {
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { retry: false, staleTime: STALE_TIME_MS } },
-  });
+  const queryClient = createQueryClient();
   const storedRouteNames = createStore<string[]>(() => []);
+
+  /** Uses a new persister, whose first write is not throttled. */
+  function storeCacheImmediately(): Promise<void> {
+    return persistQueryClientSave({
+      queryClient,
+      ...createPersistOptions(services, userId, storedRouteNames),
+    });
+  }
+
   return {
     queryClient,
     persistOptions: createPersistOptions(services, userId, storedRouteNames),
     storedRouteNames,
-    queue: new AttendanceQueue(services, queryClient, userId),
+    queue: new AttendanceQueue(services, queryClient, userId, storeCacheImmediately),
     drafts: new AttendanceDrafts(services.platform.storage, userId),
+    watchMemberships: () =>
+      services.session.store.subscribe(({ account }) =>
+        queryClient.removeQueries({ predicate: (query) => hasEndedMembership(query, account) }),
+      ),
   };
 }

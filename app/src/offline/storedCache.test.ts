@@ -1,13 +1,15 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { expect, test } from 'vitest';
-import { createTeacherDeviceScenario } from '../../../test/support/teacherDeviceScenario';
+import { createTeacherDeviceScenario, waitUntilAnswered } from '../../../test/support/teacherDeviceScenario';
 import { startTestServer } from '../../../test/support/testServer';
 import { defineApiQuery } from '../api/useApiQuery';
 
 const server = await startTestServer();
 
 async function createPrefetchedScenario() {
-  const { teacher, device, app } = await createTeacherDeviceScenario(server);
+  const scenario = await createTeacherDeviceScenario(server);
+  const { teacher, device, app } = scenario;
   const { queryClient, persistOptions } = app;
   const caller = { userId: teacher.userId, membershipId: teacher.membershipId, previewGuardianId: null };
   const rostersQuery = defineApiQuery(app.callApi, ['listTeacherRosters', {}, caller], true);
@@ -20,7 +22,7 @@ async function createPrefetchedScenario() {
     return (await device.launchApp()).queryClient.getQueryData(rostersQuery.queryKey);
   }
 
-  return { teacher, device, app, storeCache, readRostersAfterRestart };
+  return { ...scenario, caller, rostersQuery, storeCache, readRostersAfterRestart };
 }
 
 test('the rosters stay on the device after a failed refetch', async () => {
@@ -55,4 +57,38 @@ test.each([
   await storeCache();
 
   expect(app.storedRouteNames.getState()).toEqual(routeNames);
+});
+
+test('the end of a membership removes its queries without waiting for another request', async () => {
+  const { admin, teacher, app, rostersQuery } = await createPrefetchedScenario();
+  await server.call(admin, 'revokeRole', { membershipId: teacher.membershipId });
+
+  await app.session.reloadAccount();
+
+  expect(app.queryClient.getQueryData(rostersQuery.queryKey)).toBeUndefined();
+});
+
+test('a participant list leaves the device once the server refuses it', async () => {
+  const { groupId, caller, device, app, storeCache } = await createPrefetchedScenario();
+  const participantsQuery = defineApiQuery(app.callApi, ['getParticipants', { groupId }, caller], true);
+  await app.queryClient.fetchQuery(participantsQuery);
+  await server.db.updateTable('groups').set({ teacherId: null }).where('id', '=', groupId).execute();
+
+  await app.queryClient.refetchQueries();
+  await storeCache();
+
+  expect((await device.launchApp()).queryClient.getQueryData(participantsQuery.queryKey)).toBeUndefined();
+});
+
+test('a restart right after the marks are sent shows them in the stored roster', async () => {
+  const { device, app, rostersQuery, buildMark, saveOnDevice } = await createPrefetchedScenario();
+  new QueryObserver(app.queryClient, rostersQuery).subscribe(() => undefined);
+  await saveOnDevice([buildMark('absent')]);
+  await waitUntilAnswered(app);
+
+  app.terminate();
+
+  expect((await device.launchApp()).queryClient.getQueryData(rostersQuery.queryKey)).toMatchObject({
+    rosters: [{ entries: [{ status: 'absent' }] }],
+  });
 });

@@ -18,6 +18,12 @@ export interface RefreshTokenStore {
   write(token: string | null): Promise<void>;
 }
 
+/** Tells the other tabs who is signed in. `null` is nobody. */
+export interface SessionChannel {
+  publishUserId(userId: string | null): void;
+  subscribeToUserId(listener: (userId: string | null) => void): void;
+}
+
 export interface DeviceLocale {
   languageTags: readonly string[];
   timeZone: string;
@@ -64,7 +70,13 @@ export interface Platform {
   deviceName: string;
   locale: DeviceLocale;
   storage: KeyValueStorage;
+  /** Asks a browser not to evict `storage`. A phone never does. */
+  requestPersistentStorage?: () => Promise<unknown>;
   refreshTokens: RefreshTokenStore;
+  /** A phone has no tabs, and so no channel. */
+  sessionChannel?: SessionChannel;
+  /** Deletes what a user leaves on a phone outside `storage`: exported or picked files, and notifications. */
+  deleteUserData?: () => Promise<void>;
   notifier: Notifier;
   monitor: Monitor;
   externalPages: ExternalPages;
@@ -80,7 +92,7 @@ export interface Platform {
   prepareQrDecoder(): Promise<void>;
   playSelectionFeedback(): void;
   applyAppearance(appearance: SystemAppearance): void;
-  /** Runs `action` while no other instance of the app, such as another tab, holds `lockName`. */
+  /** Runs `action` while no other action, in this tab or another, holds `lockName`. */
   runExclusively<Result>(lockName: string, action: () => Promise<Result>): Promise<Result>;
   subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
 }

@@ -1,8 +1,11 @@
 import { HOUR_MS } from '@attendance/contract';
-import { expect, test } from 'vitest';
+import { setTimeout as delay } from 'node:timers/promises';
+import { expect, test, vi } from 'vitest';
 import { FIXTURE_PASSWORD } from '../../../dev/fixtures/userFixture';
 import { createMemoryStorage, createMemoryTokenStore } from '../../../test/support/memoryPlatform';
 import { startTestServer } from '../../../test/support/testServer';
+import { createSessionChannel } from '../platform/browser/sessionChannel';
+import { createProcessLocks } from '../platform/phone/processLocks';
 import type { Platform } from '../platform/platform';
 import { createServices } from '../services';
 import { getCacheKeyPrefix } from './storageKeys';
@@ -16,7 +19,7 @@ async function createSignedInDevice() {
     serverUrl: server.url,
     storage: createMemoryStorage(),
     refreshTokens: createMemoryTokenStore(),
-    runExclusively: (_lockName, action) => action(),
+    runExclusively: createProcessLocks(),
     fetch: (url, init) => {
       network.paths.push(new URL(url).pathname);
       return network.isConnected ? fetch(url, init) : Promise.reject(new TypeError('Failed to fetch'));
@@ -93,4 +96,50 @@ test("a request created for one user is never sent with the next user's token", 
   await expect(listLocations()).rejects.toMatchObject({ code: 'unauthenticated' });
 
   expect(network.paths).not.toContain('/api/locations');
+});
+
+test("a slow sign-out does not delete the next sign-in's token", async () => {
+  const { admin, platform, session } = await createSignedInDevice();
+  const slowSignOut = delay(500, new Response(null, { status: 204 }));
+  vi.spyOn(platform, 'fetch').mockReturnValueOnce(slowSignOut);
+  await session.signOut();
+
+  await session.signIn({ email: admin.email, password: FIXTURE_PASSWORD });
+  await slowSignOut;
+  await session.reloadAccount();
+
+  expect(await platform.refreshTokens.read()).not.toBeNull();
+});
+
+test('signing out while a refreshed token is being stored stays signed out', async () => {
+  const { platform, session, listLocations } = await createSignedInDevice();
+  vi.spyOn(platform.refreshTokens, 'write').mockImplementationOnce(() => session.signOut());
+  server.clock.advanceBy(HOUR_MS);
+
+  await expect(listLocations()).rejects.toMatchObject({ code: 'unauthenticated' });
+
+  expect(session.store.getState().account).toBeNull();
+});
+
+test('signing out offline signs out the other tabs', async () => {
+  const { network, platform } = await createSignedInDevice();
+  const firstTab = createServices({ ...platform, sessionChannel: createSessionChannel() });
+  const secondTab = createServices({ ...platform, sessionChannel: createSessionChannel() });
+  await Promise.all([firstTab.session.restore(), secondTab.session.restore()]);
+  network.isConnected = false;
+
+  await firstTab.session.signOut();
+
+  await expect.poll(() => secondTab.session.store.getState().account).toBeNull();
+});
+
+test('signing in deletes the cache that another user left', async () => {
+  const { admin, platform } = await createSignedInDevice();
+  const cacheKey = `${getCacheKeyPrefix(admin.userId)}queries`;
+  await platform.storage.setItem(cacheKey, '{}');
+  const nextUser = (await server.createSchool()).admin;
+
+  await createServices(platform).session.signIn({ email: nextUser.email, password: FIXTURE_PASSWORD });
+
+  expect(await platform.storage.getItem(cacheKey)).toBeNull();
 });

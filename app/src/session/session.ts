@@ -6,11 +6,14 @@ import type { SendRequest } from '../api/transport';
 import { readJson, writeJson } from '../platform/jsonStorage';
 import type { Platform } from '../platform/platform';
 import { applyAccount, createSessionStore, SIGNED_OUT_STATE, type SessionState } from './sessionStore';
-import { getCacheKeyPrefix, PENDING_SIGN_OUT_KEY, SESSION_KEY } from './storageKeys';
+import { CACHE_KEY_PREFIX, getCacheKeyPrefix, PENDING_SIGN_OUT_KEY, SESSION_KEY } from './storageKeys';
 
 const TOKEN_LOCK_NAME = 'refreshToken';
 
-type SessionPlatform = Pick<Platform, 'storage' | 'refreshTokens' | 'deviceName' | 'runExclusively'>;
+type SessionPlatform = Pick<
+  Platform,
+  'storage' | 'refreshTokens' | 'deviceName' | 'runExclusively' | 'sessionChannel' | 'deleteUserData'
+>;
 
 /** Owns the tokens and the signed-in account. Only the server's refusal, never its absence, ends it. */
 export class Session implements Authenticator {
@@ -26,7 +29,12 @@ export class Session implements Authenticator {
   }
 
   async restore(): Promise<void> {
-    const { storage } = this.platform;
+    const { storage, sessionChannel } = this.platform;
+    sessionChannel?.subscribeToUserId((userId) => {
+      if (userId !== this.getUserId()) {
+        this.clearLocalSession().catch(console.warn);
+      }
+    });
     this.store.setState((await readJson<SessionState>(storage, SESSION_KEY)) ?? SIGNED_OUT_STATE);
     this.store.subscribe((state) => {
       if (state.account) {
@@ -45,20 +53,14 @@ export class Session implements Authenticator {
 
   /** Works offline: a stored flag blocks refreshes until the server has revoked the session. */
   async signOut(): Promise<void> {
+    this.platform.sessionChannel?.publishUserId(null);
     await this.clearLocalSession();
     await writeJson(this.platform.storage, PENDING_SIGN_OUT_KEY, true);
     this.completePendingSignOut().catch(() => undefined);
   }
 
   completePendingSignOut(): Promise<void> {
-    const { storage, refreshTokens } = this.platform;
-    return this.platform.runExclusively(TOKEN_LOCK_NAME, async () => {
-      if (await storage.getItem(PENDING_SIGN_OUT_KEY)) {
-        await this.sendRequest('signOut', { refreshToken: await refreshTokens.read() });
-        await refreshTokens.write(null);
-        await storage.removeItem(PENDING_SIGN_OUT_KEY);
-      }
-    });
+    return this.platform.runExclusively(TOKEN_LOCK_NAME, () => this.sendPendingSignOut());
   }
 
   selectMembership(membershipId: string): void {
@@ -108,13 +110,29 @@ export class Session implements Authenticator {
       device: Pick<ApiArgs<'signIn'>, 'deviceName' | 'refreshTransport'>,
     ) => Promise<SessionGrant>,
   ): Promise<void> {
-    const { deviceName, refreshTokens } = this.platform;
-    await this.completePendingSignOut();
-    await this.applyGrant(await requestGrant({ deviceName, refreshTransport: refreshTokens.transport }));
+    const { deviceName, refreshTokens, sessionChannel } = this.platform;
+    // Without the lock, a late reply to an earlier refresh or sign-out would replace the new token.
+    await this.platform.runExclusively(TOKEN_LOCK_NAME, async () => {
+      await this.sendPendingSignOut();
+      const grant = await requestGrant({ deviceName, refreshTransport: refreshTokens.transport });
+      await refreshTokens.write(grant.refreshToken);
+      sessionChannel?.publishUserId(grant.account.id);
+      this.applyGrant(grant);
+      await this.deleteOtherUsersCaches(grant.account.id);
+    });
   }
 
-  private async applyGrant({ accessToken, refreshToken, account }: SessionGrant): Promise<void> {
-    await this.platform.refreshTokens.write(refreshToken);
+  /** The caller holds the token lock. */
+  private async sendPendingSignOut(): Promise<void> {
+    const { storage, refreshTokens } = this.platform;
+    if (await storage.getItem(PENDING_SIGN_OUT_KEY)) {
+      await this.sendRequest('signOut', { refreshToken: await refreshTokens.read() });
+      await refreshTokens.write(null);
+      await storage.removeItem(PENDING_SIGN_OUT_KEY);
+    }
+  }
+
+  private applyGrant({ accessToken, account }: SessionGrant): void {
     this.accessToken = accessToken;
     this.store.setState((state) => applyAccount(state, account));
   }
@@ -125,7 +143,9 @@ export class Session implements Authenticator {
       return null;
     }
     try {
-      return await this.sendRequest('refreshSession', { refreshToken: await refreshTokens.read() });
+      const grant = await this.sendRequest('refreshSession', { refreshToken: await refreshTokens.read() });
+      await refreshTokens.write(grant.refreshToken);
+      return grant;
     } catch (error) {
       if (hasErrorCode(error, 'unauthenticated')) {
         return null;
@@ -136,9 +156,9 @@ export class Session implements Authenticator {
 
   private async refreshTokens(): Promise<void> {
     const grant = await this.requestRefresh();
-    // Tabs share the cookie, and another tab may have signed in as someone else.
+    // Meanwhile the user may have signed out, or another tab may have signed in as someone else.
     if (grant && grant.account.id === this.getUserId()) {
-      await this.applyGrant(grant);
+      this.applyGrant(grant);
     } else {
       await this.clearLocalSession();
     }
@@ -156,7 +176,20 @@ export class Session implements Authenticator {
     if (storedSession?.account?.id === userId) {
       await storage.removeItem(SESSION_KEY);
     }
-    const cacheKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(getCacheKeyPrefix(userId)));
-    await Promise.all(cacheKeys.map((key) => storage.removeItem(key)));
+    await this.deleteStoredItems((key) => key.startsWith(getCacheKeyPrefix(userId)));
+    await this.platform.deleteUserData?.().catch(console.warn);
+  }
+
+  /** Another user's cache remains when their sign-out was interrupted, or a sign-in replaced their session. */
+  private deleteOtherUsersCaches(userId: string): Promise<void> {
+    return this.deleteStoredItems(
+      (key) => key.startsWith(CACHE_KEY_PREFIX) && !key.startsWith(getCacheKeyPrefix(userId)),
+    );
+  }
+
+  private async deleteStoredItems(matchesKey: (key: string) => boolean): Promise<void> {
+    const { storage } = this.platform;
+    const keys = (await storage.getAllKeys()).filter(matchesKey);
+    await Promise.all(keys.map((key) => storage.removeItem(key)));
   }
 }

@@ -4,6 +4,7 @@ import { EmbeddedDocument } from './EmbeddedDocument';
 import { browserFiles } from './files';
 import { createBrowserMonitor } from './monitor';
 import { createBrowserNotifier } from './notifier';
+import { createSessionChannel } from './sessionChannel';
 
 const indexedDbStorage: KeyValueStorage = {
   getItem: async (key) => (await get<string>(key)) ?? null,
@@ -45,6 +46,8 @@ export function createBrowserPlatform(serverUrl: string): Platform {
     deviceName: getDeviceName(),
     locale: { languageTags: navigator.languages, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
     storage: indexedDbStorage,
+    requestPersistentStorage: async () => navigator.storage.persist(),
+    sessionChannel: createSessionChannel(),
     refreshTokens: { transport: 'cookie', read: () => Promise.resolve(null), write: () => Promise.resolve() },
     notifier: createBrowserNotifier(),
     monitor: createBrowserMonitor(serverUrl),

@@ -5,6 +5,7 @@ import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { selectionAsync } from 'expo-haptics';
+import { dismissAllNotificationsAsync } from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { setStatusBarStyle } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -12,8 +13,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import 'intl-pluralrules';
 import { Linking } from 'react-native';
 import type { Platform, RefreshTokenStore } from '../platform';
-import { phoneFiles } from './files';
+import { deleteCachedFiles, phoneFiles } from './files';
 import { createPhoneNotifier } from './notifier';
+import { createProcessLocks } from './processLocks';
 
 const REFRESH_TOKEN_KEY = 'refreshToken';
 
@@ -44,6 +46,10 @@ export function createPhonePlatform(
     deviceName: modelName ?? '',
     storage: AsyncStorage,
     refreshTokens: secureTokenStore,
+    async deleteUserData(): Promise<void> {
+      deleteCachedFiles();
+      await dismissAllNotificationsAsync();
+    },
     notifier: createPhoneNotifier(),
     files: phoneFiles,
     fetch: (url, init) => fetch(url, init),
@@ -56,7 +62,7 @@ export function createPhonePlatform(
       setStatusBarStyle(isDark ? 'light' : 'dark');
       void setBackgroundColorAsync(backgroundColor);
     },
-    runExclusively: (_lockName, action) => action(),
+    runExclusively: createProcessLocks(),
     subscribeToNetwork: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };

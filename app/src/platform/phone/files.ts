@@ -1,9 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { DeviceFiles, PickedFile } from '../platform';
+
+const EXPORT_DIRECTORY_NAME = 'Exports';
+// The pickers copy each chosen file into these.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker'];
+
+export function deleteCachedFiles(): void {
+  for (const name of [EXPORT_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) {
+      directory.delete();
+    }
+  }
+}
 
 function toPickedFile(uri: string, name: string | null | undefined): PickedFile {
   const file = new File(uri);
@@ -26,8 +39,8 @@ export const phoneFiles: DeviceFiles = {
     return asset ? toPickedFile(asset.uri, asset.fileName) : null;
   },
   async saveFile({ fileName = 'download', bytes, contentType }): Promise<void> {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
+    file.create({ overwrite: true, intermediates: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType });
   },

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
+import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
@@ -22,7 +23,10 @@ jest.mock('react-native-inappbrowser-reborn');
 jest.mock('expo-secure-store');
 jest.mock('expo-sharing');
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+}));
 
 const SERVER_URL = 'https://school.example.com';
 const PAYMENT_URL = 'https://pay.example.com/1';
@@ -101,6 +105,21 @@ test('a saved file is offered in the share sheet under its name', async () => {
   });
 
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/rodziny\.csv$/), { mimeType: 'text/csv' });
+});
+
+test('a saved file is deleted with the user data', async () => {
+  const platform = createPlatform();
+  await platform.files.saveFile({
+    fileName: 'rodziny.csv',
+    contentType: 'text/csv',
+    bytes: new Uint8Array([65]),
+  });
+  const savedFile = new File(jest.mocked(shareAsync).mock.lastCall![0]);
+  expect(savedFile.exists).toBe(true);
+
+  await platform.deleteUserData!();
+
+  expect(savedFile.exists).toBe(false);
 });
 
 test('closing the print dialog is not an error', async () => {
