@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { retryOnDeadlock } from '../db/retryOnDeadlock';
 import { requireFound } from '../errors';
 import type { Services } from '../services';
 import type { Settings } from '../settings/settings';
@@ -52,7 +53,11 @@ export function runInSchool<Result>(
   schoolId: string,
   action: (scope: SchoolScope) => Promise<Result>,
 ): Promise<Result> {
-  return unscopedDb.transaction().execute(async (transaction) => {
-    return action(await enterSchoolScope({ unscopedDb: transaction, now: clock.now(), settings }, schoolId));
-  });
+  return retryOnDeadlock(() =>
+    unscopedDb.transaction().execute(async (transaction) => {
+      return action(
+        await enterSchoolScope({ unscopedDb: transaction, now: clock.now(), settings }, schoolId),
+      );
+    }),
+  );
 }

@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateUser, readCredentials, type AuthenticatedUser } from '../access/credentials';
 import { runAsMember, type MemberScope } from '../access/memberScope';
 import type { Database } from '../db/database';
+import { retryOnDeadlock } from '../db/retryOnDeadlock';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
 import type { Settings } from '../settings/settings';
@@ -80,13 +81,15 @@ function executeMemberRoute<Route extends MemberRoute, Subject, Result>(
   { authorize, handle }: MemberHandlers<Route, Subject, Promise<Result>>,
   ...[services, request, reply]: Parameters<RouteImplementation['execute']>
 ): Promise<Result> {
-  return runAsMember(services, readCredentials(request), { isReadOnly: route.method === 'GET' }, (scope) => {
-    assertRouteAllowed(route, scope);
-    const context = { ...scope, ...parseRequest(route, request, reply) };
-    return runIdempotently({ ...context, route, userId: scope.member.userId }, async () =>
-      handle(context, await authorize(context)),
-    );
-  });
+  return retryOnDeadlock(() =>
+    runAsMember(services, readCredentials(request), { isReadOnly: route.method === 'GET' }, (scope) => {
+      assertRouteAllowed(route, scope);
+      const context = { ...scope, ...parseRequest(route, request, reply) };
+      return runIdempotently({ ...context, route, userId: scope.member.userId }, async () =>
+        handle(context, await authorize(context)),
+      );
+    }),
+  );
 }
 
 /** Implements a route for school members. Both handlers run in one scoped transaction. */
@@ -136,12 +139,14 @@ export function implementUserRoute<Route extends RouteDefinition & { access: 'us
       const user = await authenticateUser(unscopedDb, accessToken, now);
       assertPreviewIsReadOnly(route, previewGuardianId !== null);
       const parsedRequest = parseRequest(route, request, reply);
-      return unscopedDb.transaction().execute((transaction) => {
-        const context = { ...parsedRequest, unscopedDb: transaction, user, now, settings };
-        return runIdempotently<unknown>({ ...context, route, db: transaction, userId: user.id }, () =>
-          handle(context),
-        );
-      });
+      return retryOnDeadlock(() =>
+        unscopedDb.transaction().execute((transaction) => {
+          const context = { ...parsedRequest, unscopedDb: transaction, user, now, settings };
+          return runIdempotently<unknown>({ ...context, route, db: transaction, userId: user.id }, () =>
+            handle(context),
+          );
+        }),
+      );
     },
   };
 }

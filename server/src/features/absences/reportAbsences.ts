@@ -1,25 +1,23 @@
 import type { AbsenceReport, ScheduleRange } from '@attendance/contract';
 import type { MemberScope } from '../../core/access/memberScope';
-import { ApiError, requireFound } from '../../core/errors';
+import { lockSchool } from '../../core/db/lockSchool';
+import { isAnyId } from '../../core/db/queryHelpers';
+import { ApiError } from '../../core/errors';
 import { deleteAbsenceReport, storeAbsenceReports } from '../attendance';
 import {
   areFreedSeatsTaken,
   cancelEarnedMakeup,
   getNoticeDeadline,
   issueEarnedMakeups,
-  lockChildBookings,
-  lockRosters,
   releaseBookings,
-  type LockedClass,
 } from '../makeups';
 import { publishChange } from '../notifications';
-import { isClassInRange } from '../timetable';
+import { getIds, isClassInRange, lockClass, lockClasses, type ClassRow } from '../timetable';
 import { loadParticipation, type Participation } from './access';
 
-async function lockUpcomingClass(scope: MemberScope, participation: Participation): Promise<LockedClass> {
-  const { classId, childId } = participation;
-  await lockChildBookings(scope, [childId]);
-  const lockedClass = requireFound((await lockRosters(scope, [classId]))[0], 'Class');
+async function lockUpcomingClass(scope: MemberScope, participation: Participation): Promise<ClassRow> {
+  const { classId } = participation;
+  const lockedClass = await lockClass(scope, classId);
   // A concurrent request may have cancelled the child's booking while this one waited for the locks.
   await loadParticipation(scope, participation);
   if (lockedClass.status === 'cancelled') {
@@ -35,7 +33,7 @@ async function lockUpcomingClass(scope: MemberScope, participation: Participatio
 async function reportClasses(
   scope: MemberScope,
   childId: string,
-  classes: LockedClass[],
+  classes: ClassRow[],
 ): Promise<AbsenceReport> {
   const classIds = classes.map(({ id }) => id);
   const timelyIds = classes
@@ -68,7 +66,7 @@ export async function reportAbsenceRange(
   childId: string,
   range: ScheduleRange,
 ): Promise<AbsenceReport> {
-  await lockChildBookings(scope, [childId]);
+  await lockSchool(scope);
   const classesInRange = await scope.db
     .selectFrom('classRosters')
     .innerJoin('classes', 'classes.id', 'classRosters.classId')
@@ -76,10 +74,7 @@ export async function reportAbsenceRange(
     .where('classRosters.childId', '=', childId)
     .where(isClassInRange(range))
     .execute();
-  const lockedClasses = await lockRosters(
-    scope,
-    classesInRange.map(({ id }) => id),
-  );
+  const lockedClasses = await lockClasses(scope, isAnyId('id', getIds(classesInRange)));
   const classes = lockedClasses.filter(
     ({ status, startsAt }) => status !== 'cancelled' && startsAt > scope.now,
   );

@@ -1,14 +1,16 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
-import {
-  cancelMakeupsWithoutReport,
-  updateMakeupsOfMovedClasses,
-  lockChildBookings,
-  returnRedundantBookings,
-} from '../makeups';
+import { cancelMakeupsWithoutReport, updateMakeupsOfMovedClasses, returnRedundantBookings } from '../makeups';
 
-async function dropObsoleteRecords(scope: SchoolScope, childIds: readonly string[]): Promise<void> {
+/**
+ * Drops the reports and bookings of upcoming classes that the children's enrolments no longer allow.
+ * The caller holds the school lock.
+ */
+export async function reconcileChildAttendance(
+  scope: SchoolScope,
+  childIds: readonly string[],
+): Promise<void> {
   await returnRedundantBookings(scope, childIds);
   await sql`
     delete from attendance a using classes c
@@ -18,15 +20,6 @@ async function dropObsoleteRecords(scope: SchoolScope, childIds: readonly string
         where r.class_id = a.class_id and r.child_id = a.child_id and ${isAnyId('r.childId', childIds)})
   `.execute(scope.db);
   await cancelMakeupsWithoutReport(scope, childIds);
-}
-
-/** Drops the reports and bookings of upcoming classes that the children's enrolments no longer allow. */
-export async function reconcileChildAttendance(
-  scope: SchoolScope,
-  childIds: readonly string[],
-): Promise<void> {
-  await lockChildBookings(scope, childIds);
-  await dropObsoleteRecords(scope, childIds);
 }
 
 /** Reports and bookings survive a move, unless the new date changes who is enrolled. */
@@ -39,7 +32,7 @@ export async function reconcileMovedClasses(scope: SchoolScope, classIds: readon
     .where(isAnyId('classId', classIds))
     .union(db.selectFrom('makeups').select('childId').where(isAnyId('targetClassId', classIds)))
     .execute();
-  await dropObsoleteRecords(
+  await reconcileChildAttendance(
     scope,
     children.map(({ childId }) => childId),
   );

@@ -1,15 +1,15 @@
 import type { Selectable } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import type { BankTransfers } from '../../core/db/schema.generated';
 import { ApiError, requireFound } from '../../core/errors';
-import { lockLedger } from '../billing';
 
 export type TransferRecord = Selectable<BankTransfers>;
 
-/** Every change of a transfer holds the ledger lock, so the returned rows stay current. */
+/** Every change of a transfer holds the school lock, so the returned rows stay current. */
 export async function lockTransfers(scope: SchoolScope, transferIds: string[]): Promise<TransferRecord[]> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   const transfers = await scope.db
     .selectFrom('bankTransfers')
     .selectAll()
@@ -28,7 +28,7 @@ export async function authorizeAndLockTransfer(
   return requireFound(transfer, 'Transfer');
 }
 
-/** Call it under the ledger lock, which a merge also holds. */
+/** Call it under the school lock, which a merge also holds. */
 export async function assertCurrentGuardians({ db }: SchoolScope, guardianIds: string[]): Promise<void> {
   const guardians = await db
     .selectFrom('guardians')

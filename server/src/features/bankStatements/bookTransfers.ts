@@ -35,7 +35,7 @@ async function attachPayments(
     .execute();
 }
 
-/** Records a payment for each transfer. The caller holds the ledger lock. */
+/** Records a payment for each transfer. The caller holds the school lock. */
 export async function bookTransfers(scope: SchoolScope, bookings: Booking[]): Promise<void> {
   const pastDates = new Set(bookings.map(({ date }) => date).filter((date) => date < scope.today));
   const noonByDate = new Map(
@@ -56,7 +56,7 @@ export async function bookTransfers(scope: SchoolScope, bookings: Booking[]): Pr
   await attachPayments(scope, links, 'booked');
 }
 
-/** Marks transfers as the money behind existing payments. The caller holds the ledger lock. */
+/** Marks transfers as the money behind existing payments. The caller holds the school lock. */
 export function linkTransfers(scope: SchoolScope, links: Link[]): Promise<void> {
   return attachPayments(scope, links, 'linked');
 }

@@ -2,8 +2,8 @@ import type { ApiResult, StatementImportInput } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
-import { lockLedger } from '../billing';
 import { bookTransfers, linkTransfers } from './bookTransfers';
 import { planImport, sumAmounts, type PlannedTransfer } from './planImport';
 import { readStatement } from './reading/readStatement';
@@ -49,7 +49,7 @@ export async function importStatement(
   }
 
   // The plan is made under the lock, so it sees the transfers of a concurrent import.
-  await lockLedger(scope);
+  await lockSchool(scope);
   const plan = deferTransfers(await planImport(scope, statement), deferredRows);
   const bookings = plan.flatMap(({ status, match, ...transfer }) =>
     status === 'booked' && match ? [{ ...transfer, match }] : [],

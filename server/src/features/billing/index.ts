@@ -9,7 +9,6 @@ export {
   previewWithdrawalCharges,
 } from './ledger/cancelCharges';
 export { calculateDueDate, issueMonthlyCharges, type MonthlyChargeDraft } from './ledger/issueCharges';
-export { lockLedger } from './ledger/lockLedger';
 export {
   createPendingPayment,
   flagPendingPayments,

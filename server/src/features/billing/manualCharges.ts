@@ -4,6 +4,7 @@ import type { MemberScope } from '../../core/access/memberScope';
 import { loadChild, loadGroup } from '../../core/access/objectRules';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { selectActiveEnrolments } from '../../core/db/queryHelpers';
 import type { Charges } from '../../core/db/schema.generated';
 import { ApiError, requireFound } from '../../core/errors';
@@ -46,6 +47,7 @@ export async function createSingleCharges(
   target: ChargeTarget,
   { description, amount, dueDate }: SingleChargeInput,
 ): Promise<ChargeTotals> {
+  await lockSchool(scope);
   const children = await listTargetChildren(scope, target);
   const issued = await issueCharges(
     scope,
@@ -86,6 +88,7 @@ export async function cancelCharge(
   charge: Selectable<Charges>,
   { appliesToGroup }: { appliesToGroup: boolean },
 ): Promise<void> {
+  await lockSchool(scope);
   const isGroupCancellation = appliesToGroup && charge.groupId !== null;
   const chargeIds = isGroupCancellation ? await listGroupChargeIds(scope, charge) : [charge.id];
   const { chargeCount, totalAmount } = await cancelCharges(scope, chargeIds);

@@ -8,10 +8,10 @@ import {
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError, createValidationError } from '../../core/errors';
 import { toInstant } from '../../core/timeZone';
 import { assertGuardianCharges, loadPayment } from './access';
-import { lockLedger } from './ledger/lockLedger';
 import { recordPayment } from './ledger/recordPayments';
 import { recordRefund } from './ledger/refunds';
 import { voidPayments } from './ledger/voidPayments';
@@ -50,7 +50,7 @@ export async function voidManualPayment(
   reason: string,
 ): Promise<void> {
   // The operator can confirm a pending payment at any moment, so its status is read under the lock.
-  await lockLedger(scope);
+  await lockSchool(scope);
   const payment = await loadPayment(scope, paymentId);
   if (!isPaymentVoidable(payment)) {
     throw new ApiError('online_payment_not_voidable', `Payment ${payment.id} was confirmed by its operator`);
@@ -66,7 +66,7 @@ export async function voidManualPayment(
 }
 
 export async function resolvePaymentFlag(scope: SchoolScope, payment: { id: string }): Promise<void> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   const resolvedPayment = await scope.db
     .updateTable('payments')
     .set({ flag: null, resolvedFlag: sql.ref('flag') })

@@ -6,7 +6,7 @@ import { isAnyId } from '../../core/db/queryHelpers';
 import type { Enrolments } from '../../core/db/schema.generated';
 import { ApiError, requireFound } from '../../core/errors';
 
-/** The columns that never change. Anything else must be read again under the group's lock. */
+/** The columns that never change. Anything else must be read again under the school lock. */
 export type EnrolmentKey = Pick<Selectable<Enrolments>, 'id' | 'childId' | 'groupId' | 'previousEnrolmentId'>;
 
 export interface RequestKey {

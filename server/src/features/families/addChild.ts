@@ -5,9 +5,10 @@ import {
   type ChildInput,
 } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError, createValidationError, requireFound } from '../../core/errors';
 import { createChildren } from './createRecords';
-import { lockCurrentGuardians } from './locks';
+import { assertCurrentGuardians } from './currentRecords';
 
 interface ChildWithGuardians extends ChildInput {
   primaryGuardianId: string;
@@ -50,7 +51,8 @@ async function assertChildIsNew({ db }: SchoolScope, child: ChildWithGuardians):
 /** Validates and creates one child that a person typed in. Returns the child's id. */
 export async function addChild(scope: SchoolScope, child: ChildWithGuardians): Promise<string> {
   assertPastBirthDate(scope, child.birthDate);
-  await lockCurrentGuardians(scope, [child.primaryGuardianId, ...child.otherGuardianIds]);
+  await lockSchool(scope);
+  await assertCurrentGuardians(scope, [child.primaryGuardianId, ...child.otherGuardianIds]);
   await assertChildIsNew(scope, child);
   const [childId] = await createChildren(scope, [child]);
   return requireFound(childId, 'Child');

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
-import { lockChildren } from './locks';
 
 export async function archiveChildren(scope: SchoolScope, childIds: readonly string[]): Promise<void> {
   const { db, now, today } = scope;
-  await lockChildren(scope, childIds);
+  await lockSchool(scope);
   const enrolledChild = await db
     .selectFrom('children')
     .select(['id', 'name'])
@@ -35,8 +35,9 @@ export async function archiveChildren(scope: SchoolScope, childIds: readonly str
     .execute();
 }
 
-export async function restoreChild({ db }: SchoolScope, childId: string): Promise<void> {
-  const restoredChild = await db
+export async function restoreChild(scope: SchoolScope, childId: string): Promise<void> {
+  await lockSchool(scope);
+  const restoredChild = await scope.db
     .updateTable('children')
     .from('guardians')
     .set({ archivedAt: null })

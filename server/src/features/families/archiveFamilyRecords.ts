@@ -1,9 +1,10 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import type { Guardians } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
 import { archiveChildren } from './archiveChildren';
-import { lockCurrentGuardians } from './locks';
+import { assertCurrentGuardians } from './currentRecords';
 
 const hasNoCurrentChild = sql<boolean>`not exists (
   select from child_guardians join children on children.id = child_guardians.child_id
@@ -28,7 +29,8 @@ export async function archiveFamilyRecords(
   guardianId: string,
 ): Promise<Selectable<Guardians>[]> {
   const { db, now } = scope;
-  await lockCurrentGuardians(scope, [guardianId]);
+  await lockSchool(scope);
+  await assertCurrentGuardians(scope, [guardianId]);
   const children = await db
     .selectFrom('children')
     .select('id')

@@ -1,9 +1,10 @@
 import { sql, type Selectable } from 'kysely';
 import type { MemberScope } from '../../core/access/memberScope';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import type { Children } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
-import { lockChild } from './locks';
+import { reloadChild } from './currentRecords';
 
 function isAdminOrPrimaryGuardian({ member }: MemberScope, child: Selectable<Children>): boolean {
   return member.role === 'admin' || member.guardianId === child.primaryGuardianId;
@@ -24,7 +25,8 @@ export async function canDeleteChild(scope: MemberScope, child: Selectable<Child
 }
 
 export async function deleteChild(scope: MemberScope, childId: string): Promise<void> {
-  const child = await lockChild(scope, childId);
+  await lockSchool(scope);
+  const child = await reloadChild(scope, childId);
   if (!isAdminOrPrimaryGuardian(scope, child)) {
     throw new ApiError('forbidden', 'Only the primary guardian or an admin can delete a child');
   }

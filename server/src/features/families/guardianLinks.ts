@@ -1,9 +1,10 @@
 import { MAX_GUARDIANS_PER_CHILD } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import { insertGuardianLinks } from './createRecords';
-import { lockChild, lockCurrentGuardians } from './locks';
+import { assertCurrentGuardians, reloadChild } from './currentRecords';
 
 async function listLinkedGuardianIds({ db }: SchoolScope, childId: string): Promise<string[]> {
   const links = await db
@@ -19,8 +20,8 @@ export async function addGuardianLink(
   childId: string,
   guardianId: string,
 ): Promise<void> {
-  await lockCurrentGuardians(scope, [guardianId]);
-  await lockChild(scope, childId);
+  await lockSchool(scope);
+  await assertCurrentGuardians(scope, [guardianId]);
   const linkedIds = await listLinkedGuardianIds(scope, childId);
   if (linkedIds.includes(guardianId)) {
     return;
@@ -39,7 +40,8 @@ export async function removeGuardianLink(
   childId: string,
   guardianId: string,
 ): Promise<void> {
-  const child = await lockChild(scope, childId);
+  await lockSchool(scope);
+  const child = await reloadChild(scope, childId);
   if (child.primaryGuardianId === guardianId) {
     throw new ApiError(
       'guardian_is_primary',
@@ -62,8 +64,8 @@ export async function setPrimaryGuardian(
   childId: string,
   guardianId: string,
 ): Promise<void> {
-  await lockCurrentGuardians(scope, [guardianId]);
-  await lockChild(scope, childId);
+  await lockSchool(scope);
+  await assertCurrentGuardians(scope, [guardianId]);
   if (!(await listLinkedGuardianIds(scope, childId)).includes(guardianId)) {
     throw new ApiError('not_found', 'Guardian not found');
   }

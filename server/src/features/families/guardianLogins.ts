@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { requireFound } from '../../core/errors';
 import { generateCode } from '../../core/secrets';
-import { lockCurrentGuardians } from './locks';
+import { assertCurrentGuardians } from './currentRecords';
 
 // Row-level security exposes a user only through a membership, so callers create that first.
 
@@ -71,7 +72,8 @@ export async function mergeGuardianRecords(
   targetId: string,
 ): Promise<void> {
   const { db, now } = scope;
-  await lockCurrentGuardians(scope, [sourceId, targetId]);
+  await lockSchool(scope);
+  await assertCurrentGuardians(scope, [sourceId, targetId]);
   const source = await db
     .updateTable('guardians')
     .set({ mergedIntoId: targetId, archivedAt: now })

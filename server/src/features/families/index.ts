@@ -3,6 +3,7 @@ import { familiesRoutes } from './routes';
 
 export { addChild } from './addChild';
 export { archiveFamilyRecords } from './archiveFamilyRecords';
+export { assertCurrentGuardians } from './currentRecords';
 export { resolveGuardianChoice } from './guardianDetails';
 export { addGuardianLink, removeGuardianLink } from './guardianLinks';
 export { countUninvitedFamilies } from './selectGuardians';

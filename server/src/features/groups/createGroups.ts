@@ -1,6 +1,7 @@
 import { MAX_ACTIVE_GROUP_COUNT, type GroupInput } from '@attendance/contract';
 import { randomUUID } from 'node:crypto';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import { assertCurrentTeachers } from './groupTeachers';
 
@@ -26,6 +27,7 @@ export async function createGroups(scope: SchoolScope, inputs: readonly GroupInp
   if (inputs.length === 0) {
     return [];
   }
+  await lockSchool(scope);
   await assertGroupLimit(scope, inputs.length);
   await assertCurrentTeachers(
     scope,

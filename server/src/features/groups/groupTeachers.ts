@@ -3,7 +3,6 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { createValidationError } from '../../core/errors';
 
-/** The share lock keeps the memberships from ending before the transaction commits. */
 export async function assertCurrentTeachers(
   { db }: SchoolScope,
   teacherIds: (string | null)[],
@@ -15,8 +14,7 @@ export async function assertCurrentTeachers(
     .where(isAnyId('id', uniqueIds))
     .where('role', '=', 'teacher')
     .where('endedAt', 'is', null)
-    .orderBy('id')
-    .forShare()
+
     .execute();
   if (teachers.length !== uniqueIds.length) {
     throw createValidationError('teacherId');

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 
-/** The caller has locked the groups and fills the added places, so no waiting list is rebalanced. */
+/** The caller holds the school lock and fills the added places, so no waiting list is rebalanced. */
 export async function raiseGroupCapacities(
   { db }: SchoolScope,
   capacities: readonly { id: string; capacity: number }[],

@@ -2,11 +2,11 @@ import type { GroupInput } from '@attendance/contract';
 import type { Selectable } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import type { Groups } from '../../core/db/schema.generated';
-import { ApiError } from '../../core/errors';
+import { ApiError, requireFound } from '../../core/errors';
 import { countActiveEnrolments } from './countEnrolments';
 import { assertCurrentTeachers, recordFormerTeachers } from './groupTeachers';
-import { lockGroup } from './lockGroups';
 
 async function assertCapacityCoversEnrolments(
   scope: SchoolScope,
@@ -42,14 +42,16 @@ async function assertNoClassBefore({ db }: SchoolScope, groupId: string, firstDa
   }
 }
 
-/** Locks and updates the group. Returns its row from before the update. */
+/** Returns the group's row from before the update. */
 export async function updateGroup(
   scope: SchoolScope,
   groupId: string,
   input: GroupInput,
 ): Promise<Selectable<Groups>> {
+  await lockSchool(scope);
   await assertCurrentTeachers(scope, [input.teacherId]);
-  const previous = await lockGroup(scope, groupId);
+  const groupQuery = scope.db.selectFrom('groups').selectAll().where('id', '=', groupId);
+  const previous = requireFound(await groupQuery.executeTakeFirst(), 'Group');
   if (!previous.isActive) {
     throw new ApiError('group_is_archived', `Group ${groupId} is archived`);
   }

@@ -1,6 +1,7 @@
 import { requireGuardianId, type MemberScope } from '../../core/access/memberScope';
 import { loadGuardian } from '../../core/access/objectRules';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { attachFile, deleteFile, signFilePath, storeFile } from '../files';
 
 async function findPhotoFileId({ db }: SchoolScope, userId: string): Promise<string | undefined> {
@@ -34,14 +35,7 @@ export async function setIdPhoto(scope: SchoolScope, userId: string, bytes: Buff
   const { db } = scope;
   const file = await storeFile(scope, { kind: 'image', name: 'photo', bytes });
   await attachFile(scope, file.id);
-  // Serializes concurrent uploads of one user.
-  await db
-    .selectFrom('memberships')
-    .select('id')
-    .where('userId', '=', userId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockSchool(scope);
   await deleteIdPhoto(scope, userId);
   await db.insertInto('idPhotos').values({ userId, fileId: file.id }).execute();
 }

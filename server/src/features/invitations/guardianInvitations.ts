@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { enqueueJobs } from '../../core/jobs/job';
 import { resumeGuardianMail } from '../families';
@@ -16,13 +17,13 @@ interface BulkInvitationResult {
 /**
  * Queues as many invitations as fit in the school's daily limit, and voids their earlier links.
  * Guardians who have a login, have no e-mail address or are archived are skipped.
- * It locks the school's invitation counter, so call it after taking group and ledger locks.
  */
 export async function inviteGuardians(
   scope: SchoolScope,
   guardianIds: readonly string[],
 ): Promise<BulkInvitationResult> {
   const { db, now } = scope;
+  await lockSchool(scope);
   const eligibleGuardians = await db
     .selectFrom('guardians')
     .select('id')

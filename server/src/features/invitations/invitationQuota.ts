@@ -1,4 +1,5 @@
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 
 // Anyone can start a trial, so its lower limit bounds the unsolicited mail that one school can send.
@@ -14,11 +15,13 @@ export function createQuotaError(dailyLimit: number): ApiError {
   );
 }
 
-/** Counts as many of `requestedCount` mails as fit against today's limit, and locks the counter. */
+/** Counts as many of `requestedCount` mails as fit against today's limit. */
 export async function reserveInvitationMails(
-  { db, today }: SchoolScope,
+  scope: SchoolScope,
   requestedCount: number,
 ): Promise<{ reservedCount: number; dailyLimit: number }> {
+  const { db, today } = scope;
+  await lockSchool(scope);
   const { plan } = await db.selectFrom('schools').select('plan').executeTakeFirstOrThrow();
   const counter = await db
     .insertInto('invitationCounters')

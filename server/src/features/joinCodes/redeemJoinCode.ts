@@ -1,6 +1,7 @@
 import type { Role } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import type { Database } from '../../core/db/database';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import { isUsableAt } from './findJoinCode';
 
@@ -21,22 +22,21 @@ export async function findSchoolIdByCode(unscopedDb: Database, code: string, now
 
 /** Spends one use unless `userId` already holds the role. The caller then grants the returned role. */
 export async function redeemJoinCode(
-  { db, now }: SchoolScope,
+  scope: SchoolScope,
   code: string,
   userId: string,
 ): Promise<{ role: Role; groupId: string | null }> {
+  const { db, now } = scope;
+  await lockSchool(scope);
   const { id, role, groupId, createdAt, isUsable } = await db
     .selectFrom('joinCodes')
     .select(['id', 'role', 'groupId', 'createdAt', isUsableAt(now).as('isUsable')])
     .where('code', '=', code)
-    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(createUnrecognisedCodeError);
   const memberships = await db
     .selectFrom('memberships')
     .select(['role', 'endedAt'])
     .where('userId', '=', userId)
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
   if (memberships.some((membership) => membership.role === role && !membership.endedAt)) {
     return { role, groupId: isUsable ? groupId : null };

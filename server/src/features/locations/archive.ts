@@ -1,8 +1,11 @@
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 
-export async function archiveRooms({ db, now }: SchoolScope, roomIds: string[]): Promise<void> {
+export async function archiveRooms(scope: SchoolScope, roomIds: string[]): Promise<void> {
+  const { db, now } = scope;
+  await lockSchool(scope);
   await db.updateTable('rooms').set({ archivedAt: now }).where(isAnyId('id', roomIds)).execute();
   const upcomingClass = await db
     .selectFrom('classes')
@@ -19,6 +22,7 @@ export async function archiveRooms({ db, now }: SchoolScope, roomIds: string[]):
 
 export async function archiveLocation(scope: SchoolScope, locationId: string): Promise<void> {
   const { db, now } = scope;
+  await lockSchool(scope);
   await db.updateTable('locations').set({ archivedAt: now }).where('id', '=', locationId).execute();
   const rooms = await db.selectFrom('rooms').select('id').where('locationId', '=', locationId).execute();
   await archiveRooms(

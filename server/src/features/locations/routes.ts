@@ -1,5 +1,6 @@
 import { routes } from '@attendance/contract';
 import { allowRole } from '../../core/access/objectRules';
+import { lockSchool } from '../../core/db/lockSchool';
 import { implementMemberRoute } from '../../core/http/implementRoute';
 import { loadLocation, loadRoom } from './access';
 import { archiveLocation, archiveRooms } from './archive';
@@ -27,7 +28,10 @@ export const locationsRoutes = [
   }),
 
   implementMemberRoute(routes.createRoom, {
-    authorize: (context) => loadLocation(context, context.params.locationId),
+    authorize: async (context) => {
+      await lockSchool(context);
+      return loadLocation(context, context.params.locationId);
+    },
     handle: ({ db, input }, location) =>
       db
         .insertInto('rooms')

@@ -1,16 +1,16 @@
 import type { Makeup } from '@attendance/contract';
 import type { MemberScope } from '../../core/access/memberScope';
+import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { publishChange } from '../notifications';
+import { lockClasses } from '../timetable';
 import { loadMakeup } from './access';
 import { cancelMakeup } from './lifecycle';
-import { lockChildBookings, lockRosters } from './locks';
 import { isSlotBookable } from './slots';
 
 /** Takes the locks for a change of `makeup` and returns its state under them. */
 async function lockMakeup(scope: MemberScope, makeup: Makeup, classIds: string[] = []): Promise<Makeup> {
-  await lockChildBookings(scope, [makeup.childId]);
-  await lockRosters(scope, classIds);
+  await lockClasses(scope, isAnyId('id', classIds));
   await scope.db.selectFrom('makeups').select('id').where('id', '=', makeup.id).forUpdate().execute();
   return loadMakeup(scope, makeup.id);
 }

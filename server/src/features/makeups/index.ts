@@ -18,7 +18,6 @@ export {
   returnMakeupsOfCancelledClasses,
   returnRedundantBookings,
 } from './lifecycle';
-export { lockChildBookings, lockRosters, type LockedClass } from './locks';
 export { updateMakeupsOfMovedClasses } from './movedClasses';
 export { areFreedSeatsTaken } from './seats';
 export { selectGuardianMakeups, selectMakeups, selectOpenMakeups } from './selectMakeups';

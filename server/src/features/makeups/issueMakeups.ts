@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { publishChange } from '../notifications';
 import { buildExpiryColumns, getMinLastDate, NOTICE_DEADLINE } from './expressions';
@@ -66,6 +67,7 @@ export async function grantMakeups(
   classId: string,
   childId: string | null,
 ): Promise<number> {
+  await lockSchool(scope);
   const lastDate = sql<string>`greatest(${WINDOW_END}, ${getMinLastDate(scope)}::date)`;
   const isEntitled = childId === null ? sql<boolean>`true` : sql<boolean>`r.child_id = ${childId}`;
   const grantedCount = await issueMakeups(scope, {

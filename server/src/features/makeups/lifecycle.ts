@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { buildExpiryColumns, getMinLastDate, isUnspent } from './expressions';
-import { lockChildBookings } from './locks';
 
 async function cancelMakeups(scope: SchoolScope, condition: RawBuilder<boolean>): Promise<void> {
   await scope.db
@@ -42,7 +42,7 @@ export async function cancelUnusedMakeups(
     select group_id from chain
     except
     select group_id from active_enrolments(${scope.today}) where child_id = ${childId} and group_id <> ${groupId}`;
-  await lockChildBookings(scope, [childId]);
+  await lockSchool(scope);
   await cancelMakeups(
     scope,
     sql`child_id = ${childId} and status <> 'expired'

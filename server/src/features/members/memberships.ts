@@ -2,6 +2,7 @@ import type { Role } from '@attendance/contract';
 import { createUnauthenticatedError } from '../../core/access/credentials';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 
@@ -27,12 +28,13 @@ async function assertAccountExists({ db }: SchoolScope, userId: string): Promise
     .executeTakeFirstOrThrow(() => createUnauthenticatedError());
 }
 
-/** Creates or reopens a membership, unless the user holds the role. Returns its id and locks its row. */
+/** Creates or reopens a membership, unless the user holds the role. Returns its id. */
 export async function grantMembership(
   scope: SchoolScope,
   { userId, role, suggestedGroupId }: MembershipGrant,
 ): Promise<string> {
   const { db, now } = scope;
+  await lockSchool(scope);
   const granted = await db
     .insertInto('memberships')
     .values({ userId, role, createdAt: now })
@@ -67,8 +69,7 @@ export async function endMemberships(
   membershipIds: readonly string[],
 ): Promise<EndedMembership[]> {
   const { db, now } = scope;
-  // The school row serializes concurrent removals, so that each one counts the admins after the other.
-  await db.selectFrom('schools').select('id').forNoKeyUpdate().execute();
+  await lockSchool(scope);
   const endedMemberships = await db
     .updateTable('memberships')
     .set({ endedAt: now })

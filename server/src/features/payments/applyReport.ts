@@ -1,6 +1,7 @@
 import { runInSchool, type SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import type { Services } from '../../core/services';
-import { createPendingPayment, flagPendingPayments, lockLedger, settlePayment } from '../billing';
+import { createPendingPayment, flagPendingPayments, settlePayment } from '../billing';
 import { getMerchantId, isSandboxAllowed } from './accounts';
 import { ORDER_CURRENCY, ORDER_VALIDITY_MS } from './adapters/operatorClient';
 import type { OperatorTransaction, OrderReport } from './adapters/operatorClient';
@@ -89,7 +90,7 @@ export async function applyReport(
     return false;
   }
   await runInSchool(services, order.schoolId, async (scope) => {
-    await lockLedger(scope);
+    await lockSchool(scope);
     const [currentOrder] = await listOrders(scope, { 'paymentOrders.id': order.id });
     if (currentOrder && (!order.isSandbox || (await isSandboxAllowed(scope)))) {
       await applyTransactions(scope, currentOrder, report.transactions);

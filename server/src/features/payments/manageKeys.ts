@@ -7,9 +7,10 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { runInSchool, type SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import type { Services } from '../../core/services';
-import { lockLedger, voidPayments } from '../billing';
+import { voidPayments } from '../billing';
 import { getMerchantId, isSandboxAllowed, listActiveAccounts, requireActiveAccount } from './accounts';
 import type { OperatorAccount, OperatorCredentials } from './accounts';
 import { encryptText } from './encryption';
@@ -68,7 +69,7 @@ async function switchToProduction(scope: SchoolScope): Promise<void> {
 }
 
 export async function retireOperatorKeys(scope: SchoolScope, operator: PaymentProvider): Promise<void> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   await scope.db
     .updateTable('operatorAccounts')
     .set({ retiredAt: scope.now })
@@ -84,7 +85,7 @@ export async function saveOperatorKeys(
   isSandbox: boolean,
 ): Promise<void> {
   const { operator, keys } = credentials;
-  await lockLedger(scope);
+  await lockSchool(scope);
   const wasSandboxAllowed = await isSandboxAllowed(scope);
   if (isSandbox && !wasSandboxAllowed) {
     throw new ApiError('sandbox_disabled', 'isSandbox must be false once production keys have been saved');

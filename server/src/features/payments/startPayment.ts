@@ -3,9 +3,10 @@ import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { runInSchool, type SchoolScope } from '../../core/access/schoolScope';
 import { requireGuardianId, type MemberScope } from '../../core/access/memberScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import type { Services } from '../../core/services';
-import { createPendingPayment, lockLedger, quoteOpenCharges } from '../billing';
+import { createPendingPayment, quoteOpenCharges } from '../billing';
 import { requireActiveAccount, type OperatorAccount } from './accounts';
 import type { CreatedOrder, OrderRequest } from './adapters/operatorClient';
 import { cancelUnpaidOrder } from './checkOrder';
@@ -114,7 +115,7 @@ async function storeOrder(
   { id, operatorReference, redirectUrl }: CreatedOrder & { id: string },
 ): Promise<StartedPayment> {
   const { guardianId, operator, requestId, returnTarget } = request;
-  await lockLedger(scope);
+  await lockSchool(scope);
   const concurrentResult = await findStartedPayment(scope, request);
   if (concurrentResult) {
     return concurrentResult;

@@ -1,6 +1,7 @@
 import type { SchoolDetails, SchoolInput, TimeZone } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 
 export function getSchool({ db }: SchoolScope): Promise<SchoolDetails> {
@@ -12,6 +13,7 @@ export function getSchool({ db }: SchoolScope): Promise<SchoolDetails> {
 }
 
 export async function updateSchool(scope: SchoolScope, input: SchoolInput): Promise<void> {
+  await lockSchool(scope);
   const { timeZone, hasClasses } = await getSchool(scope);
   if (hasClasses && input.timeZone !== timeZone) {
     throw new ApiError('time_zone_locked', `timeZone must stay ${timeZone} because the school has classes`);

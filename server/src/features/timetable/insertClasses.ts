@@ -1,9 +1,9 @@
 import { addDays, getWeekday } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import { toInstant } from '../../core/timeZone';
-import { lockTimetable } from './locks';
 import { getIds, type SeriesRow } from './rows';
 
 /** When and where a class is held, by the school's wall clock. */
@@ -45,7 +45,7 @@ export const SLOT_COLUMNS = sql`
 
 /** Inserts classes and returns their ids. A class of a series is skipped on a day off. */
 export async function insertClasses(scope: SchoolScope, drafts: ClassDraft[]): Promise<string[]> {
-  await lockTimetable(scope);
+  await lockSchool(scope);
   const { rows } = await sql<{ id: string }>`
     insert into classes (group_id, series_id, date, start_time, end_time, room_id, starts_at, ends_at)
     select * from json_to_recordset(${serializeSlots(scope, drafts)})
@@ -67,6 +67,7 @@ export function listOccurrences(series: SeriesPattern): ClassDraft[] {
 
 /** Inserts weekly series with their classes and returns the class ids. It checks no clashes. */
 export async function insertSeries(scope: SchoolScope, drafts: SeriesDraft[]): Promise<string[]> {
+  await lockSchool(scope);
   const { rows } = await sql<SeriesRow>`
     insert into class_series (group_id, room_id, weekday, start_time, end_time, first_date, last_date)
     select * from json_to_recordset(${JSON.stringify(drafts)}::json) as draft(

@@ -3,10 +3,11 @@ import type { ChargeTotals, MonthlyBillingInput, MonthlyBillingPreview } from '@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { fetchPage } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
-import { calculateDueDate, issueMonthlyCharges, lockLedger, runWithHashJoins } from '../billing';
+import { calculateDueDate, issueMonthlyCharges, runWithHashJoins } from '../billing';
 
 interface BillableEnrolment {
   enrolmentId: string;
@@ -129,7 +130,7 @@ export async function runMonthlyBilling(
     );
   }
   // Locking before the read keeps a concurrent withdrawal from missing a charge issued here.
-  await lockLedger(scope);
+  await lockSchool(scope);
   const enrolments = await runWithHashJoins(scope, () => selectBillableEnrolments(scope, input).execute());
   const issued = await issueMonthlyCharges(
     scope,

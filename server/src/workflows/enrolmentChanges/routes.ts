@@ -1,6 +1,5 @@
 import { routes } from '@attendance/contract';
-import { authorizeChild, loadGuardian } from '../../core/access/objectRules';
-import { ApiError } from '../../core/errors';
+import { authorizeChild } from '../../core/access/objectRules';
 import { implementMemberRoute } from '../../core/http/implementRoute';
 import { reconcileChildAttendance } from '../../features/attendance';
 import {
@@ -22,10 +21,6 @@ export const enrolmentChangesRoutes = [
   implementMemberRoute(routes.approveRequest, {
     authorize: authorizeRequest,
     handle: async (context, request) => {
-      const { guardianId } = context.input;
-      if (guardianId && (await loadGuardian(context, guardianId)).archivedAt) {
-        throw new ApiError('not_found', `Guardian ${guardianId} is archived`);
-      }
       const childIds = await approveRequest(context, request, context.input);
       await reconcileChildAttendance(context, childIds);
       return { uninvitedCount: await countUninvitedFamilies(context, childIds) };

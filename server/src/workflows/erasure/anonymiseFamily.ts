@@ -2,10 +2,11 @@ import type { AnonymisationPreview } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
+import { lockSchool } from '../../core/db/lockSchool';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { enqueueJobs } from '../../core/jobs/job';
-import { getGuardianBalance, lockLedger } from '../../features/billing';
+import { getGuardianBalance } from '../../features/billing';
 import { publishChange } from '../../features/notifications';
 import { revokeMemberships } from '../membershipChanges';
 import { eraseFamilyData } from './eraseFamilyData';
@@ -36,28 +37,6 @@ export async function previewAnonymisation(
   };
 }
 
-/** FOR UPDATE also waits for transactions that are adding a child, an enrolment or a request. */
-async function lockFamily(scope: SchoolScope, guardianId: string): Promise<FamilyMembers> {
-  const { db } = scope;
-  await lockLedger(scope);
-  const guardianIds = getIds((await findFamilyMembers(scope, guardianId)).guardians);
-  await db
-    .selectFrom('guardians')
-    .select('id')
-    .where(isAnyId('id', guardianIds))
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  await db
-    .selectFrom('children')
-    .select('id')
-    .where('primaryGuardianId', '=', guardianId)
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  return findFamilyMembers(scope, guardianId);
-}
-
 async function endFamilyAccess(scope: SchoolScope, { guardians, children }: FamilyMembers): Promise<void> {
   const { db, school } = scope;
   const memberships = await db
@@ -82,7 +61,8 @@ async function endFamilyAccess(scope: SchoolScope, { guardians, children }: Fami
 }
 
 export async function anonymiseFamily(scope: SchoolScope, guardianId: string): Promise<void> {
-  const family = await lockFamily(scope, guardianId);
+  await lockSchool(scope);
+  const family = await findFamilyMembers(scope, guardianId);
   // Withdrawing cancels charges, so it stays a separate decision and anonymising changes no total.
   const [name] = await listEnrolledChildNames(scope, family);
   if (name !== undefined) {

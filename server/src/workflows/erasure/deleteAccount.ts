@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { enterSchoolScope, type SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import type { UserScope } from '../../core/http/implementRoute';
-import { lockLedger } from '../../features/billing';
 import { listSchoolIdsOfUser } from '../../features/members';
 import { revokeMemberships } from '../membershipChanges';
 import { deleteTemporaryCopies } from './deleteTemporaryCopies';
@@ -29,7 +29,7 @@ async function leaveSchool(
   { userId, email, displayName }: Record<'userId' | 'email' | 'displayName', string>,
 ): Promise<void> {
   const { db } = scope;
-  await lockLedger(scope);
+  await lockSchool(scope);
   const memberships = await db.selectFrom('memberships').select('id').where('userId', '=', userId).execute();
   await revokeMemberships(scope, getIds(memberships));
   await eraseUnusedGuardianRecords(scope, userId);

@@ -1,10 +1,10 @@
 import { DAY_MS, type SchoolName } from '@attendance/contract';
 import { sql } from 'kysely';
 import { enterSchoolScope, type SchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import type { UserScope } from '../../core/http/implementRoute';
 import { defineJob, enqueueJobs } from '../../core/jobs/job';
-import { lockLedger } from '../../features/billing';
 
 export function listSoleAdminSchools({ unscopedDb, user }: UserScope): Promise<SchoolName[]> {
   const admins = unscopedDb
@@ -72,8 +72,8 @@ async function assertNoPaymentInProgress({ db, now }: SchoolScope): Promise<void
 export async function deleteSchool(userScope: UserScope, schoolId: string): Promise<void> {
   const scope = await enterSchoolScope(userScope, schoolId);
   const { db, now } = scope;
+  await lockSchool(scope);
   await assertSoleAdmin(scope, userScope.user.id);
-  await lockLedger(scope);
   await assertNoPaymentInProgress(scope);
   // An expired plan closes the public form and stops automatic billing.
   await db.updateTable('schools').set({ deletedAt: now, plan: 'expired', trialEndsAt: now }).execute();

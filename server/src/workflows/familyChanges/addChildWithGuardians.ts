@@ -2,10 +2,8 @@ import type { ChildWithGuardiansInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
 import { requireFound } from '../../core/errors';
-import { lockLedger } from '../../features/billing';
 import { enrolChildren } from '../../features/enrolment';
 import { addChild, resolveGuardianChoice } from '../../features/families';
-import { lockGroup } from '../../features/groups';
 import { inviteGuardians } from '../../features/invitations';
 
 /** Only new guardians are invited, because inviting an existing one again would void their link. */
@@ -14,11 +12,6 @@ export async function addChildWithGuardians(
   input: ChildWithGuardiansInput,
 ): Promise<string> {
   const { guardians, sendsInvitations, groupId, issuesFirstCharge, ...child } = input;
-  if (groupId) {
-    // `enrolChildren` takes these locks, and they must precede the guardian locks of `addChild`.
-    await lockGroup(scope, groupId);
-    await lockLedger(scope);
-  }
 
   const guardianIds: string[] = [];
   for (const choice of guardians) {

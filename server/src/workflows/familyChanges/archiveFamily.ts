@@ -1,7 +1,7 @@
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
-import { getGuardianBalance, lockLedger } from '../../features/billing';
+import { getGuardianBalance } from '../../features/billing';
 import { archiveFamilyRecords, detachGuardianLogins } from '../../features/families';
 import { endMemberships } from '../../features/members';
 
@@ -30,7 +30,6 @@ async function endGuardianAccess(scope: SchoolScope, userIds: string[]): Promise
 }
 
 export async function archiveFamily(scope: SchoolScope, guardianId: string): Promise<void> {
-  await lockLedger(scope);
   const guardians = await archiveFamilyRecords(scope, guardianId);
   for (const guardian of guardians) {
     await assertSettledBalance(scope, guardian.id);

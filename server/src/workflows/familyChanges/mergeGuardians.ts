@@ -1,6 +1,6 @@
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
-import { lockLedger, transferGuardianPayments } from '../../features/billing';
+import { transferGuardianPayments } from '../../features/billing';
 import { mergeGuardianRecords } from '../../features/families';
 import { transferNotifications } from '../../features/notifications';
 import { transferSurveyAnswers } from '../../features/posts';
@@ -10,7 +10,6 @@ export async function mergeGuardians(
   scope: SchoolScope,
   { sourceId, targetId }: { sourceId: string; targetId: string },
 ): Promise<void> {
-  await lockLedger(scope);
   await mergeGuardianRecords(scope, sourceId, targetId);
   await transferGuardianPayments(scope, sourceId, targetId);
   await transferNotifications(scope, sourceId, targetId);

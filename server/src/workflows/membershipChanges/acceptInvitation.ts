@@ -1,4 +1,5 @@
 import { enterSchoolScope } from '../../core/access/schoolScope';
+import { lockSchool } from '../../core/db/lockSchool';
 import type { UserScope } from '../../core/http/implementRoute';
 import { claimGuardian, findGuardianIdOfUser } from '../../features/families';
 import { findInvitation, redeemInvitation } from '../../features/invitations';
@@ -14,6 +15,7 @@ export async function acceptInvitation(
   const userId = userScope.user.id;
   const { schoolId } = await findInvitation(userScope.unscopedDb, token, userScope.now);
   const scope = await enterSchoolScope(userScope, schoolId);
+  await lockSchool(scope);
   const { role, guardianId, groupIds } = await redeemInvitation(scope, token);
   if (!guardianId) {
     return grantRole(scope, { userId, role, groupIds });

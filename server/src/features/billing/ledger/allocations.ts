@@ -1,9 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
 import { isOpenCharge, unpaidAmount } from './expressions';
-import { lockLedger } from './lockLedger';
 import { planAllocations, type Allocation, type AllocationCandidate } from './planAllocations';
 import { runWithHashJoins } from './runWithHashJoins';
 
@@ -63,7 +63,7 @@ function addAllocations(scope: SchoolScope, allocations: Allocation[]): Promise<
   );
 }
 
-/** Deletes the allocations of the given charges or payments. The caller holds the ledger lock. */
+/** Deletes the allocations of the given charges or payments. The caller holds the school lock. */
 export function releaseAllocations(
   scope: SchoolScope,
   column: 'chargeId' | 'paymentId',
@@ -82,7 +82,7 @@ export function releaseAllocations(
  * charge. Every ledger write ends with it. Call it also after linking a guardian to a child.
  */
 export async function applyCredit(scope: SchoolScope, newPaymentIds: readonly string[] = []): Promise<void> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   await runWithHashJoins(scope, async () => {
     const allocations = planAllocations(await listAllocationCandidates(scope), new Set(newPaymentIds));
     if (allocations.length > 0) {

@@ -2,12 +2,12 @@ import { getMonth, type ChargeTotals, type WithdrawalCharges } from '@attendance
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { recordAuditEvent } from '../../../core/audit';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
 import { applyCredit, releaseAllocations } from './allocations';
 import { sumAmounts, unpaidAmount } from './expressions';
 import { sumCharges } from './issueCharges';
-import { lockLedger } from './lockLedger';
 
 interface Withdrawal {
   childId: string;
@@ -21,7 +21,7 @@ async function cancelMatchingCharges(
   condition: RawBuilder<boolean>,
   { isCancelledByWithdrawal }: { isCancelledByWithdrawal: boolean },
 ): Promise<ChargeTotals> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   const charges = await scope.db
     .updateTable('charges')
     .set({ cancelledAt: scope.now, isCancelledByWithdrawal })

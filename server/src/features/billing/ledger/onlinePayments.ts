@@ -2,13 +2,13 @@ import type { PaymentProvider, PaymentStatus } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { recordAuditEvent } from '../../../core/audit';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { ApiError } from '../../../core/errors';
 import { publishChange } from '../../notifications';
 import { assertGuardianCharges, loadPayment } from '../access';
 import { applyCredit } from './allocations';
 import { isGuardianCharge, isOpenCharge, sumAmounts, unpaidAmount } from './expressions';
-import { lockLedger } from './lockLedger';
 
 interface ChargeSelection {
   guardianId: string;
@@ -90,7 +90,7 @@ export function createPendingPayment(
  */
 export async function settlePayment(scope: SchoolScope, settlement: Settlement): Promise<PaymentStatus> {
   const { paymentId, status, paidAt = scope.now, providerReference } = settlement;
-  await lockLedger(scope);
+  await lockSchool(scope);
   const payment = await loadPayment(scope, paymentId);
   if (payment.status === 'succeeded' || payment.status === 'voided') {
     return payment.status;
@@ -126,7 +126,7 @@ export async function flagPendingPayments(
   paymentIds: readonly string[],
   flag: 'long_pending' | 'unknown_status',
 ): Promise<void> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   await scope.db
     .updateTable('payments')
     .set({ flag })

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { requireFound } from '../../../core/errors';
 import { publishChange } from '../../notifications';
 import { applyCredit } from './allocations';
 import { issueCharges } from './issueCharges';
-import { lockLedger } from './lockLedger';
 
 export interface PaymentDraft {
   guardianId: string;
@@ -34,7 +34,7 @@ interface OpeningBalance {
 export async function recordPayments(scope: SchoolScope, drafts: readonly PaymentDraft[]): Promise<string[]> {
   const payments = drafts.map((draft) => ({ ...draft, id: randomUUID() }));
   const paymentIds = payments.map(({ id }) => id);
-  await lockLedger(scope);
+  await lockSchool(scope);
   await sql`
     insert into payments (id, guardian_id, amount, method, status, charge_ids, note, is_sandbox, created_at, paid_at)
     select id, (select coalesce(merged_into_id, id) from guardians where id = "guardianId"),
@@ -80,7 +80,7 @@ export async function transferGuardianPayments(
   sourceGuardianId: string,
   targetGuardianId: string,
 ): Promise<void> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   await scope.db
     .updateTable('payments')
     .set({ guardianId: targetGuardianId })

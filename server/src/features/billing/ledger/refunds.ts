@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { ApiError, requireFound } from '../../../core/errors';
-import { lockLedger } from './lockLedger';
 import { recordPayment, type PaymentDraft } from './recordPayments';
 
 type RefundDraft = Omit<PaymentDraft, 'chargeIds' | 'isSandbox'>;
@@ -54,7 +54,7 @@ async function storeRefundSources(
  * sandbox entry, so that the switch to production voids it with the sandbox payments.
  */
 export async function recordRefund(scope: SchoolScope, refund: RefundDraft): Promise<string> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   const sources = await planRefundSources(scope, refund);
   if (sumSources(sources) < refund.amount) {
     throw new ApiError(
@@ -78,7 +78,7 @@ export async function recordRefund(scope: SchoolScope, refund: RefundDraft): Pro
   return requireFound(refundIds[0], 'Refund');
 }
 
-/** Returns the amounts of the given refunds to the payments' credit. The caller holds the ledger lock. */
+/** Returns the amounts of the given refunds to the payments' credit. The caller holds the school lock. */
 export async function releaseRefunds({ db }: SchoolScope, refundIds: readonly string[]): Promise<void> {
   await sql`
     with sources as (delete from refund_sources where ${isAnyId('refundId', refundIds)} returning payment_id, amount)

@@ -1,8 +1,8 @@
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { publishChange } from '../../notifications';
 import { applyCredit, releaseAllocations } from './allocations';
-import { lockLedger } from './lockLedger';
 import { assertNotRefunded, releaseRefunds } from './refunds';
 
 /** Returns the number of payments voided. The charges that they covered reopen. */
@@ -11,7 +11,7 @@ export async function voidPayments(
   paymentIds: readonly string[],
   reason: string,
 ): Promise<number> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   const payments = await scope.db
     .updateTable('payments')
     .set({ status: 'voided', voidedAt: scope.now, voidReason: reason, flag: null })

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { lockGroups } from '../../groups';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { publishChange } from '../../notifications';
 import { buildOfferText, buildWaitlistedText } from '../notices/noticeTexts';
 import { notifyApplicants } from '../notices/sendNotices';
@@ -52,7 +52,7 @@ function countUnofferedPlaces({ freeCount, continuingCount, offerCount }: GroupO
   return freeCount - continuingCount - offerCount;
 }
 
-async function rebalanceLockedGroups(
+async function rebalanceGroups(
   scope: SchoolScope,
   groupIds: readonly string[],
   countFreedPlaces: CountFreedPlaces,
@@ -69,13 +69,13 @@ export async function rebalanceWaitingList(
   groupId: string,
   freeCountChange: number,
 ): Promise<void> {
-  await lockGroups(scope, [groupId]);
-  await rebalanceLockedGroups(scope, [groupId], () => freeCountChange);
+  await lockSchool(scope);
+  await rebalanceGroups(scope, [groupId], () => freeCountChange);
 }
 
 /**
- * Wraps every write to enrolments and requests: it locks the groups, runs `action` and rebalances
- * their waiting lists. Only the places that `action` freed are offered, so a request that the admin
+ * Wraps every write to enrolments and requests: it locks the school, runs `action` and rebalances
+ * the waiting lists. Only the places that `action` freed are offered, so a request that the admin
  * waitlisted in spite of free places keeps waiting.
  */
 export async function changeOccupancy<Result>(
@@ -83,10 +83,10 @@ export async function changeOccupancy<Result>(
   groupIds: readonly string[],
   action: (occupancies: OccupancyByGroupId) => Promise<Result>,
 ): Promise<Result> {
-  await lockGroups(scope, groupIds);
+  await lockSchool(scope);
   const initialOccupancies = await loadOccupancies(scope, groupIds);
   const result = await action(initialOccupancies);
-  await rebalanceLockedGroups(
+  await rebalanceGroups(
     scope,
     groupIds,
     (group) => countUnofferedPlaces(group) - countUnofferedPlaces(initialOccupancies.get(group.id) ?? group),

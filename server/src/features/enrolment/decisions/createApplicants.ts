@@ -3,7 +3,7 @@ import type { NotNull } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { isAnyId } from '../../../core/db/queryHelpers';
 import { requireFound } from '../../../core/errors';
-import { createChildren, createGuardians } from '../../families';
+import { assertCurrentGuardians, createChildren, createGuardians } from '../../families';
 import { defaultGuardianId } from './matches';
 
 /** Creates one record per distinct key, and returns a function that gives an item's record id. */
@@ -27,6 +27,9 @@ export async function createApplicants(
   requestIds: readonly string[],
   linkedGuardianId: string | null,
 ): Promise<{ childIdByRequestId: Map<string, string>; newGuardianIds: string[] }> {
+  if (linkedGuardianId) {
+    await assertCurrentGuardians(scope, [linkedGuardianId]);
+  }
   const rows = await scope.db
     .selectFrom('enrolmentRequests')
     .select([

@@ -1,8 +1,8 @@
 import { addDays } from '@attendance/contract';
 import { sql } from 'kysely';
 import { runInSchool, type SchoolScope } from '../../../core/access/schoolScope';
+import { lockSchool } from '../../../core/db/lockSchool';
 import { defineSweep } from '../../../core/jobs/job';
-import { lockGroup } from '../../groups';
 import { rebalanceWaitingList } from '../capacity/waitingList';
 
 /**
@@ -39,7 +39,7 @@ export async function endEnrolmentBefore(
 }
 
 async function releasePlaces(scope: SchoolScope, groupId: string): Promise<void> {
-  await lockGroup(scope, groupId);
+  await lockSchool(scope);
   const { numUpdatedRows } = await scope.db
     .updateTable('enrolments')
     .set({ isReleasePending: false })

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { ApiError } from '../../../core/errors';
-import { lockLedger } from '../../billing';
 import { requireOpenGroup, type OccupancyByGroupId } from '../capacity/occupancy';
 import { changeOccupancy } from '../capacity/waitingList';
 import type { EnrolmentDraft, NewEnrolment } from './enrolmentDraft';
@@ -48,8 +47,6 @@ export async function createEnrolments(
   occupancies: OccupancyByGroupId,
   drafts: readonly EnrolmentDraft[],
 ): Promise<NewEnrolment[]> {
-  // Archiving or anonymising a family holds this lock, so the plans see the result of either.
-  await lockLedger(scope);
   const uniqueDrafts = new Map(drafts.map((draft) => [draft.childId + draft.groupId, draft]));
   const plans = await planEnrolments(scope, [...uniqueDrafts.values()]);
   const enrolments = plans.filter((plan) => !plan.isAlreadyEnrolled);

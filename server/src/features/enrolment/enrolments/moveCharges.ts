@@ -2,7 +2,7 @@ import { addMonths, calculateDiscountedPrice, getMonth } from '@attendance/contr
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { selectActiveEnrolments } from '../../../core/db/queryHelpers';
-import { cancelChargesAfterWithdrawal, issueMonthlyCharges, lockLedger } from '../../billing';
+import { cancelChargesAfterWithdrawal, issueMonthlyCharges } from '../../billing';
 import type { EnrolmentKey } from '../access';
 
 interface MoveBilling {
@@ -21,7 +21,6 @@ export async function planMoveBilling(
   source: EnrolmentKey,
   moveMonth: string,
 ): Promise<MoveBilling> {
-  await lockLedger(scope);
   const monthStart = `${moveMonth}-01`;
   const { hasCharge, hasClass, monthlyPrice, firstBilledMonth } = await scope.db
     .selectFrom('enrolments as e')
@@ -66,7 +65,6 @@ export async function transferLaterCharges(
   targetGroupId: string,
   lastMonth: string,
 ): Promise<void> {
-  await lockLedger(scope);
   const billedMonths = await scope.db
     .selectFrom('charges')
     .innerJoin(selectActiveEnrolments(scope.today).as('target'), 'target.childId', 'charges.childId')

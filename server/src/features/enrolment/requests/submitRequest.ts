@@ -67,7 +67,7 @@ export async function submitMemberRequest(
 ): Promise<RequestState> {
   const values = { childId, groupId, requestedByUserId: scope.member.userId };
   const request = await submitRequest(scope, values, sql`child_id = ${childId}`);
-  // Checked after submitRequest has locked the group, so that a concurrent placement is visible.
+  // Checked after submitRequest has locked the school, so that a concurrent placement is visible.
   assertEnrollable(await planEnrolment(scope, { childId, groupId }));
   return request;
 }
