@@ -29,6 +29,9 @@ create procedure enable_school_isolation(table_name regclass)
 language plpgsql as $$
 begin
   execute format('alter table %s alter column school_id set default current_school_id()', table_name);
+  -- The planner cannot see the policy's value and would expect a school of average size on each
+  -- joined table. With one distinct value declared, it expects the share of the largest school.
+  execute format('alter table %s alter column school_id set (n_distinct = 1)', table_name);
   execute format('alter table %s enable row level security', table_name);
   execute format('create policy school_isolation on %s using (school_id = (select current_school_id()))', table_name);
   execute format('grant select, insert, update, delete on %s to pg_database_owner', table_name);

@@ -48,11 +48,11 @@ create table charges (
   foreign key (school_id, child_id) references children (school_id, id),
   foreign key (school_id, group_id) references groups (school_id, id)
 );
-create unique index charges_monthly_key on charges (child_id, group_id, month)
+create unique index charges_monthly_key on charges (school_id, month, child_id, group_id)
   where kind = 'monthly' and not is_cancelled_by_withdrawal;
-create index on charges (school_id, child_id);
+create index on charges (school_id, child_id, listed_month);
 create index on charges (school_id, listed_month);
-create index on charges (school_id, child_id) where status = 'open';
+create index on charges (school_id, child_id) include (due_date, amount, paid_amount) where status = 'open';
 call enable_school_isolation('charges');
 
 -- A refund is a succeeded payment with a negative amount.
@@ -92,7 +92,7 @@ create table payments (
   foreign key (school_id, guardian_id) references guardians (school_id, id)
 );
 create index on payments (school_id, guardian_id);
-create index on payments (school_id, listed_at);
+create index on payments (school_id, listed_at) include (amount, status, method);
 create index on payments (school_id, guardian_id) where credit_amount > 0;
 create index on payments (school_id) where flag is not null;
 call enable_school_isolation('payments');

@@ -1,12 +1,15 @@
 import { addDays, type ApiArgs, type RouteDefinition, type RouteName } from '@attendance/contract';
+import type { SchoolFixture } from '../../dev/fixtures/SchoolFixture';
 import type { TestServer } from '../support/testServer';
 
 /** Every name in the scenario contains this, so that a response can be searched for leaked data. */
 export const PRIVATE_MARKER = 'Poufne';
 
-/** One school with a teacher's group, a guardian's enrolled child, and a class today and tomorrow. */
-export async function createScenario(server: TestServer) {
-  const school = await server.createSchool();
+/** What a case may use. The benchmark also runs the cases, on the real clock and in large schools. */
+export type CaseServer = Pick<TestServer, 'call' | 'db' | 'standIns' | 'readMail'>;
+
+/** Adds a teacher's group, a guardian's enrolled child, and a class today and tomorrow. */
+export async function arrangeScenario(server: CaseServer, school: SchoolFixture) {
   const teacher = await school.addTeacher();
   const guardian = await school.addGuardian({ displayName: `Anna ${PRIVATE_MARKER}` });
   const child = await school.addChild(guardian.guardianId, { name: `Zosia ${PRIVATE_MARKER}` });
@@ -31,6 +34,10 @@ export async function createScenario(server: TestServer) {
     futureClass,
     charge,
   };
+}
+
+export async function createScenario(server: TestServer) {
+  return arrangeScenario(server, await server.createSchool());
 }
 
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;

@@ -2,7 +2,7 @@ import type { TestServer } from './testServer';
 
 /** Runs the queued jobs and returns the token of the newest link to `path` that was mailed to `email`. */
 export async function readMailToken(
-  server: TestServer,
+  server: Pick<TestServer, 'readMail'>,
   email: string,
   path: 'invitation' | 'reset-password',
 ) {

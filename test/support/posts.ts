@@ -28,7 +28,7 @@ export function targetGroups(...groupIds: string[]) {
 }
 
 export async function publishTestPost(
-  server: TestServer,
+  server: Pick<TestServer, 'call'>,
   admin: TestCaller,
   values: Partial<PostValues> = {},
 ) {
@@ -36,7 +36,7 @@ export async function publishTestPost(
 }
 
 export async function publishTestDocument(
-  server: TestServer,
+  server: Pick<TestServer, 'call'>,
   admin: TestCaller,
   values: Partial<PostValues> = {},
 ) {
@@ -45,7 +45,7 @@ export async function publishTestDocument(
 }
 
 /** Builds arguments that answer every question of a survey with `optionIndex`. */
-export async function buildAnswers(server: TestServer, caller: TestCaller, postId: string, optionIndex = 0) {
+export async function buildAnswers(server: Pick<TestServer, 'call'>, caller: TestCaller, postId: string, optionIndex = 0) {
   const { questions } = await server.call(caller, 'getPost', { postId });
   return { postId, answers: questions.map(({ id }) => ({ questionId: id, optionIndex })) };
 }

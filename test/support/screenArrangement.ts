@@ -4,6 +4,16 @@ import { addJoinCode } from '../../dev/fixtures/joinCodeFixture';
 import { addUser } from '../../dev/fixtures/userFixture';
 import { generateToken, hashToken } from '../../server/src/core/secrets';
 
+interface VisitedSchool extends Pick<DemoSchool, 'school' | 'admin' | 'teacher' | 'guardian'> {
+  groupIds: Pick<DemoSchool['groupIds'], 'ballet' | 'modern'>;
+  childIds: Pick<DemoSchool['childIds'], 'zosia'>;
+}
+
+async function findId(query: { select(column: 'id'): { executeTakeFirstOrThrow(): Promise<object> } }) {
+  const row = await query.select('id').executeTakeFirstOrThrow();
+  return (row as { id: string }).id;
+}
+
 /** Adds to the demo what some screens need, and returns the sign-ins and URL values of SCREEN_VISITS. */
 export async function arrangeScreenVisits({
   school,
@@ -12,11 +22,10 @@ export async function arrangeScreenVisits({
   guardian,
   groupIds,
   childIds,
-}: DemoSchool) {
+}: VisitedSchool) {
   const { now, today } = school;
   const { guardianId } = guardian;
   const db = school.services.unscopedDb;
-  const findId = async (query) => (await query.select('id').executeTakeFirstOrThrow()).id;
   const findClassId = (groupId: string, dayOffset: number) =>
     findId(
       db.selectFrom('classes').where('groupId', '=', groupId).where('date', '=', addDays(today, dayOffset)),

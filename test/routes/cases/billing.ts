@@ -1,7 +1,9 @@
-import type { billingRoutes } from '@attendance/contract';
+import { getMonth, type billingRoutes } from '@attendance/contract';
 import type { RouteCases, Scenario } from '../routeCase';
 
-const month = '2027-01';
+function buildMonthArgs({ school }: Scenario) {
+  return { month: getMonth(school.today) };
+}
 
 async function addFlaggedPayment({ school, guardian }: Scenario) {
   const payment = await school.insertRow('payments', {
@@ -18,7 +20,7 @@ async function addFlaggedPayment({ school, guardian }: Scenario) {
 
 async function buildPaymentListArgs(scenario: Scenario) {
   await addFlaggedPayment(scenario);
-  return { month, offset: 0 };
+  return { ...buildMonthArgs(scenario), offset: 0 };
 }
 
 function buildGuardianArgs({ guardian }: Scenario) {
@@ -49,8 +51,8 @@ export const billingCases: RouteCases<typeof billingRoutes> = {
   listArrears: { target: 'caller', buildArgs: () => ({}) },
   sendPaymentReminders: { target: 'object', buildArgs: buildGuardianArgs },
   getBillingAlerts: { target: 'caller', buildArgs: () => ({}) },
-  getMonthTotals: { target: 'caller', buildArgs: () => ({ month }) },
-  listCharges: { target: 'caller', buildArgs: () => ({ month }) },
+  getMonthTotals: { target: 'caller', buildArgs: buildMonthArgs },
+  listCharges: { target: 'caller', buildArgs: buildMonthArgs },
   createCharges: {
     target: 'object',
     buildArgs: ({ school, child }) => ({

@@ -2,9 +2,9 @@ import type { invitationsRoutes } from '@attendance/contract';
 import { readMailToken } from '../../support/mailTokens';
 import type { RouteCases, Scenario } from '../routeCase';
 
-async function addStaffInvitation({ school }: Scenario) {
+async function addStaffInvitation({ school, admin }: Scenario) {
   const invitation = await school.insertRow('invitations', {
-    email: 'olga@example.com',
+    email: `olga.${admin.email}`,
     role: 'teacher',
     expiresAt: school.now,
   });

@@ -1,18 +1,23 @@
-import type { timetableRoutes } from '@attendance/contract';
+import { addDays, getWeekStart, type timetableRoutes } from '@attendance/contract';
 import { PRIVATE_MARKER, type RouteCases, type Scenario } from '../routeCase';
 
 const times = { startTime: '12:00', endTime: '13:00' };
-const range = { firstDate: '2027-02-01', lastDate: '2027-02-28' };
+
+/** Four future weeks, from a Monday. */
+function getRange({ today }: Scenario['school']) {
+  const firstDate = addDays(getWeekStart(today), 28);
+  return { firstDate, lastDate: addDays(firstDate, 27) };
+}
 
 async function addSeries({ school, group }: Scenario) {
-  const values = { groupId: group.id, roomId: school.roomId, weekday: 1, ...times, ...range };
+  const values = { groupId: group.id, roomId: school.roomId, weekday: 1, ...times, ...getRange(school) };
   const { id: seriesId } = await school.insertRow('classSeries', values);
-  const { id: classId } = await school.addClass(group.id, range.firstDate, { seriesId, ...times });
+  const { id: classId } = await school.addClass(group.id, getRange(school).firstDate, { seriesId, ...times });
   return { seriesId, classId };
 }
 
 function addDayOff({ school }: Scenario) {
-  return school.insertRow('daysOff', { name: PRIVATE_MARKER, ...range });
+  return school.insertRow('daysOff', { name: PRIVATE_MARKER, ...getRange(school) });
 }
 
 export const timetableCases: RouteCases<typeof timetableRoutes> = {
@@ -24,7 +29,7 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
     buildArgs: ({ school, group }) => ({
       groupId: group.id,
       roomId: school.roomId,
-      date: range.firstDate,
+      date: getRange(school).firstDate,
       ...times,
     }),
   },
@@ -53,12 +58,12 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
   restoreClass: {
     target: 'object',
     buildArgs: async ({ school, group }) => ({
-      classId: (await school.addClass(group.id, range.firstDate, { status: 'cancelled' })).id,
+      classId: (await school.addClass(group.id, getRange(school).firstDate, { status: 'cancelled' })).id,
     }),
   },
   deleteClass: {
     target: 'object',
-    buildArgs: async ({ school, group }) => ({ classId: (await school.addClass(group.id, '2027-01-04')).id }),
+    buildArgs: async ({ school, group }) => ({ classId: (await school.addClass(group.id, addDays(school.today, -3))).id }),
   },
   listGroupSeries: { target: 'object', buildArgs: ({ group }) => ({ groupId: group.id }) },
   createSeries: {
@@ -68,14 +73,14 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
       roomId: school.roomId,
       weekdays: [1, 3],
       ...times,
-      ...range,
+      ...getRange(school),
     }),
   },
   setSeriesEnd: {
     target: 'object',
     buildArgs: async (scenario) => ({
       seriesId: (await addSeries(scenario)).seriesId,
-      lastDate: '2027-03-31',
+      lastDate: addDays(scenario.school.today, 90),
     }),
   },
   deleteSeries: {
@@ -89,10 +94,10 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
       return {};
     },
   },
-  previewDayOff: { target: 'caller', buildArgs: () => range },
+  previewDayOff: { target: 'caller', buildArgs: ({ school }) => getRange(school) },
   createDaysOff: {
     target: 'object',
-    buildArgs: ({ school }) => ({ daysOff: [{ name: 'Ferie', locationId: school.locationId, ...range }] }),
+    buildArgs: ({ school }) => ({ daysOff: [{ name: 'Ferie', locationId: school.locationId, ...getRange(school) }] }),
   },
   deleteDayOff: {
     target: 'object',

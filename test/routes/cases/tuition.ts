@@ -1,7 +1,7 @@
-import type { tuitionRoutes } from '@attendance/contract';
+import { getMonth, type tuitionRoutes } from '@attendance/contract';
 import type { RouteCases, Scenario } from '../routeCase';
 
-const buildBillingArgs = ({ group }: Scenario) => ({ month: '2027-01', groupId: group.id });
+const buildBillingArgs = ({ school, group }: Scenario) => ({ month: getMonth(school.today), groupId: group.id });
 
 export const tuitionCases: RouteCases<typeof tuitionRoutes> = {
   previewMonthlyBilling: { target: 'object', buildArgs: buildBillingArgs },

@@ -2,6 +2,9 @@ import { LIMITS, type Page } from '@attendance/contract';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Enrolments } from './schema.generated';
 
+// The extra row shows whether another page follows.
+const FETCHED_ROW_COUNT = sql.lit(LIMITS.pageSize + 1);
+
 /** Unlike `in`, this accepts an empty list and keeps one prepared statement for every list size. */
 export function isAnyId(column: string, ids: readonly string[]): RawBuilder<boolean> {
   return sql<boolean>`${sql.ref(column)} = any(${ids}::uuid[])`;
@@ -18,17 +21,32 @@ export function selectActiveEnrolments(today: string): RawBuilder<Selectable<Enr
   return sql<Selectable<Enrolments>>`active_enrolments(${today}::date)`;
 }
 
+function toPage<Row>(rows: Row[], offset: number): Page<Row> {
+  return {
+    items: rows.slice(0, LIMITS.pageSize),
+    nextOffset: rows.length > LIMITS.pageSize ? offset + LIMITS.pageSize : null,
+  };
+}
+
 /** Executes one page of `query`, which must have a deterministic order. */
 export async function fetchPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   offset: number,
 ): Promise<Page<Row>> {
-  const rows = (await query
-    .limit(LIMITS.pageSize + 1)
-    .offset(offset)
-    .execute()) as Row[];
-  return {
-    items: rows.slice(0, LIMITS.pageSize),
-    nextOffset: rows.length > LIMITS.pageSize ? offset + LIMITS.pageSize : null,
-  };
+  return toPage((await query.limit(FETCHED_ROW_COUNT).offset(offset).execute()) as Row[], offset);
+}
+
+/**
+ * Like `fetchPage`, for a long list with subqueries among its columns, which OFFSET would run for
+ * every skipped row. `idColumn` must identify a row of `query`.
+ */
+export async function fetchPageByIds<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  idColumn: string,
+  offset: number,
+): Promise<Page<Row>> {
+  const id = sql.ref(idColumn);
+  const pageIds = query.clearSelect().select(id.as('id')).limit(FETCHED_ROW_COUNT).offset(offset);
+  const pageQuery = query.clearWhere().where(sql<boolean>`${id} = any(array${pageIds})`);
+  return toPage((await pageQuery.execute()) as Row[], offset);
 }

@@ -17,14 +17,14 @@ interface FeedOwner {
 
 async function listEntries(scope: SchoolScope, owner: FeedOwner): Promise<FeedEntry[]> {
   const { db, today } = scope;
-  const isInFeed = isClassInRange({
+  const range = {
     firstDate: addDays(today, -PAST_DAYS),
     lastDate: addDays(today, LIMITS.dateRangeDays),
-  });
+  };
   if (owner.role === 'teacher') {
     return selectTeacherClasses(scope, owner.membershipId)
       .select('classes.revision')
-      .where(isInFeed)
+      .where(isClassInRange(range))
       .orderBy('classes.startsAt')
       .execute();
   }
@@ -36,9 +36,8 @@ async function listEntries(scope: SchoolScope, owner: FeedOwner): Promise<FeedEn
   if (!guardian) {
     return [];
   }
-  return selectChildClasses(scope, guardian.id)
+  return selectChildClasses(scope, guardian.id, range)
     .select('classes.revision')
-    .where(isInFeed)
     .orderBy('classes.startsAt')
     .execute();
 }

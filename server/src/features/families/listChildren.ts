@@ -1,7 +1,7 @@
 import type { ChildSearchResult, ChildSummary, Page } from '@attendance/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { fetchPage, matchesSearch } from '../../core/db/queryHelpers';
+import { fetchPageByIds, matchesSearch } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
 import { matchesGuardianSearch, type PersonSearch } from './searchText';
 
@@ -51,5 +51,5 @@ export function searchChildren(
       eb.or([matchesSearch('children.searchText', search), matchesGuardianSearch(search)]),
     );
   }
-  return fetchPage(query, offset);
+  return fetchPageByIds(query, 'children.id', offset);
 }

@@ -1,7 +1,7 @@
 import type { FamilyFilter, GuardianSummary, Page } from '@attendance/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { fetchPage, matchesSearch } from '../../core/db/queryHelpers';
+import { fetchPageByIds, matchesSearch } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
 import { matchesGuardianSearch, type PersonSearch } from './searchText';
 import { selectGuardians } from './selectGuardians';
@@ -52,7 +52,7 @@ export function searchGuardians(
   { search, offset }: PersonSearch,
 ): Promise<Page<GuardianSummary>> {
   const query = selectGuardianSummaries(scope).where('guardians.archivedAt', 'is', null);
-  return fetchPage(search ? query.where(matchesGuardianOrChild(search)) : query, offset);
+  return fetchPageByIds(search ? query.where(matchesGuardianOrChild(search)) : query, 'guardians.id', offset);
 }
 
 export function listFamilies(
@@ -61,5 +61,5 @@ export function listFamilies(
   filter: FamilyFilter,
 ): Promise<Page<GuardianSummary>> {
   const query = selectGuardianSummaries(scope).where(FILTER_CONDITIONS[filter]);
-  return fetchPage(search ? query.where(matchesFamilyMember(search)) : query, offset);
+  return fetchPageByIds(search ? query.where(matchesFamilyMember(search)) : query, 'guardians.id', offset);
 }

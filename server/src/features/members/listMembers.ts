@@ -1,7 +1,7 @@
 import type { Page, Role, SchoolMember } from '@attendance/contract';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { fetchPage, matchesSearch } from '../../core/db/queryHelpers';
+import { fetchPageByIds, matchesSearch } from '../../core/db/queryHelpers';
 
 interface MemberFilter {
   search: string | null;
@@ -45,7 +45,7 @@ export function listMembers(
     .orderBy('highestRole', 'desc')
     .orderBy('displayName')
     .orderBy('users.id');
-  return fetchPage(search ? query.where(matchesSearch('users.searchText', search)) : query, offset);
+  return fetchPageByIds(search ? query.where(matchesSearch('users.searchText', search)) : query, 'users.id', offset);
 }
 
 export function listTeachers({ db }: SchoolScope): Promise<{ id: string; name: string }[]> {

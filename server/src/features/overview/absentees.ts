@@ -13,20 +13,21 @@ const MIN_MISSED_COUNT = sql.lit(3);
 export function selectAbsentees({
   today,
 }: SchoolScope): RawBuilder<Pick<Absentee, 'childId' | 'missedCount' | 'firstMissedDate'>> {
+  // IS TRUE makes the planner hash the candidates, however few rows it expects.
   return sql`(
-    select child_id, count(*) as missed_count, min(missed_date) as first_missed_date
-    from (
-      select child_id,
-        array_agg(date) filter (where not is_attended) as missed_dates,
-        coalesce(max(date) filter (where is_attended), '-infinity') as last_attended_date
-      from recent_attendance
-      where child_id in (
-        select child_id from recent_attendance where not is_attended
-        group by child_id having count(*) >= ${MIN_MISSED_COUNT}
-      )
+    with candidates as (
+      select child_id, array_agg(date) as missed_dates
+      from (select date, unnest(missed_child_ids) as child_id from recent_attendance) absences
+      group by child_id having count(*) >= ${MIN_MISSED_COUNT}
+    ), last_presences as materialized (
+      select child_id, max(date) as last_attended_date
+      from (select date, unnest(attended_child_ids) as child_id from recent_attendance) presences
+      where (child_id in (select child_id from candidates)) is true
       group by child_id
-    ) candidates, unnest(missed_dates) as missed_date
-    where missed_date > last_attended_date
+    )
+    select child_id, count(*) as missed_count, min(missed_date) as first_missed_date
+    from candidates left join last_presences using (child_id), unnest(missed_dates) as missed_date
+    where missed_date > coalesce(last_attended_date, '-infinity')
     group by child_id
     having count(*) >= ${MIN_MISSED_COUNT}
       and (select count(*) from active_enrolments(${today}) where child_id = candidates.child_id) > 0

@@ -1,7 +1,10 @@
 import { addMonths, getMonth, type Dashboard } from '@attendance/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { MemberScope } from '../../core/access/memberScope';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
+import { requireFound } from '../../core/errors';
 import { selectArrearsTotal, selectRevenue } from '../billing';
 import { selectGroupSummaries } from '../groups';
 import { selectClassSummaries } from '../timetable';
@@ -54,20 +57,22 @@ function selectFullestGroups(scope: SchoolScope): ReturnType<typeof selectGroupS
     .limit(sql.lit(GROUP_COUNT));
 }
 
-export async function getDashboard(scope: SchoolScope): Promise<Dashboard> {
-  const { now, today } = scope;
-  const months = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
+function listChartMonths(today: string): string[] {
+  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
     addMonths(getMonth(today), index + 1 - CHART_MONTH_COUNT),
   );
-  const { plan, trialEndsAt, timeZone, attendanceDays, revenues, nextClasses, ...figures } =
-    await withRecentAttendance(scope)
+}
+
+const queryDashboard = definePrecompiledQuery((scope) => {
+  const revenues = listChartMonths(scope.today).map((month) => selectRevenue(scope, month));
+  return withRecentAttendance(scope)
       .selectFrom('schools')
       .select([
         'plan',
         'trialEndsAt',
         'timeZone',
         jsonArrayFrom(dailyAttendance).as('attendanceDays'),
-        sql<number[]>`json_build_array(${sql.join(months.map((month) => selectRevenue(scope, month)))})`.as(
+        sql<number[]>`json_build_array(${sql.join(revenues)})`.as(
           'revenues',
         ),
         jsonArrayFrom(selectNextClasses(scope)).as('nextClasses'),
@@ -81,7 +86,14 @@ export async function getDashboard(scope: SchoolScope): Promise<Dashboard> {
         hasChildren.as('hasChildren'),
         hasInvitedGuardians.as('hasInvitedGuardians'),
       ])
-      .executeTakeFirstOrThrow();
+      .compile();
+});
+
+export async function getDashboard(scope: MemberScope): Promise<Dashboard> {
+  const { now, today } = scope;
+  const months = listChartMonths(today);
+  const [row] = await queryDashboard(scope);
+  const { plan, trialEndsAt, timeZone, attendanceDays, revenues, nextClasses, ...figures } = requireFound(row, 'School');
 
   return {
     ...figures,

@@ -6,10 +6,10 @@ import type { DB } from '../../core/db/schema.generated';
 const FIGURE_DAY_COUNT = 30;
 const CHART_WEEK_COUNT = 6;
 
-interface CountedRecord {
+interface RecentDay {
   date: string;
-  childId: string;
-  isAttended: boolean;
+  attendedChildIds: string[];
+  missedChildIds: string[];
 }
 
 interface DailyAttendance {
@@ -27,25 +27,30 @@ function getChartFirstDate(today: string): string {
   return addDays(getWeekStart(today), -7 * (CHART_WEEK_COUNT - 1));
 }
 
-/** Defines `recent_attendance`, the counted records of the chart's weeks, so that they are read once. */
+/** Defines `recent_attendance`, the counted records of the chart's weeks by date, so that they are read once. */
 export function withRecentAttendance({
   db,
   now,
   today,
-}: SchoolScope): QueryCreator<DB & { recentAttendance: CountedRecord }> {
+}: SchoolScope): QueryCreator<DB & { recentAttendance: RecentDay }> {
   return db.with(
     'recentAttendance',
-    () => sql<CountedRecord>`(
-      select date, child_id, is_attended from counted_attendance(${now})
+    () => sql<RecentDay>`(
+      select date,
+        coalesce(array_agg(child_id) filter (where is_attended), '{}') as attended_child_ids,
+        coalesce(array_agg(child_id) filter (where not is_attended), '{}') as missed_child_ids
+      from counted_attendance(${now})
       where date between ${getChartFirstDate(today)} and ${today}
+      group by date
     )`,
   );
 }
 
 /** Requires `withRecentAttendance`. */
 export const dailyAttendance: RawBuilder<DailyAttendance> = sql`(
-  select date, count(*) filter (where is_attended) as attended_count, count(*) as marked_count
-  from recent_attendance group by date
+  select date, cardinality(attended_child_ids) as attended_count,
+    cardinality(attended_child_ids) + cardinality(missed_child_ids) as marked_count
+  from recent_attendance
 )`;
 
 function calculateTotalPercent(days: DailyAttendance[]): number | null {

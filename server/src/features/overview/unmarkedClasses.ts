@@ -25,7 +25,7 @@ export function isUnmarkedClass({ now, today }: SchoolScope): RawBuilder<boolean
 
 export function listUnmarkedClasses(scope: SchoolScope, offset: number): Promise<Page<ClassSummaryRow>> {
   const query = selectClassSummaries(scope)
-    .where(isUnmarkedClass(scope))
+    .where(sql<boolean>`classes.id = any(array(select id from classes where ${isUnmarkedClass(scope)}))`)
     .orderBy('classes.startsAt', 'desc')
     .orderBy('classes.id');
   return fetchPage(query, offset);

@@ -9,9 +9,17 @@ type ClassQuery<Row> = SelectQueryBuilder<DB, 'classes' | 'groups' | 'rooms' | '
 export type ClassSummaryRow = WithInstants<ClassSummary>;
 export type ChildClassRow = WithInstants<ChildClass>;
 
-export const CLASS_TEACHER_ID = sql<
-  string | null
->`coalesce(classes.substitute_teacher_id, groups.teacher_id)`;
+type ChildClassQuery = SelectQueryBuilder<DB, 'classes' | 'groups' | 'rooms' | 'locations' | 'children', ChildClassRow>;
+
+interface RosterEntryRow {
+  classId: string;
+  childId: string;
+  isGuest: boolean;
+}
+
+// Under row-level security, CASE can be part of an index condition and COALESCE cannot.
+export const CLASS_TEACHER_ID = sql<string | null>`case
+  when classes.substitute_teacher_id is null then groups.teacher_id else classes.substitute_teacher_id end`;
 
 const ROSTER_COUNT = sql`select count(*) from class_rosters r where r.class_id = classes.id`;
 const RECORD_COUNT = sql`select count(*) from attendance a where a.class_id = classes.id`;
@@ -64,32 +72,49 @@ export function selectClassSummaries({ db }: SchoolScope): ClassQuery<ClassSumma
     ]);
 }
 
-/** Selects one row per class and child of `guardianId`, make-ups included. Callers filter and order. */
-export function selectChildClasses(
-  scope: SchoolScope,
-  guardianId: string,
-): SelectQueryBuilder<
-  DB,
-  'classes' | 'groups' | 'rooms' | 'locations' | 'classRosters' | 'children',
-  ChildClassRow
-> {
-  const attendanceRecord = sql`attendance a where a.class_id = classes.id and a.child_id = children.id`;
-  // Unlike a join condition, an array is pushed down into both branches of the class_rosters view.
-  const isOwnChild = sql<boolean>`class_rosters.child_id = any(array(
-    select child_id from child_guardians where guardian_id = ${guardianId}))`;
+function selectRosterClasses(scope: SchoolScope, entries: RawBuilder<RosterEntryRow>): ChildClassQuery {
   return selectClassSummaries(scope)
-    .innerJoin('classRosters', 'classRosters.classId', 'classes.id')
-    .innerJoin('children', 'children.id', 'classRosters.childId')
+    .innerJoin(entries.as('entries'), 'entries.classId', 'classes.id')
+    .innerJoin('children', 'children.id', 'entries.childId')
+    .leftJoin('attendance as a', (join) =>
+      join.onRef('a.classId', '=', 'entries.classId').onRef('a.childId', '=', 'entries.childId'),
+    )
     .select([
       'children.id as childId',
       'children.name as childName',
-      sql<boolean>`class_rosters.is_guest`.as('isGuest'),
-      sql<ChildClass['attendanceStatus']>`(select a.status from ${attendanceRecord})`.as('attendanceStatus'),
-      sql<boolean>`exists (select from ${attendanceRecord} and ${IS_REPORTED_ABSENCE})`.as(
-        'isAbsenceReported',
-      ),
-    ])
-    .where(isOwnChild);
+      'entries.isGuest',
+      'a.status as attendanceStatus',
+      sql<boolean>`(${IS_REPORTED_ABSENCE}) is true`.as('isAbsenceReported'),
+    ]);
+}
+
+function selectGuardianEntries(guardianId: string, condition: RawBuilder<boolean>): RawBuilder<RosterEntryRow> {
+  // Unlike a join condition, an array is pushed down into both branches of the class_rosters view.
+  return sql`(
+    select * from class_rosters
+    where child_id = any(array(select child_id from child_guardians where guardian_id = ${guardianId}))
+      and ${condition})`;
+}
+
+/** Selects one row per class and child of `guardianId`, make-ups included. Callers order. */
+export function selectChildClasses(scope: SchoolScope, guardianId: string, { firstDate, lastDate }: ScheduleRange): ChildClassQuery {
+  const isInRange = sql<boolean>`class_date between ${firstDate} and ${lastDate}`;
+  return selectRosterClasses(scope, selectGuardianEntries(guardianId, isInRange));
+}
+
+/** Selects the children's classes from today to `lastDate`, and each child's first class held after it. */
+export function selectUpcomingChildClasses(scope: SchoolScope, guardianId: string, lastDate: string): ChildClassQuery {
+  const isLater = sql`class_date > ${lastDate}`;
+  const isUpcoming = sql<boolean>`class_date >= ${scope.today} and not (${isLater} and class_status = 'cancelled')`;
+  return selectRosterClasses(
+    scope,
+    sql`(
+      select * from (
+        select *, row_number() over (partition by child_id, ${isLater} order by class_starts_at) as position
+        from ${selectGuardianEntries(guardianId, isUpcoming)} upcoming
+      ) numbered
+      where position = 1 or not ${isLater})`,
+  );
 }
 
 /** Selects the classes of the teacher's groups and those that the teacher covers. */

@@ -8,6 +8,7 @@ export {
   selectChildClasses,
   selectClassSummaries,
   selectTeacherClasses,
+  selectUpcomingChildClasses,
   type ChildClassRow,
   type ClassSummaryRow,
 } from './classSummaries';

@@ -54,8 +54,7 @@ export async function getGuardianSchedule(
   guardianId: string,
   range: ScheduleRange,
 ): Promise<Schedule<ChildClassRow>> {
-  const classes = await selectChildClasses(scope, guardianId)
-    .where(isClassInRange(range))
+  const classes = await selectChildClasses(scope, guardianId, range)
     .orderBy('classes.startsAt')
     .orderBy('children.name')
     .execute();

@@ -49,7 +49,8 @@ export async function issueCharges(
       "childId" uuid, "groupId" uuid, kind charge_kind, month text, description text, amount integer, "dueDate" date)
     left join groups on groups.id = d."groupId"
     where d.amount > 0 or groups.monthly_price > 0
-    on conflict (child_id, group_id, month) where kind = 'monthly' and not is_cancelled_by_withdrawal do nothing
+    on conflict (school_id, month, child_id, group_id)
+      where kind = 'monthly' and not is_cancelled_by_withdrawal do nothing
     returning child_id, amount`.execute(scope.db);
   await applyCredit(scope);
   await publishChange(scope, 'billing', { childIds: rows.map(({ childId }) => childId) });

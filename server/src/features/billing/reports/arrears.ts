@@ -20,17 +20,16 @@ export const reminderAddress = sql<
 export function selectFamilyArrears({
   db,
   today,
-}: SchoolScope): SelectQueryBuilder<DB, 'charges' | 'children', ArrearsRow> {
+}: SchoolScope): SelectQueryBuilder<DB, 'charges', ArrearsRow> {
   return db
     .selectFrom('charges')
-    .innerJoin('children', 'children.id', 'charges.childId')
     .select([
-      'children.primaryGuardianId as guardianId',
+      sql<string>`(select primary_guardian_id from children where id = charges.child_id)`.as('guardianId'),
       sql<number>`sum(${unpaidAmount})`.as('amount'),
       sql<string>`min(due_date)`.as('firstDueDate'),
     ])
     .where(isOverdueCharge(today))
-    .groupBy('children.primaryGuardianId');
+    .groupBy('guardianId');
 }
 
 export async function listArrears(

@@ -1,7 +1,7 @@
 import type { Charge, chargeFilterInput, Infer, Page } from '@attendance/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { fetchPage, matchesSearch } from '../../../core/db/queryHelpers';
+import { fetchPage, fetchPageByIds, matchesSearch } from '../../../core/db/queryHelpers';
 import type { DB } from '../../../core/db/schema.generated';
 import { isGuardianCharge, isOverdueCharge } from '../ledger/expressions';
 
@@ -53,5 +53,5 @@ export function listCharges(
   if (search) {
     query = query.where(matchesSearch('children.searchText', search));
   }
-  return fetchPage(query.orderBy('children.name').orderBy('entryNumber'), offset);
+  return fetchPageByIds(query.orderBy('children.name').orderBy('entryNumber'), 'charges.id', offset);
 }
