@@ -45,7 +45,12 @@ export async function publishTestDocument(
 }
 
 /** Builds arguments that answer every question of a survey with `optionIndex`. */
-export async function buildAnswers(server: Pick<TestServer, 'call'>, caller: TestCaller, postId: string, optionIndex = 0) {
+export async function buildAnswers(
+  server: Pick<TestServer, 'call'>,
+  caller: TestCaller,
+  postId: string,
+  optionIndex = 0,
+) {
   const { questions } = await server.call(caller, 'getPost', { postId });
   return { postId, answers: questions.map(({ id }) => ({ questionId: id, optionIndex })) };
 }

@@ -1,8 +1,8 @@
-import { object } from 'yup';
+import { object, type Schema, type TestContext } from 'yup';
 import { isValidDate } from '../core/dates';
-import { field } from '../core/field';
+import { field, UUID_PATTERN } from '../core/field';
 import { defineRoute } from '../core/route';
-import { localInstantShape, shape, type Infer } from '../core/shape';
+import { localInstantShape, shape, toYupSchema, type Infer } from '../core/shape';
 import { createIssue } from '../core/validationIssue';
 import { makeupShape } from './makeups';
 import { classSummaryFields } from './timetable';
@@ -39,16 +39,42 @@ function isValidInstant(value: string): boolean {
   );
 }
 
-const markInput = object({
-  classId: field.id,
-  childId: field.id,
-  status: field.enum(MARK_STATUSES),
+const markShape = shape.object({
+  classId: shape.id,
+  childId: shape.id,
+  status: shape.enum(MARK_STATUSES),
   /** The time of the tap by the server's clock, in ISO 8601 UTC. */
-  markedAt: field.text(24).test('instant', createIssue('date'), (value) => !value || isValidInstant(value)),
+  markedAt: shape.instant,
   /** True when "All present" set the mark, and false for a tap on the child's row. */
-  isAllPresent: field.boolean,
-}).required(createIssue('required'));
-export type Mark = Infer<typeof markInput>;
+  isAllPresent: shape.boolean,
+});
+export type Mark = Infer<typeof markShape>;
+
+function findInvalidProperty({
+  classId,
+  childId,
+  status,
+  markedAt,
+  isAllPresent,
+}: Partial<Mark>): string | undefined {
+  const validity: Record<keyof Mark, boolean> = {
+    classId: UUID_PATTERN.test(classId ?? ''),
+    childId: UUID_PATTERN.test(childId ?? ''),
+    status: MARK_STATUSES.some((markStatus) => markStatus === status),
+    markedAt: isValidInstant(markedAt ?? ''),
+    isAllPresent: typeof isAllPresent === 'boolean',
+  };
+  return Object.entries(validity).find(([, isValid]) => !isValid)?.[0];
+}
+
+// One test per mark: validating each property separately costs more than storing the mark.
+const markInput: Schema<Mark> = toYupSchema(markShape)
+  .required(createIssue('required'))
+  .clone({ strict: true, recursive: false })
+  .test('mark', (mark: Partial<Mark>, { path, createError }: TestContext) => {
+    const property = findInvalidProperty(mark);
+    return !property || createError({ path: `${path}.${property}`, message: createIssue('invalid') });
+  });
 
 const rosterEntryShape = shape.object({
   childId: shape.id,

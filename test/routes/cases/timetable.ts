@@ -63,7 +63,9 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
   },
   deleteClass: {
     target: 'object',
-    buildArgs: async ({ school, group }) => ({ classId: (await school.addClass(group.id, addDays(school.today, -3))).id }),
+    buildArgs: async ({ school, group }) => ({
+      classId: (await school.addClass(group.id, addDays(school.today, -3))).id,
+    }),
   },
   listGroupSeries: { target: 'object', buildArgs: ({ group }) => ({ groupId: group.id }) },
   createSeries: {
@@ -97,7 +99,9 @@ export const timetableCases: RouteCases<typeof timetableRoutes> = {
   previewDayOff: { target: 'caller', buildArgs: ({ school }) => getRange(school) },
   createDaysOff: {
     target: 'object',
-    buildArgs: ({ school }) => ({ daysOff: [{ name: 'Ferie', locationId: school.locationId, ...getRange(school) }] }),
+    buildArgs: ({ school }) => ({
+      daysOff: [{ name: 'Ferie', locationId: school.locationId, ...getRange(school) }],
+    }),
   },
   deleteDayOff: {
     target: 'object',

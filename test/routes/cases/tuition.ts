@@ -1,7 +1,10 @@
 import { getMonth, type tuitionRoutes } from '@attendance/contract';
 import type { RouteCases, Scenario } from '../routeCase';
 
-const buildBillingArgs = ({ school, group }: Scenario) => ({ month: getMonth(school.today), groupId: group.id });
+const buildBillingArgs = ({ school, group }: Scenario) => ({
+  month: getMonth(school.today),
+  groupId: group.id,
+});
 
 export const tuitionCases: RouteCases<typeof tuitionRoutes> = {
   previewMonthlyBilling: { target: 'object', buildArgs: buildBillingArgs },

@@ -8,14 +8,22 @@ const server = await startTestServer();
 
 function compileEcho({ db, school, member, now, today }: MemberScope, text: string) {
   return sql`select ${school.id} as school_id, ${member.id} as membership_id, ${member.userId} as user_id,
-    ${member.guardianId} as guardian_id, ${now}::timestamptz as now, ${today} as today, ${text} as text`.compile(db);
+    ${member.guardianId} as guardian_id, ${now}::timestamptz as now, ${today} as today, ${text} as text`.compile(
+    db,
+  );
 }
 
 async function runAsNewGuardian(query: (scope: MemberScope, text: string) => Promise<unknown[]>, text = '') {
   const school = await server.createSchool();
   const { userId, membershipId, guardianId } = await school.addGuardian();
-  const credentials = { accessToken: await server.getAccessToken(userId), membershipId, previewGuardianId: null };
-  const [row] = await runAsMember(server.services, credentials, { isReadOnly: true }, (scope) => query(scope, text));
+  const credentials = {
+    accessToken: await server.getAccessToken(userId),
+    membershipId,
+    previewGuardianId: null,
+  };
+  const [row] = await runAsMember(server.services, credentials, { isReadOnly: true }, (scope) =>
+    query(scope, text),
+  );
   return { row, ids: { schoolId: school.id, userId, membershipId, guardianId } };
 }
 

@@ -19,7 +19,12 @@ function createPlaceholderScope({ db, school, member, today, settings }: MemberS
     today,
     settings,
     now: PLACEHOLDERS.now,
-    school: { timeZone: school.timeZone, isTrialExpired: school.isTrialExpired, id: PLACEHOLDERS.schoolId, name: PLACEHOLDERS.schoolName },
+    school: {
+      timeZone: school.timeZone,
+      isTrialExpired: school.isTrialExpired,
+      id: PLACEHOLDERS.schoolId,
+      name: PLACEHOLDERS.schoolName,
+    },
     member: {
       role: member.role,
       isPreview: member.isPreview,
@@ -66,7 +71,9 @@ export function definePrecompiledQuery<Args extends (string | number | readonly 
 
     const values = mapScopeValues(scope);
     variant.argPlaceholders.forEach((placeholder, index) => values.set(placeholder, args[index]));
-    const parameters = variant.query.parameters.map((value) => (values.has(value) ? values.get(value) : value));
+    const parameters = variant.query.parameters.map((value) =>
+      values.has(value) ? values.get(value) : value,
+    );
     return (await db.executeQuery<Row>({ ...variant.query, parameters })).rows;
   };
 }

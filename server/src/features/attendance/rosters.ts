@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { MemberScope } from '../../core/access/memberScope';
 import { canAccessClass } from '../../core/access/objectRules';
+import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
 import { isAnyId } from '../../core/db/queryHelpers';
 import { requireFound } from '../../core/errors';
 import { buildLocalInstantJson } from '../makeups';
@@ -17,29 +18,39 @@ type RosterRow = ClassSummaryRow & { entries: RosterEntry[] };
 
 function selectEntries(scope: MemberScope): RawBuilder<RosterEntry[]> {
   return jsonArrayFrom(sql<RosterEntry>`(
-    select r.child_id, r.is_guest, a.reported_at is not null as is_reported, a.status,
-      ${buildLocalInstantJson(scope, sql`a.marked_at`)} as marked_at,
-      (select u.display_name from memberships m join users u on u.id = m.user_id where m.id = a.marked_by)
-        as marked_by_name
-    from class_rosters r
-    join children on children.id = r.child_id
-    left join attendance a on a.class_id = classes.id and a.child_id = r.child_id
-    where r.class_id = classes.id
-    order by r.is_guest, children.name, children.id)`);
+    with entries as (
+      select r.child_id, r.is_guest, children.name, a.status, a.reported_at, a.marked_at, a.marked_by
+      from class_rosters r
+      join children on children.id = r.child_id
+      left join attendance a on a.class_id = classes.id and a.child_id = r.child_id
+      where r.class_id = classes.id
+    ), authors as materialized (
+      select marked_by,
+        (select u.display_name from memberships m join users u on u.id = m.user_id where m.id = marked_by)
+          as marked_by_name
+      from entries group by marked_by
+    )
+    select child_id, is_guest, reported_at is not null as is_reported, entries.status, marked_by_name,
+      ${buildLocalInstantJson(scope, sql`marked_at`)} as marked_at
+    from entries left join authors using (marked_by)
+    order by is_guest, entries.name, child_id)`);
 }
 
-export async function loadRoster(scope: MemberScope, classId: string): Promise<RosterRow> {
-  const query = selectClassSummaries(scope)
+const queryRoster = definePrecompiledQuery((scope, classId: string) =>
+  selectClassSummaries(scope)
     .select(selectEntries(scope).as('entries'))
     .where('classes.id', '=', classId)
-    .where(canAccessClass(scope));
-  return requireFound(await query.executeTakeFirst(), 'Class');
+    .where(canAccessClass(scope))
+    .compile(),
+);
+
+export async function loadRoster(scope: MemberScope, classId: string): Promise<RosterRow> {
+  const [roster] = await queryRoster(scope, classId);
+  return requireFound(roster, 'Class');
 }
 
-/** Lists each child of `rosters` once, with the primary guardian first. */
-function listRosterChildren({ db }: MemberScope, rosters: RosterRow[]): Promise<RosterChild[]> {
-  const childIds = new Set(rosters.flatMap(({ entries }) => entries.map(({ childId }) => childId)));
-  return db
+const queryChildren = definePrecompiledQuery(({ db }, childIds: string[]) =>
+  db
     .selectFrom('children')
     .select((eb) => [
       'id',
@@ -55,9 +66,15 @@ function listRosterChildren({ db }: MemberScope, rosters: RosterRow[]): Promise<
           .orderBy('guardians.name'),
       ).as('guardians'),
     ])
-    .where(isAnyId('id', [...childIds]))
+    .where(isAnyId('id', childIds))
     .orderBy('id')
-    .execute();
+    .compile(),
+);
+
+/** Lists each child of `rosters` once, with the primary guardian first. */
+function listRosterChildren(scope: MemberScope, rosters: RosterRow[]): Promise<RosterChild[]> {
+  const childIds = new Set(rosters.flatMap(({ entries }) => entries.map(({ childId }) => childId)));
+  return queryChildren(scope, [...childIds]);
 }
 
 /** Contacts and safety notes are current data, so a teacher gets them only through a recent or upcoming class. */

@@ -140,6 +140,19 @@ test.each(['2027-13-01T10:00:00Z', '2027-02-30T10:00:00Z', '2027-01-19T24:00:00Z
   },
 );
 
+test.each([
+  ['classId', 'not-an-id'],
+  ['childId', undefined],
+  ['status', 'makeup'],
+  ['isAllPresent', null],
+])('a mark whose %s is %s is refused', async (property, value) => {
+  const { buildMark, saveMarks } = await createStartedScenario();
+
+  const request = saveMarks([{ ...buildMark('present'), [property]: value }]);
+
+  await expect(request).rejects.toMatchObject({ field: `marks[0].${property}` });
+});
+
 test('an admin can correct attendance after the trial has ended', async () => {
   const { school, admin, buildMark, saveMarks } = await createAttendanceScenario(server);
   await server.db.updateTable('schools').set({ plan: 'trial' }).where('id', '=', school.id).execute();

@@ -1,12 +1,12 @@
 import { DAY_MS, type ApiArgs, type Mark, type MarkOutcome } from '@attendance/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { MemberScope } from '../../core/access/memberScope';
 import { canAccessClass } from '../../core/access/objectRules';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
 import { requireFound } from '../../core/errors';
 import { defineSweep } from '../../core/jobs/job';
 import { applyMarksToMakeups, type StoredMark } from '../makeups';
-import { publishChange } from '../notifications';
+import { buildChangeSignal, publishChange } from '../notifications';
 
 const BATCH_RETENTION_MS = 180 * DAY_MS;
 
@@ -14,37 +14,46 @@ type Batch = ApiArgs<'markAttendanceBulk'>;
 
 interface InsertedBatch {
   outcomes: MarkOutcome[];
-  /** The stored marks of guests and of children reported absent, which affect make-ups. */
+  /** The stored marks that spend, cancel or restore a make-up. */
   makeupMarks: StoredMark[] | null;
 }
 
-/** Locks the classes of `marks` that the member can access, and returns their ids. Throws 404 for none. */
-export async function lockMarkedClasses(scope: MemberScope, marks: Mark[]): Promise<string[]> {
-  const classes = await scope.db
+/** The subquery hides the length of `classIds`. Knowing it, PostgreSQL would plan every execution anew. */
+function isAnyClassId(column: string, classIds: string[]): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any((select ${classIds}::uuid[])::uuid[])`;
+}
+
+const lockClasses = definePrecompiledQuery((scope, classIds: string[]) =>
+  scope.db
     .selectFrom('classes')
     .select('id')
-    .where(isAnyId('id', [...new Set(marks.map(({ classId }) => classId))]))
+    .where(isAnyClassId('id', classIds))
     .where(canAccessClass(scope))
     .orderBy('id')
     .forNoKeyUpdate()
-    .execute();
+    .compile(),
+);
+
+/** Locks the classes of `marks` that the member can access, and returns their ids. Throws 404 for none. */
+export async function lockMarkedClasses(scope: MemberScope, marks: Mark[]): Promise<string[]> {
+  const classes = await lockClasses(scope, [...new Set(marks.map(({ classId }) => classId))]);
   requireFound(classes[0], 'Class');
   return classes.map(({ id }) => id);
 }
 
-/** Checks and stores a batch in one statement. Returns undefined when `batchId` is already stored. */
+/** Checks, stores and announces a batch in one statement. Returns undefined when `batchId` is already stored. */
 async function insertBatch(
-  { db, member, now, today }: MemberScope,
+  scope: MemberScope,
   { batchId, marks }: Batch,
   classIds: string[],
 ): Promise<InsertedBatch | undefined> {
-  const marksJson = JSON.stringify(marks.map((mark, index) => ({ ...mark, index })));
+  const { db, member, now, today } = scope;
   const { rows } = await sql<InsertedBatch>`
     with roster as materialized (
-      select * from class_rosters where ${isAnyId('classId', classIds)}
+      select * from class_rosters where ${isAnyClassId('classId', classIds)}
     ), checked_marks as (
-      select m.index, m."classId" as class_id, m."childId" as child_id, m."isAllPresent" as is_all_present,
-        least(m."markedAt", ${now}) as marked_at,
+      select m.ordinality as index, m."classId" as class_id, m."childId" as child_id,
+        m."isAllPresent" as is_all_present, least(m."markedAt", ${now}) as marked_at,
         case when m.status = 'present' and r.is_guest then 'makeup' else m.status end as status,
         case
           when c.id is null then 'class_not_found'
@@ -53,9 +62,10 @@ async function insertBatch(
           when r.child_id is null then 'not_on_roster'
           else 'accepted'
         end as outcome
-      from json_to_recordset(${marksJson}) as m(index integer, "classId" uuid, "childId" uuid,
-        status attendance_status, "markedAt" timestamptz, "isAllPresent" boolean)
-      left join classes c on c.id = m."classId" and ${isAnyId('c.id', classIds)}
+      from rows from (json_to_recordset(${JSON.stringify(marks)}) as (
+        "classId" uuid, "childId" uuid, status attendance_status, "markedAt" timestamptz, "isAllPresent" boolean
+      )) with ordinality m
+      left join classes c on c.id = m."classId" and ${isAnyClassId('c.id', classIds)}
       left join roster r on r.class_id = m."classId" and r.child_id = m."childId"
     ), new_batch as (
       insert into attendance_batches (marked_by, batch_id, outcomes, received_at)
@@ -68,10 +78,8 @@ async function insertBatch(
         class_id, child_id, status, 'teacher'::attendance_source, ${member.id}::uuid, marked_at
       from checked_marks m
       where outcome = 'accepted' and exists (select from new_batch)
-        and not exists (
-          select from attendance a
-          where m.is_all_present and a.class_id = m.class_id and a.child_id = m.child_id
-            and a.reported_at is not null)
+        and not (is_all_present and (class_id, child_id) in (
+          select class_id, child_id from attendance where ${isAnyClassId('classId', classIds)} and reported_at is not null))
       order by class_id, child_id, marked_at desc, index desc
       on conflict (class_id, child_id) do update
         set status = excluded.status, source = excluded.source,
@@ -79,9 +87,11 @@ async function insertBatch(
         where excluded.marked_at >= attendance.marked_at
       returning class_id, child_id, status, reported_at
     )
-    select outcomes, (
-      select json_agg(s) from stored_marks s join roster r using (class_id, child_id)
-      where r.is_guest or s.reported_at is not null
+    select outcomes, ${buildChangeSignal(scope, 'attendance', { classIds })}, (
+      select json_agg(s) from stored_marks s
+      where (class_id, child_id) in (select class_id, child_id from roster where is_guest)
+        or reported_at is not null and (status = 'present' or (
+          select is_cancelled_by_presence from makeups where missed_class_id = s.class_id and child_id = s.child_id))
     ) as makeup_marks
     from new_batch`.execute(db);
   return rows[0];
@@ -110,7 +120,9 @@ export async function saveMarks(
   }
   const { outcomes, makeupMarks } = insertedBatch;
   const unbookedClassIds = makeupMarks ? await applyMarksToMakeups(scope, makeupMarks) : [];
-  await publishChange(scope, 'attendance', { classIds: [...classIds, ...unbookedClassIds] });
+  if (unbookedClassIds.length > 0) {
+    await publishChange(scope, 'attendance', { classIds: unbookedClassIds });
+  }
   return outcomes;
 }
 

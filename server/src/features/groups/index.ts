@@ -6,7 +6,7 @@ export { createGroups } from './createGroups';
 export { assignTeacherIfNone, unassignTeachers } from './groupTeachers';
 export { lockGroup, lockGroups } from './lockGroups';
 export { raiseGroupCapacities } from './raiseGroupCapacities';
-export { selectGroupSummaries } from './selectGroupSummaries';
+export { selectEnrolledCount, selectGroupSummaries } from './selectGroupSummaries';
 export { updateGroup } from './updateGroup';
 
 export const groupsFeature: Feature = { routes: groupsRoutes };

@@ -22,6 +22,14 @@ function selectWeeklyTimes(today: string): RawBuilder<WeeklyTime[]> {
   )`;
 }
 
+/** Counts the group's `active_enrolments`, without that function's lookup of the group for each of them. */
+export function selectEnrolledCount(today: string): RawBuilder<number> {
+  return sql`(case when groups.last_date < ${today} then 0 else (
+    select count(*)::integer from enrolments e
+    where e.group_id = groups.id and e.withdrawn_at is null and (e.last_date is null or e.last_date >= ${today})
+  ) end)`;
+}
+
 /** Selects from `groups`, archived ones included. Callers add their own filter and order. */
 export function selectGroupSummaries({
   db,
@@ -43,9 +51,7 @@ export function selectGroupSummaries({
       where memberships.id = groups.teacher_id
     )`.as('teacherName'),
     selectWeeklyTimes(today).as('weeklyTimes'),
-    sql<number>`(select count(*)::integer from active_enrolments(${today}) where group_id = groups.id)`.as(
-      'enrolledCount',
-    ),
+    selectEnrolledCount(today).as('enrolledCount'),
     sql<number>`(
       select count(*)::integer from enrolment_requests where group_id = groups.id and status = 'waitlist'
     )`.as('waitingCount'),

@@ -45,7 +45,11 @@ export function listMembers(
     .orderBy('highestRole', 'desc')
     .orderBy('displayName')
     .orderBy('users.id');
-  return fetchPageByIds(search ? query.where(matchesSearch('users.searchText', search)) : query, 'users.id', offset);
+  return fetchPageByIds(
+    search ? query.where(matchesSearch('users.searchText', search)) : query,
+    'users.id',
+    offset,
+  );
 }
 
 export function listTeachers({ db }: SchoolScope): Promise<{ id: string; name: string }[]> {

@@ -1,5 +1,5 @@
 import type { ChangeTopic } from '@attendance/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import type { Database } from '../../core/db/database';
 
@@ -33,26 +33,39 @@ export type LiveEvent =
   /** Sent by database triggers. `id` is a session id or a membership id. */
   | { type: 'accessEnded'; id: string };
 
-/** Sends `event` to every server process when the transaction of `db` commits. */
-export async function publishLiveEvent(db: Database, event: LiveEvent): Promise<void> {
-  await sql`select pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(db);
+function buildNotifyCall(event: LiveEvent): RawBuilder<void> {
+  return sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(event)})`;
 }
 
-/**
- * Makes open screens refetch after the commit. The signal carries only `topic`. Without `audience`,
- * or with one too large to list, it goes to every member whose role can read that topic.
- */
-export function publishChange(
-  { db, school, today }: SchoolScope,
+/** Sends `event` to every server process when the transaction of `db` commits. */
+export async function publishLiveEvent(db: Database, event: LiveEvent): Promise<void> {
+  await sql`select ${buildNotifyCall(event)}`.execute(db);
+}
+
+/** The SQL expression behind `publishChange`. Selecting it in another statement saves a round trip. */
+export function buildChangeSignal(
+  { school, today }: SchoolScope,
   topic: ChangeTopic,
   audience?: ChangeAudience,
-): Promise<void> {
+): RawBuilder<void> {
   const idCount = Object.values(audience ?? {}).flat().length;
-  return publishLiveEvent(db, {
+  return buildNotifyCall({
     type: 'change',
     schoolId: school.id,
     today,
     topic,
     audience: idCount <= MAX_AUDIENCE_ID_COUNT ? audience : undefined,
   });
+}
+
+/**
+ * Makes open screens refetch after the commit. The signal carries only `topic`. Without `audience`,
+ * or with one too large to list, it goes to every member whose role can read that topic.
+ */
+export async function publishChange(
+  scope: SchoolScope,
+  topic: ChangeTopic,
+  audience?: ChangeAudience,
+): Promise<void> {
+  await sql`select ${buildChangeSignal(scope, topic, audience)}`.execute(scope.db);
 }

@@ -6,7 +6,7 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
 import { requireFound } from '../../core/errors';
 import { selectArrearsTotal, selectRevenue } from '../billing';
-import { selectGroupSummaries } from '../groups';
+import { selectEnrolledCount, selectGroupSummaries } from '../groups';
 import { selectClassSummaries } from '../timetable';
 import { calculateTrialDaysLeft } from '../trial';
 import { selectAbsentees } from './absentees';
@@ -48,11 +48,10 @@ function selectNextClasses(scope: SchoolScope): ReturnType<typeof selectClassSum
 }
 
 function selectFullestGroups(scope: SchoolScope): ReturnType<typeof selectGroupSummaries> {
-  const enrolledCount = sql`(select count(*) from active_enrolments(${scope.today}) where group_id = groups.id)`;
   return selectGroupSummaries(scope)
     .where('groups.isActive', '=', true)
     .where((eb) => eb.or([eb('groups.lastDate', 'is', null), eb('groups.lastDate', '>=', scope.today)]))
-    .orderBy(sql`${enrolledCount}::real / groups.capacity`, 'desc')
+    .orderBy(sql`${selectEnrolledCount(scope.today)}::real / groups.capacity`, 'desc')
     .orderBy('groups.name')
     .limit(sql.lit(GROUP_COUNT));
 }
@@ -66,34 +65,35 @@ function listChartMonths(today: string): string[] {
 const queryDashboard = definePrecompiledQuery((scope) => {
   const revenues = listChartMonths(scope.today).map((month) => selectRevenue(scope, month));
   return withRecentAttendance(scope)
-      .selectFrom('schools')
-      .select([
-        'plan',
-        'trialEndsAt',
-        'timeZone',
-        jsonArrayFrom(dailyAttendance).as('attendanceDays'),
-        sql<number[]>`json_build_array(${sql.join(revenues)})`.as(
-          'revenues',
-        ),
-        jsonArrayFrom(selectNextClasses(scope)).as('nextClasses'),
-        jsonArrayFrom(selectFullestGroups(scope)).as('fullestGroups'),
-        pendingRequestCount.as('pendingRequestCount'),
-        offerCount.as('offerCount'),
-        selectArrearsTotal(scope).as('arrearsAmount'),
-        flaggedPaymentCount.as('flaggedPaymentCount'),
-        sql<number>`(select count(*) from classes where ${isUnmarkedClass(scope)})`.as('unmarkedClassCount'),
-        sql<number>`(select count(*) from ${selectAbsentees(scope)} absentees)`.as('absenteeCount'),
-        hasChildren.as('hasChildren'),
-        hasInvitedGuardians.as('hasInvitedGuardians'),
-      ])
-      .compile();
+    .selectFrom('schools')
+    .select([
+      'plan',
+      'trialEndsAt',
+      'timeZone',
+      jsonArrayFrom(dailyAttendance).as('attendanceDays'),
+      sql<number[]>`json_build_array(${sql.join(revenues)})`.as('revenues'),
+      jsonArrayFrom(selectNextClasses(scope)).as('nextClasses'),
+      jsonArrayFrom(selectFullestGroups(scope)).as('fullestGroups'),
+      pendingRequestCount.as('pendingRequestCount'),
+      offerCount.as('offerCount'),
+      selectArrearsTotal(scope).as('arrearsAmount'),
+      flaggedPaymentCount.as('flaggedPaymentCount'),
+      sql<number>`(select count(*) from classes where ${isUnmarkedClass(scope)})`.as('unmarkedClassCount'),
+      sql<number>`(select count(*) from ${selectAbsentees(scope)} absentees)`.as('absenteeCount'),
+      hasChildren.as('hasChildren'),
+      hasInvitedGuardians.as('hasInvitedGuardians'),
+    ])
+    .compile();
 });
 
 export async function getDashboard(scope: MemberScope): Promise<Dashboard> {
   const { now, today } = scope;
   const months = listChartMonths(today);
   const [row] = await queryDashboard(scope);
-  const { plan, trialEndsAt, timeZone, attendanceDays, revenues, nextClasses, ...figures } = requireFound(row, 'School');
+  const { plan, trialEndsAt, timeZone, attendanceDays, revenues, nextClasses, ...figures } = requireFound(
+    row,
+    'School',
+  );
 
   return {
     ...figures,

@@ -9,7 +9,11 @@ type ClassQuery<Row> = SelectQueryBuilder<DB, 'classes' | 'groups' | 'rooms' | '
 export type ClassSummaryRow = WithInstants<ClassSummary>;
 export type ChildClassRow = WithInstants<ChildClass>;
 
-type ChildClassQuery = SelectQueryBuilder<DB, 'classes' | 'groups' | 'rooms' | 'locations' | 'children', ChildClassRow>;
+type ChildClassQuery = SelectQueryBuilder<
+  DB,
+  'classes' | 'groups' | 'rooms' | 'locations' | 'children',
+  ChildClassRow
+>;
 
 interface RosterEntryRow {
   classId: string;
@@ -88,7 +92,10 @@ function selectRosterClasses(scope: SchoolScope, entries: RawBuilder<RosterEntry
     ]);
 }
 
-function selectGuardianEntries(guardianId: string, condition: RawBuilder<boolean>): RawBuilder<RosterEntryRow> {
+function selectGuardianEntries(
+  guardianId: string,
+  condition: RawBuilder<boolean>,
+): RawBuilder<RosterEntryRow> {
   // Unlike a join condition, an array is pushed down into both branches of the class_rosters view.
   return sql`(
     select * from class_rosters
@@ -97,13 +104,21 @@ function selectGuardianEntries(guardianId: string, condition: RawBuilder<boolean
 }
 
 /** Selects one row per class and child of `guardianId`, make-ups included. Callers order. */
-export function selectChildClasses(scope: SchoolScope, guardianId: string, { firstDate, lastDate }: ScheduleRange): ChildClassQuery {
+export function selectChildClasses(
+  scope: SchoolScope,
+  guardianId: string,
+  { firstDate, lastDate }: ScheduleRange,
+): ChildClassQuery {
   const isInRange = sql<boolean>`class_date between ${firstDate} and ${lastDate}`;
   return selectRosterClasses(scope, selectGuardianEntries(guardianId, isInRange));
 }
 
 /** Selects the children's classes from today to `lastDate`, and each child's first class held after it. */
-export function selectUpcomingChildClasses(scope: SchoolScope, guardianId: string, lastDate: string): ChildClassQuery {
+export function selectUpcomingChildClasses(
+  scope: SchoolScope,
+  guardianId: string,
+  lastDate: string,
+): ChildClassQuery {
   const isLater = sql`class_date > ${lastDate}`;
   const isUpcoming = sql<boolean>`class_date >= ${scope.today} and not (${isLater} and class_status = 'cancelled')`;
   return selectRosterClasses(
