@@ -30,19 +30,21 @@ create index on makeups (target_class_id) where status = 'booked';
 call enable_school_isolation('makeups');
 
 -- The children enrolled on the date of each class, and its make-up guests. A child appears once.
+-- The class columns let a filter by date use an index.
 create view class_rosters with (security_invoker) as
-  select c.id as class_id, e.child_id, false as is_guest
+  select c.id as class_id, e.child_id, false as is_guest,
+    c.date as class_date, c.starts_at as class_starts_at, c.status as class_status
   from classes c
   join enrolments e on e.group_id = c.group_id
     and e.first_date <= c.date and (e.last_date is null or e.last_date >= c.date)
   union all
-  select m.target_class_id, m.child_id, true
+  select c.id, m.child_id, true, c.date, c.starts_at, c.status
   from makeups m
-  where m.target_class_id is not null and not exists (
-    select from classes c
-    join enrolments e on e.group_id = c.group_id
+  join classes c on c.id = m.target_class_id
+  where not exists (
+    select from enrolments e
+    where e.group_id = c.group_id and e.child_id = m.child_id
       and e.first_date <= c.date and (e.last_date is null or e.last_date >= c.date)
-    where c.id = m.target_class_id and e.child_id = m.child_id
   );
 grant select on class_rosters to pg_database_owner;
 
