@@ -53,7 +53,7 @@ test(
     await expect(getText(phone, 'Sent')).toBeVisible();
     await expect(getText(laptop, '9 of 10')).toBeVisible();
     await expect(getSegment(laptop, 'Absent: Hanna Stępień')).toBeChecked();
-    await expect(getText(laptop, /^Marta Wiśniewska · /)).toHaveCount(10);
+    await expect(getText(laptop, /^Marta Wiśniewska\s· /)).toHaveCount(10);
   },
 );
 

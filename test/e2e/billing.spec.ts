@@ -51,7 +51,7 @@ test('an admin cancels a paid charge and refunds the credit', async ({ school, o
   await pressButton(page, 'Refund');
   await pressButton(getDialog(page), 'Save');
 
-  await expect(page.getByRole('button', { name: /^Refund · Transfer/ })).toContainText('−200.00 PLN');
+  await expect(page.getByRole('button', { name: /^Refund\s· Transfer/ })).toContainText('−200.00 PLN');
   await expect(getScreen(page).getByText('All paid')).toBeVisible();
 });
 

@@ -44,7 +44,7 @@ test('marks survive two restarts without a network and are then sent', async ({ 
   page = await restartApp(page);
   await expect(getText(page, '2 marks to send')).toBeVisible();
   page = await restartApp(page);
-  await expect(getText(page, /^No connection · updated/)).toBeVisible();
+  await expect(getText(page, /^No connection\s· updated/)).toBeVisible();
   await openTodayClass(page, 'Balet');
   await expect(getText(page, '2 of 2')).toBeVisible();
   await page.context().setOffline(false);

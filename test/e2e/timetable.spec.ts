@@ -106,7 +106,7 @@ test('the schedule opens offline in the following week, with its age', async ({ 
   await page.reload();
 
   await expect(getScreen(page).getByRole('button', { name: /Balet.*Zosia Nowak/ })).toBeVisible();
-  await expect(getScreen(page).getByText(/No connection · updated \d+ days? ago/)).toBeVisible();
+  await expect(getScreen(page).getByText(/No connection\s· updated \d+ days? ago/)).toBeVisible();
 });
 
 test('a crowded hour of the week grid opens as a list', async ({ school, openDevice }) => {

@@ -19,10 +19,15 @@ export interface Formatters {
 }
 
 function createFormatters(language: Language): Formatters {
+  /** A no-break space keeps the day on the line of its month. */
+  function formatDisplayDate(date: string, style: DateStyle = 'medium'): string {
+    return formatDate(date, style, language).replace(/(\d) /, '$1\u00a0');
+  }
+
   return {
     formatAmount: (grosze) => formatAmount(grosze, language),
-    formatDate: (date, style = 'medium') => formatDate(date, style, language),
-    formatDateTime: ({ date, time }) => `${formatDate(date, 'short', language)}, ${time}`,
+    formatDate: formatDisplayDate,
+    formatDateTime: ({ date, time }) => `${formatDisplayDate(date, 'short')}, ${time}`,
     formatWeekday: (weekday, style = 'weekdayName') =>
       formatDate(addDays(REFERENCE_SUNDAY, weekday), style, language),
   };
@@ -48,9 +53,9 @@ export function formatPhone(phone: string): string {
 
 type OptionalText = string | null | undefined | false;
 
-/** Joins the non-empty parts of a detail line. */
+/** Joins the non-empty parts of a detail line. A wrapped line never starts with the separator. */
 export function joinDetails(...parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }
 
 /** Joins the non-empty `lines` with line breaks. */

@@ -12,6 +12,7 @@ interface AvatarProps {
 
 function getInitials(name: string): string {
   return name
+    .replace(/["„“(]/g, '')
     .split(' ')
     .slice(0, 2)
     .map((word) => [...word][0])

@@ -26,5 +26,5 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', borderRadius: radius.pill, paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  badge: { maxWidth: '100%', borderRadius: radius.card, paddingHorizontal: spacing.sm, paddingVertical: 2 },
 });

@@ -15,6 +15,7 @@ const VARIANTS = {
   plain: { background: null, foreground: 'accent' },
   destructive: { background: 'negativeTint', foreground: 'negative' },
   highlight: { background: 'highlight', foreground: 'onHighlight' },
+  onHero: { background: 'onHeroMuted', foreground: 'hero' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
 export interface ButtonProps {

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors';
-import { fontFamily, typography } from './theme/tokens';
+import { fontFamily, maxFontScale, typography } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
+
+/** Lowers the limit of the system's font scale for all text inside. */
+export const MaxFontScaleContext = createContext(maxFontScale.body);
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -27,9 +30,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const inheritedMaxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={Math.min(maxFontScale[variant], inheritedMaxFontScale)}
       {...props}
       style={[
         styles.base,

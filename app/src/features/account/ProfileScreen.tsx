@@ -30,13 +30,8 @@ function ProfileCard(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <HeroCard>
-      <Row gap="md">
+      <Row justify="space-between">
         <Avatar name={displayName} size={48} />
-        <Stack gap="none" fills>
-          <Text variant="heading" color="onHero">
-            {displayName}
-          </Text>
-        </Stack>
         <IconButton
           variant="highlight"
           icon={Pencil}
@@ -44,7 +39,14 @@ function ProfileCard(): ReactElement {
           onPress={() => setIsEditing(true)}
         />
       </Row>
-      <Text color="onHeroMuted">{phone ? `${email}\n${formatPhone(phone)}` : email}</Text>
+      <Stack gap="xs">
+        <Text variant="heading" color="onHero">
+          {displayName}
+        </Text>
+        <Text variant="secondary" color="onHeroMuted">
+          {phone ? `${email}\n${formatPhone(phone)}` : email}
+        </Text>
+      </Stack>
       {isEditing && <ProfileDialog onClose={() => setIsEditing(false)} />}
     </HeroCard>
   );

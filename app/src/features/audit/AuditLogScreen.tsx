@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../api/useApiQuery';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { Chips } from '../../ui/controls/Chips';
+import { FilterBar } from '../../ui/controls/FilterBar';
 import { PagedList } from '../../ui/list/VirtualList';
 import { Screen } from '../../ui/screen/Screen';
 import { AuditEventRow } from './AuditEventRow';
@@ -22,7 +23,11 @@ export function AuditLogScreen(): ReactElement {
     <Screen title={t('title')} scrolls={false}>
       <PagedList
         query={query}
-        header={<Chips label={t('kind')} options={kindOptions} value={kind} onChange={setKind} />}
+        header={
+          <FilterBar>
+            <Chips label={t('kind')} options={kindOptions} value={kind} onChange={setKind} />
+          </FilterBar>
+        }
         getKey={(event) => String(event.id)}
         renderRow={(event) => <AuditEventRow event={event} />}
         empty={{ icon: ScrollText, title: t('emptyTitle'), message: t('emptyMessage') }}

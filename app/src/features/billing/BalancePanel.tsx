@@ -61,7 +61,7 @@ export function BalancePanel({
         <Text isStrong color="onHeroMuted">
           {t(status)}
         </Text>
-        <Text variant="figure" color="onHero" maxFontSizeMultiplier={1.4}>
+        <Text variant="figure" color="onHero">
           {formatAmount(Math.abs(balance.balance))}
         </Text>
         <Text variant="secondary" color="onHeroMuted">

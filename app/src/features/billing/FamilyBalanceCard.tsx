@@ -28,16 +28,22 @@ export function FamilyBalanceCard({
       {({ balance }) => (
         <>
           <BalancePanel balance={balance}>
-            <Columns minColumnWidth={140} gap="sm">
+            <Columns minColumnWidth={120} gap="sm">
               <Button
                 variant="highlight"
                 label={t('record')}
                 accessibilityLabel={t('recordPayment')}
                 onPress={() => setDialog('payment')}
               />
-              {balance.balance > 0 && <Button label={t('refund')} onPress={() => setDialog('refund')} />}
+              {balance.balance > 0 && (
+                <Button variant="onHero" label={t('refund')} onPress={() => setDialog('refund')} />
+              )}
               {!isStatementLinkHidden && (
-                <Button label={t('statement')} onPress={() => openScreen('Statement', { guardianId })} />
+                <Button
+                  variant="onHero"
+                  label={t('statement')}
+                  onPress={() => openScreen('Statement', { guardianId })}
+                />
               )}
             </Columns>
           </BalancePanel>

@@ -6,7 +6,7 @@ import { useServices } from '../../services';
 import { useMembership } from '../../session/useSession';
 import { Avatar } from '../../ui/Avatar';
 import { HeroCard } from '../../ui/layout/Card';
-import { Row, Stack } from '../../ui/layout/Stack';
+import { Stack } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/theme/tokens';
 import { createThemedStyles } from '../../ui/theme/useTheme';
@@ -28,19 +28,19 @@ export function IdCardView({ name, role, photoPath, children }: IdCardViewProps)
   return (
     <HeroCard style={styles.card}>
       <View style={styles.lanyardSlot} />
-      <Row gap="lg" style={styles.section}>
+      <Stack style={styles.section}>
         <View style={styles.photoFrame}>
           <Avatar name={name} size={88} photoUrl={photoPath && serverUrl + photoPath} />
         </View>
-        <Stack gap="xs" fills>
-          <Text variant="title" color="onHero" headingLevel={2} maxFontSizeMultiplier={1.3}>
+        <Stack gap="xs">
+          <Text variant="title" color="onHero" headingLevel={2} align="center">
             {name}
           </Text>
-          <Text variant="secondary" color="onHeroMuted">
+          <Text variant="secondary" color="onHeroMuted" align="center">
             {schoolName}
           </Text>
         </Stack>
-      </Row>
+      </Stack>
       <View style={styles.roleStripe}>
         <Text isStrong color="onHighlight" align="center" style={styles.roleText}>
           {common(role)}
@@ -61,8 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.background,
   },
-  section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  photoFrame: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.onHero },
+  section: { padding: spacing.lg },
+  photoFrame: { alignSelf: 'center', padding: 3, borderRadius: radius.pill, backgroundColor: colors.onHero },
   roleStripe: { paddingVertical: spacing.sm, backgroundColor: colors.highlight },
   roleText: { textTransform: 'uppercase', letterSpacing: 3 },
 }));

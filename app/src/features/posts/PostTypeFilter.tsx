@@ -1,9 +1,8 @@
 import { POST_TYPES, type PostType } from '@attendance/contract';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { Chips } from '../../ui/controls/Chips';
-import { useLayout } from '../../ui/theme/useLayout';
+import { FilterBar } from '../../ui/controls/FilterBar';
 import { usePostsMessages } from './messages';
 
 interface PostTypeFilterProps {
@@ -14,19 +13,13 @@ interface PostTypeFilterProps {
 export function PostTypeFilter(props: PostTypeFilterProps): ReactElement {
   const t = usePostsMessages();
   const common = useCommonMessages();
-  const { gutter } = useLayout();
   const options = [
     { value: null, label: common('all') },
     ...POST_TYPES.map((type) => ({ value: type, label: t(`${type}Filter`) })),
   ];
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={{ paddingHorizontal: gutter }}
-    >
+    <FilterBar>
       <Chips {...props} label={t('type')} options={options} />
-    </ScrollView>
+    </FilterBar>
   );
 }

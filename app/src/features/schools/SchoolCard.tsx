@@ -5,7 +5,7 @@ import { joinDetails } from '../../i18n/useFormatters';
 import { IconButton } from '../../ui/Button';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { HeroCard } from '../../ui/layout/Card';
-import { Row, Stack } from '../../ui/layout/Stack';
+import { Row } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
 import { LANGUAGE_NAMES } from '../auth/languageOptions';
 import { useSchoolsMessages, useTimeZoneName } from './messages';
@@ -28,15 +28,13 @@ export function SchoolCard({ school }: { school: SchoolDetails }): ReactElement 
   const [isEditing, setIsEditing] = useState(false);
   return (
     <HeroCard>
-      <Row gap="md">
-        <Stack gap="xs" fills>
-          <Text variant="heading" color="onHero">
-            {school.name}
-          </Text>
-          <Text variant="secondary" color="onHeroMuted">
-            {`${joinDetails(LANGUAGE_NAMES[school.language], 'PLN')}\n${getTimeZoneName(school.timeZone)}`}
-          </Text>
-        </Stack>
+      <Text variant="heading" color="onHero">
+        {school.name}
+      </Text>
+      <Row gap="md" justify="space-between">
+        <Text variant="secondary" color="onHeroMuted">
+          {`${joinDetails(LANGUAGE_NAMES[school.language], 'PLN')}\n${getTimeZoneName(school.timeZone)}`}
+        </Text>
         <IconButton
           variant="highlight"
           icon={Pencil}

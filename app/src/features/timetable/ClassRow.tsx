@@ -5,9 +5,11 @@ import { capitalizeText, joinDetails, joinLines, useFormatters } from '../../i18
 import { Row, Stack } from '../../ui/layout/Stack';
 import { ListRow } from '../../ui/list/ListRow';
 import { Text } from '../../ui/Text';
+import { useLayout } from '../../ui/theme/useLayout';
 import type { PressHandler } from '../../ui/useAsyncAction';
 import { GroupStripe } from '../groups/GroupStripe';
 import { ClassStatusBadges, hasStatusBadges } from './ClassStatusBadges';
+import { formatTimeRange } from './times';
 
 interface ClassRowProps {
   item: ClassSummary;
@@ -50,6 +52,7 @@ export function ClassRow({
   onPress,
 }: ClassRowProps): ReactElement {
   const { formatDate } = useFormatters();
+  const { isTextLarge } = useLayout();
   const subtitle = joinLines(
     joinDetails(showsDate && capitalizeText(formatDate(item.date, 'weekdayShort')), childName),
     item.cancellationReason ?? joinDetails(item.locationName, item.roomName),
@@ -59,7 +62,7 @@ export function ClassRow({
   return (
     <ListRow
       leading={<ClassTime item={item} />}
-      title={item.groupName}
+      title={joinLines(isTextLarge && formatTimeRange(item), item.groupName)}
       subtitle={subtitle}
       isStruckThrough={item.status === 'cancelled'}
       actions={actions}

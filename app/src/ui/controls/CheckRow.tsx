@@ -51,10 +51,9 @@ export function CheckRow({
         color={isChecked ? 'accent' : 'outline'}
         size={24}
       />
-      <RowBody title={<Text>{label}</Text>} description={description}>
+      <RowBody title={<Text>{label}</Text>} description={description} trailing={trailing}>
         {children}
       </RowBody>
-      {trailing}
     </Touchable>
   );
 }

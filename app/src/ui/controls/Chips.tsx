@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,

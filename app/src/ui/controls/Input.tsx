@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconSource } from '../Icon';
+import { MaxFontScaleContext } from '../Text';
 import { radius, size, spacing, typography } from '../theme/tokens';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 
@@ -16,6 +17,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({ label, icon, trailing, isInvalid, onBlur, ...props }: InputProps): ReactElement {
   const styles = useInputStyles();
   const { colors, isDark } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
@@ -23,6 +25,7 @@ export function Input({ label, icon, trailing, isInvalid, onBlur, ...props }: In
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.muted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...props}

@@ -48,10 +48,10 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: size.target,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
     borderWidth: 3,
     borderColor: colors.neutralTint,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.raised },
 }));

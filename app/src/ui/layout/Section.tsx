@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '../Text';
+import { useLayout } from '../theme/useLayout';
 import { Row, Stack } from './Stack';
 
 interface SectionProps {
@@ -10,10 +12,11 @@ interface SectionProps {
 }
 
 export function Section({ title, description, action, children }: SectionProps): ReactElement {
+  const { isTextLarge } = useLayout();
   return (
     <Stack gap="sm">
-      <Row>
-        <Stack gap="none" fills>
+      <Row wraps={isTextLarge} justify="space-between" style={styles.header}>
+        <Stack gap="none" style={styles.heading}>
           <Text isStrong headingLevel={2}>
             {title}
           </Text>
@@ -29,3 +32,5 @@ export function Section({ title, description, action, children }: SectionProps):
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ header: { rowGap: 0 }, heading: { flexShrink: 1 } });

@@ -5,6 +5,7 @@ import { Icon, type IconSource } from '../Icon';
 import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
 import { createThemedStyles } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { useAsyncAction, type PressHandler } from '../useAsyncAction';
@@ -14,6 +15,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string | null;
   icon?: IconSource;
+  /** Decoration, such as an avatar. Like `icon`, it is omitted when large text needs its width. */
   leading?: ReactNode;
   /** A value on the right, inside the tappable area. */
   trailing?: ReactNode;
@@ -39,10 +41,14 @@ export function ListRow({
   isStruckThrough,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { isWide, isTextLarge } = useLayout();
   const { run } = useAsyncAction(() => onPress?.());
+  const decoration = icon ? <Icon source={icon} color="accent" /> : leading;
+  const hasChevron = onPress !== undefined && !actions && (isWide || !trailing);
+  const contentStyle = [styles.content, isTextLarge && styles.largeContent];
   const content = (
     <>
-      {icon ? <Icon source={icon} color="accent" /> : leading}
+      {!isTextLarge && decoration}
       <RowBody
         title={
           <Text isStrong isStruckThrough={isStruckThrough} color={isStruckThrough ? 'muted' : 'text'}>
@@ -50,21 +56,21 @@ export function ListRow({
           </Text>
         }
         description={subtitle}
+        trailing={trailing}
       >
         {children}
       </RowBody>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {onPress && !actions && <Icon source={ChevronRight} color="outline" />}
+      {hasChevron && <Icon source={ChevronRight} color="outline" />}
     </>
   );
   return (
-    <Row gap="none" style={isSelected && styles.selected}>
+    <Row wraps gap="none" justify="flex-end" style={isSelected && styles.selected}>
       {onPress ? (
-        <Touchable onPress={run} style={styles.content}>
+        <Touchable onPress={run} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {actions ? (
         <Row gap="none" style={styles.actions}>
@@ -76,8 +82,11 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The actions move to a line of their own when they would leave the content less than its `flexBasis`.
   content: {
-    flex: 1,
+    flexBasis: 190,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -85,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  trailing: { alignItems: 'flex-end', maxWidth: '45%' },
-  actions: { marginLeft: -spacing.sm, paddingRight: spacing.xs },
+  largeContent: { flexBasis: 240 },
+  actions: { maxWidth: '100%', marginLeft: -spacing.sm, paddingRight: spacing.xs },
   selected: { backgroundColor: colors.accentTint },
 }));

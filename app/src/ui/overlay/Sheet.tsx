@@ -4,8 +4,9 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { IconButton } from '../Button';
-import { Row, Stack } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 import { KeyboardAwareScrollView } from '../screen/KeyboardAwareScrollView';
+import { PinnedBar } from '../screen/PinnedBar';
 import { ContentFrameContext } from '../screen/useScrollProps';
 import { Text } from '../Text';
 import { radius, size, spacing } from '../theme/tokens';
@@ -60,12 +61,14 @@ export function Sheet({
               { paddingBottom: insets.bottom },
             ]}
           >
-            <Row justify="space-between" style={styles.header}>
-              <Text variant="heading" headingLevel={2} maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              <IconButton icon={X} color="muted" label={common('close')} onPress={onClose} />
-            </Row>
+            <PinnedBar style={styles.header}>
+              <Row justify="space-between">
+                <Text variant="heading" headingLevel={2}>
+                  {title}
+                </Text>
+                <IconButton icon={X} color="muted" label={common('close')} onPress={onClose} />
+              </Row>
+            </PinnedBar>
             <ContentFrameContext value={CONTENT_FRAME}>
               {scrolls ? (
                 <KeyboardAwareScrollView contentContainerStyle={[CONTENT_FRAME, styles.content]}>
@@ -75,11 +78,7 @@ export function Sheet({
                 children
               )}
             </ContentFrameContext>
-            {footer ? (
-              <Stack gap="sm" style={styles.footer}>
-                {footer}
-              </Stack>
-            ) : null}
+            {footer ? <PinnedBar style={styles.footer}>{footer}</PinnedBar> : null}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -7,6 +7,7 @@ import { size, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { createThemedStyles } from '../theme/useTheme';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
+import { PinnedBar } from './PinnedBar';
 import { ScreenChromeContext } from './screenChrome';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ContentFrameContext, useScrollProps } from './useScrollProps';
@@ -77,7 +78,7 @@ export function Screen({
       style={styles.screen}
     >
       <View role="main" style={[styles.screen, insetStyle]}>
-        <Stack gap="sm" style={frameStyle}>
+        <PinnedBar style={frameStyle}>
           {!isHeaderHidden && (
             <ScreenHeader
               {...headerProps}
@@ -90,7 +91,7 @@ export function Screen({
               {toolbar}
             </Stack>
           ) : null}
-        </Stack>
+        </PinnedBar>
         <ContentFrameContext value={frameStyle}>
           <Stack gap="none" fills>
             {scrolls ? <ScrollContent>{children}</ScrollContent> : children}
@@ -98,9 +99,7 @@ export function Screen({
         </ContentFrameContext>
         {footer ? (
           <View style={styles.footer}>
-            <Stack gap="sm" style={frameStyle}>
-              {footer}
-            </Stack>
+            <PinnedBar style={frameStyle}>{footer}</PinnedBar>
           </View>
         ) : null}
       </View>

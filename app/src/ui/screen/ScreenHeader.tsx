@@ -10,6 +10,9 @@ import { useLayout } from '../theme/useLayout';
 import { HeaderButton, type HeaderButtonProps } from './HeaderButton';
 import { ScreenChromeContext } from './screenChrome';
 
+// A longer title, such as a full name, is set smaller beside a phone's back button.
+const MAX_HEADING_LENGTH = 26;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string | null;
@@ -30,8 +33,9 @@ export function ScreenHeader({
   const { isWide } = useLayout();
   const { roleSwitcher, headerActions } = use(ScreenChromeContext);
   const isCompact = onBack !== undefined && !isWide;
+  const compactVariant = title.length > MAX_HEADING_LENGTH ? 'body' : 'heading';
   return (
-    <View>
+    <View style={isWide && !roleSwitcher && styles.withoutShell}>
       {roleSwitcher && !isCompact ? (
         <Row justify="space-between" style={styles.shellRow}>
           {roleSwitcher}
@@ -45,16 +49,11 @@ export function ScreenHeader({
           </View>
         )}
         <Stack gap="none" fills>
-          <Text
-            variant={isCompact ? 'heading' : 'title'}
-            headingLevel={1}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text variant={isCompact ? compactVariant : 'title'} isStrong headingLevel={1} numberOfLines={3}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text variant="secondary" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
@@ -67,6 +66,7 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
+  withoutShell: { paddingTop: spacing.xl },
   shellRow: { paddingTop: spacing.xs },
   titleRow: { minHeight: size.row, paddingVertical: spacing.sm },
   backButton: { marginLeft: -spacing.md },

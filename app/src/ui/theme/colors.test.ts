@@ -6,6 +6,7 @@ const TONES = ['neutral', 'accent', 'positive', 'warning', 'negative'] as const;
 const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['text', 'background'],
   ['text', 'surface'],
+  ['text', 'raised'],
   ['onHero', 'hero'],
   ['onHeroMuted', 'hero'],
   ['highlight', 'hero'],
@@ -42,6 +43,10 @@ describe.each([
 
   test.each(['background', 'surface'] as const)('outlines on %s have a contrast of 3', (background) => {
     expect(calculateContrast(colors.outline, colors[background])).toBeGreaterThanOrEqual(3);
+  });
+
+  test.each(IDENTITY_COLORS)('a group stripe in $vivid has a contrast of 3', ({ vivid }) => {
+    expect(calculateContrast(vivid, colors.surface)).toBeGreaterThanOrEqual(3);
   });
 });
 

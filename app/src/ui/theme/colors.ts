@@ -1,6 +1,8 @@
 export const lightColors = {
   background: '#F5F6F8',
   surface: '#FFFFFF',
+  /** The selected segment of a control. */
+  raised: '#FFFFFF',
   text: '#161B26',
   muted: '#525C6E',
   outline: '#7A8496',
@@ -32,6 +34,7 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   background: '#12161F',
   surface: '#1C2230',
+  raised: '#454F68',
   text: '#EEF1F6',
   muted: '#A5AFC0',
   outline: '#737F94',
@@ -58,12 +61,12 @@ export const darkColors: Colors = {
 /** A tone names a text colour and, with the suffix `Tint`, its background. */
 export type Tone = 'neutral' | 'accent' | 'positive' | 'warning' | 'negative';
 
-/** Dark and light shades that tell groups and people apart. They carry no status. */
+/** Shades that tell groups and people apart. They carry no status. `vivid` is visible in both themes. */
 export const IDENTITY_COLORS = [
-  { dark: '#5B2FA8', light: '#EDE4FC' },
-  { dark: '#0B5C6B', light: '#D9F1F5' },
-  { dark: '#8F1F5E', light: '#FBE3F0' },
-  { dark: '#7F3D0B', light: '#FCE8D6' },
-  { dark: '#17508F', light: '#DEECFB' },
-  { dark: '#435A10', light: '#E9F2D3' },
+  { dark: '#5B2FA8', vivid: '#8F63E8', light: '#EDE4FC' },
+  { dark: '#0B5C6B', vivid: '#1496AB', light: '#D9F1F5' },
+  { dark: '#8F1F5E', vivid: '#DB4D9B', light: '#FBE3F0' },
+  { dark: '#7F3D0B', vivid: '#D9731F', light: '#FCE8D6' },
+  { dark: '#17508F', vivid: '#3B86E0', light: '#DEECFB' },
+  { dark: '#435A10', vivid: '#6B961B', light: '#E9F2D3' },
 ] as const;

@@ -9,11 +9,11 @@ export const size = {
   icon: 20,
   column: 600,
   wide: 1120,
-  rail: 80,
+  rail: 88,
   sidebar: 240,
 } as const;
 
-export const breakpoint = { rail: 800, sidebar: 1300 } as const;
+export const breakpoint = { rail: 800, sidebar: 1200 } as const;
 
 export const fontFamily = { regular: 'Onest_400Regular', strong: 'Onest_600SemiBold' } as const;
 
@@ -26,3 +26,14 @@ export const typography = {
   title: { fontSize: 24, lineHeight: 30, fontFamily: fontFamily.strong, letterSpacing: -0.4 },
   figure: { fontSize: 32, lineHeight: 38, fontFamily: fontFamily.strong, letterSpacing: -0.6 },
 } as const;
+
+/** Large type grows less than body text, as in the system's own apps, so that its words still fit a line. */
+export const maxFontScale: Record<keyof typeof typography, number> = {
+  tab: 2,
+  caption: 2,
+  secondary: 2,
+  body: 2,
+  heading: 1.6,
+  title: 1.4,
+  figure: 1.25,
+};

@@ -34,10 +34,12 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   };
 }
 
-/** Returns a colour pair that is stable for `key`, such as the id of a group or a child. */
-export function useIdentityColors(key: string): { foreground: string; background: string } {
+/** Returns colours that are stable for `key`, such as the id of a group or a child. */
+export function useIdentityColors(key: string): { foreground: string; background: string; vivid: string } {
   const { isDark } = useTheme();
   const checksum = [...key].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const { dark, light } = IDENTITY_COLORS[checksum % IDENTITY_COLORS.length] ?? IDENTITY_COLORS[0];
-  return isDark ? { foreground: light, background: dark } : { foreground: dark, background: light };
+  const { dark, vivid, light } = IDENTITY_COLORS[checksum % IDENTITY_COLORS.length] ?? IDENTITY_COLORS[0];
+  return isDark
+    ? { foreground: light, background: dark, vivid }
+    : { foreground: dark, background: light, vivid };
 }

@@ -8,6 +8,7 @@ import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { ContactButtons } from '../../../ui/ContactButtons';
 import { Row, Stack } from '../../../ui/layout/Stack';
+import { RowBody } from '../../../ui/list/RowBody';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/tokens';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
@@ -36,14 +37,12 @@ export function ArrearsRow({ family, today, isSelected, onPress, onRecord }: Arr
   return (
     <Stack gap="none" style={isSelected && styles.selected}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <Row align="flex-start">
-          <Stack gap="none" fills>
-            <Text isStrong>{name}</Text>
-            <Text variant="secondary" color="muted">
-              {family.childNames.join(', ')}
-            </Text>
-          </Stack>
-          <AmountText amount={family.amount} />
+        <Row>
+          <RowBody
+            title={<Text isStrong>{name}</Text>}
+            description={family.childNames.join(', ')}
+            trailing={<AmountText amount={family.amount} />}
+          />
         </Row>
         <Row wraps>
           <Badge
@@ -58,7 +57,7 @@ export function ArrearsRow({ family, today, isSelected, onPress, onRecord }: Arr
           </Text>
         </Row>
       </Touchable>
-      <Row wraps gap="xs" style={styles.actions}>
+      <Row wraps gap="none" style={styles.actions}>
         <Button
           variant="plain"
           icon={Banknote}
@@ -85,6 +84,6 @@ export function ArrearsRow({ family, today, isSelected, onPress, onRecord }: Arr
 const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.accentTint },
   summary: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  actions: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  actions: { paddingLeft: spacing.sm },
   call: { marginLeft: 'auto' },
 }));

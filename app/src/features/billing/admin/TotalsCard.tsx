@@ -24,14 +24,12 @@ export function TotalsCard({ label, amount, parts = [], children }: TotalsCardPr
           <Text variant="secondary" color="muted">
             {label}
           </Text>
-          <Text variant="figure" maxFontSizeMultiplier={1.4}>
-            {formatAmount(amount)}
-          </Text>
+          <Text variant="figure">{formatAmount(amount)}</Text>
         </Stack>
         {parts
           .filter((part) => part.amount !== 0)
           .map((part) => (
-            <Row key={part.label} justify="space-between">
+            <Row key={part.label} wraps justify="space-between">
               <Text variant="secondary" color="muted">
                 {part.label}
               </Text>

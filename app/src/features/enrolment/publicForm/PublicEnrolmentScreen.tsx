@@ -6,6 +6,7 @@ import { useScreenParams } from '../../../navigation/useScreenNavigation';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
 import { QueryView } from '../../../ui/state/QueryView';
+import { AuthScreen } from '../../auth/AuthScreen';
 import { EnrolmentClosedState } from '../openGroups/EnrolmentClosedState';
 import { CodeForm } from './CodeForm';
 import { usePublicFormMessages } from './messages';
@@ -44,14 +45,17 @@ export function PublicEnrolmentScreen(): ReactElement {
     );
   }
   const isCodeRefused = hasErrorCode(query.error, 'code_not_recognised', 'validation_failed');
+  if (code === '' || isCodeRefused) {
+    return (
+      <AuthScreen title={t('title')}>
+        {isCodeRefused && <Notice tone="negative" title={getErrorText(query.error)} />}
+        <CodeForm />
+      </AuthScreen>
+    );
+  }
   return (
     <Screen title={t('title')} subtitle={school?.schoolName}>
-      {isCodeRefused && <Notice tone="negative" title={getErrorText(query.error)} />}
-      {code === '' || isCodeRefused ? (
-        <CodeForm />
-      ) : (
-        <QueryView query={query}>{() => <EnrolmentClosedState />}</QueryView>
-      )}
+      <QueryView query={query}>{() => <EnrolmentClosedState />}</QueryView>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { Avatar } from '../../../ui/Avatar';
 import { Chips } from '../../../ui/controls/Chips';
+import { FilterBar } from '../../../ui/controls/FilterBar';
 import { SearchInput } from '../../../ui/controls/SearchInput';
 import { ListRow } from '../../../ui/list/ListRow';
 import { PagedList } from '../../../ui/list/VirtualList';
@@ -53,12 +54,14 @@ export function FamiliesScreen(): ReactElement {
       header={
         <>
           <SearchInput label={familiesText('searchPeople')} onSearch={setSearch} />
-          <Chips
-            label={getSectionLabel('Families')}
-            options={FAMILY_FILTERS.map((value) => ({ value, label: t(value) }))}
-            value={filter}
-            onChange={setFilter}
-          />
+          <FilterBar>
+            <Chips
+              label={getSectionLabel('Families')}
+              options={FAMILY_FILTERS.map((value) => ({ value, label: t(value) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </FilterBar>
         </>
       }
       getKey={(guardian) => guardian.id}

@@ -2,6 +2,7 @@ import type { ChildClass } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Chips } from '../../../ui/controls/Chips';
+import { FilterBar } from '../../../ui/controls/FilterBar';
 import type { Option } from '../../../ui/controls/option';
 import { useScheduleMessages } from '../messages';
 
@@ -25,11 +26,13 @@ export function ChildFilter({ options, childId, onChange }: ChildFilterProps): R
   const t = useScheduleMessages();
   const common = useCommonMessages();
   return options.length > 1 ? (
-    <Chips
-      label={common('child')}
-      options={[{ value: null, label: t('allChildren') }, ...options]}
-      value={childId}
-      onChange={onChange}
-    />
+    <FilterBar>
+      <Chips
+        label={common('child')}
+        options={[{ value: null, label: t('allChildren') }, ...options]}
+        value={childId}
+        onChange={onChange}
+      />
+    </FilterBar>
   ) : null;
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
+import { FilterBar } from '../../../ui/controls/FilterBar';
 import { FilterSelect } from '../../../ui/controls/FilterSelect';
-import { spacing } from '../../../ui/theme/tokens';
 import { useGroupOptions } from '../../groups/useGroupOptions';
 import { listRoomOptions } from '../roomOptions';
 
@@ -22,7 +21,7 @@ export function TimetableFilters({ filter, onChange }: TimetableFiltersProps): R
   const groupOptions = useGroupOptions();
   const { locationId = null, roomId = null, teacherId = null, groupId = null } = filter;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: spacing.sm }}>
+    <FilterBar>
       <FilterSelect
         label={common('group')}
         options={groupOptions}
@@ -47,6 +46,6 @@ export function TimetableFilters({ filter, onChange }: TimetableFiltersProps): R
         value={roomId}
         onChange={(id) => onChange({ roomId: id ?? undefined })}
       />
-    </ScrollView>
+    </FilterBar>
   );
 }
