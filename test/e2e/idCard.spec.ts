@@ -5,17 +5,17 @@ import path from 'node:path';
 import { endMemberships } from '../../server/src/features/members';
 import { getScreen, openSection, pressButton, signIn } from './support/actions';
 import { chooseFile } from './support/chooseFile';
-import { findChromium } from './support/chromium';
+import { buildLaunchOptions } from './support/chromium';
 import { expect, LAPTOP, test } from './support/fixtures';
 
 // Chromium plays this file as the camera's picture. One JPEG is a valid Motion JPEG stream.
 const CAMERA_FILE_PATH = path.join(tmpdir(), `attendance-camera-${process.pid}.mjpeg`);
 
 test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`],
-  },
+  launchOptions: buildLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`,
+  ]),
 });
 test.afterEach(() => rm(CAMERA_FILE_PATH, { force: true }));
 

@@ -2,13 +2,13 @@ import { chromium, type Page } from '@playwright/test';
 import { seedDemoSchool } from '../../dev/demo/seedDemoSchool';
 import { getScreen, pressButton, signIn, waitForScreen } from '../e2e/support/actions';
 import { startBackend } from '../e2e/support/backend';
-import { findChromium } from '../e2e/support/chromium';
+import { buildLaunchOptions } from '../e2e/support/chromium';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const LAPTOP_VIEWPORT = { width: 1366, height: 844 };
 
 const backend = await startBackend();
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(buildLaunchOptions());
 
 async function saveScreenshot(
   role: string,

@@ -41,6 +41,9 @@ const PASSWORD_CONFIRMATIONS = {
   countsFailuresOnly: true,
 };
 
+const IMPORTS = limitNetwork('imports', 300, QUARTER_HOUR_MS);
+const EXPORTS = limitNetwork('exports', 100, QUARTER_HOUR_MS);
+
 // Limits by network leave room for a hall full of parents on one Wi-Fi.
 export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
   signIn: PASSWORD_ATTEMPTS,
@@ -65,4 +68,15 @@ export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
   createSchool: [limitNetwork('newSchools', 30, DAY_MS)],
   startPayment: [limitNetwork('paymentOrders', 200, QUARTER_HOUR_MS)],
   checkOperatorKeys: [limitNetwork('operatorKeyChecks', 30, HOUR_MS)],
+  previewFamilyImport: [IMPORTS],
+  importFamilies: [IMPORTS],
+  previewStatementImport: [IMPORTS],
+  importStatement: [IMPORTS],
+  exportFamilies: [EXPORTS],
+  exportAttendance: [EXPORTS],
+  exportCharges: [EXPORTS],
+  exportPayments: [EXPORTS],
+  exportArrears: [EXPORTS],
+  exportSurveyAnswers: [EXPORTS],
+  exportTeacherHours: [EXPORTS],
 };
