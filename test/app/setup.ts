@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { afterEach, expect, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { timeoutManager } from '@tanstack/react-query';
 import { createRequire } from 'node:module';
@@ -29,3 +29,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// React reports a duplicate key or a misused prop only on the console.
+const consoleError = jest.spyOn(console, 'error');
+afterEach(() => expect(consoleError.mock.calls.splice(0)).toEqual([]));

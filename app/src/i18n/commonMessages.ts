@@ -55,6 +55,7 @@ export const useCommonMessages = defineMessages('common', {
   optionalLabel: { en: '{{label}} (optional)', pl: '{{label}} (opcjonalnie)' },
   phone: { en: 'Phone', pl: 'Telefon' },
   resend: { en: 'Send again', pl: 'Wyślij ponownie' },
+  restore: { en: 'Restore', pl: 'Przywróć' },
   retry: { en: 'Try again', pl: 'Spróbuj ponownie' },
   role: { en: 'Role', pl: 'Rola' },
   room: { en: 'Room', pl: 'Sala' },

@@ -4,7 +4,6 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { radius, size, spacing } from './theme/tokens';
-import { useLayout } from './theme/useLayout';
 import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
 import { useAsyncAction, type PressHandler } from './useAsyncAction';
@@ -78,12 +77,6 @@ export function Button(props: ButtonProps): ReactElement {
 
 export function IconButton(props: ButtonProps & { icon: IconSource; color?: ColorName }): ReactElement {
   return <BaseButton variant="plain" {...props} isLabelHidden />;
-}
-
-/** A button of a screen's header. On a phone it shows only its icon. */
-export function HeaderButton(props: ButtonProps & { icon: IconSource }): ReactElement {
-  const { isWide } = useLayout();
-  return <BaseButton {...props} isLabelHidden={!isWide} />;
 }
 
 const styles = StyleSheet.create({

@@ -15,9 +15,10 @@ import { Stack } from '../../ui/layout/Stack';
 import { List } from '../../ui/list/List';
 import { VirtualList } from '../../ui/list/VirtualList';
 import { HeaderButton } from '../../ui/screen/HeaderButton';
+import { QueryStatusScreen } from '../../ui/screen/QueryStatusScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { EmptyState } from '../../ui/state/EmptyState';
-import { getVisibleData, QueryView } from '../../ui/state/QueryView';
+import { getVisibleData } from '../../ui/state/QueryView';
 import { Text } from '../../ui/Text';
 import { AddChildDialog } from '../families/AddChildDialog';
 import { ChildRequestRow } from './ChildRequestRow';
@@ -156,8 +157,6 @@ export function EnrolScreen(): ReactElement {
   return options ? (
     <LoadedEnrolScreen options={options} />
   ) : (
-    <Screen title={t('enrolTitle')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryStatusScreen title={t('enrolTitle')} query={query} />
   );
 }

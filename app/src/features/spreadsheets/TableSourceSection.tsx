@@ -1,6 +1,7 @@
 import { TABLE_ENCODINGS, type TableLayout } from '@attendance/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
 import { List } from '../../ui/list/List';
@@ -35,6 +36,7 @@ export function TableSourceSection({
   ...columnsProps
 }: TableSourceSectionProps): ReactElement {
   const t = useSpreadsheetsMessages();
+  const common = useCommonMessages();
   const [areIgnoredRowsOpen, setAreIgnoredRowsOpen] = useState(false);
   const { layout, onChange } = columnsProps;
   const sample = buildEncodingSample(layout);
@@ -48,7 +50,7 @@ export function TableSourceSection({
           actions={
             <Button
               variant="plain"
-              label={t('change')}
+              label={common('change')}
               accessibilityLabel={t('changeFile')}
               onPress={onChooseFile}
             />

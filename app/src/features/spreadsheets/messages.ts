@@ -3,7 +3,6 @@ import { defineMessages } from '../../i18n/defineMessages';
 export const useSpreadsheetsMessages = defineMessages('spreadsheets', {
   chooseFile: { en: 'Choose a file', pl: 'Wybierz plik' },
   changeFile: { en: 'Choose another file', pl: 'Wybierz inny plik' },
-  change: { en: 'Change', pl: 'Zmień' },
   limits: {
     en: '.xlsx or CSV, up to {{fileMegabytes}} MB and {{rowCount, number}} rows',
     pl: '.xlsx lub CSV, do {{fileMegabytes}} MB i {{rowCount, number}} wierszy',

@@ -14,7 +14,6 @@ export interface TableFile {
 interface TableFileState {
   file: TableFile | null;
   chooseFile: () => Promise<void>;
-  clearFile: () => void;
 }
 
 // Phones and banks label CSV files with many types, so the server checks the content instead.
@@ -43,5 +42,5 @@ export function useTableFile(): TableFileState {
     setFile({ id: platform.generateId(), name: pickedFile.name, bytes: await pickedFile.readBytes() });
   }
 
-  return { file, chooseFile, clearFile: () => setFile(null) };
+  return { file, chooseFile };
 }

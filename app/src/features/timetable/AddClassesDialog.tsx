@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { DateField } from '../../ui/form/DateField';
@@ -31,6 +32,7 @@ interface AddClassesDialogProps {
 
 export function AddClassesDialog({ groupId, date, onClose }: AddClassesDialogProps): ReactElement {
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
   const today = useSchoolTime().date;
@@ -81,11 +83,11 @@ export function AddClassesDialog({ groupId, date, onClose }: AddClassesDialogPro
         value={isWeekly}
         onChange={changeRepetition}
       />
-      {!groupId && <GroupSelectField form={form} name="groupId" label={t('group')} />}
+      {!groupId && <GroupSelectField form={form} name="groupId" label={common('group')} />}
       {isWeekly ? (
         <WeekdayField form={form} name="weekdays" label={t('weekdays')} isMultiple />
       ) : (
-        <DateField form={form} name="date" label={t('date')} />
+        <DateField form={form} name="date" label={common('date')} />
       )}
       <ClassTimeFields form={form} durationMinutes={DEFAULT_DURATION_MINUTES} />
       {isWeekly && (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { Button } from '../../ui/Button';
-import { LazyCalendarDialog } from '../../ui/controls/LazyCalendarDialog';
+import { CalendarDialog } from '../../ui/controls/CalendarDialog';
 import { Stepper } from '../../ui/controls/Stepper';
 import { Text } from '../../ui/Text';
 import { size } from '../../ui/theme/tokens';
@@ -46,7 +46,7 @@ export function WeekNavigator({ date, onChange }: WeekNavigatorProps): ReactElem
         />
       )}
       {isCalendarOpen && (
-        <LazyCalendarDialog
+        <CalendarDialog
           title={t('chooseWeek')}
           date={date}
           onSelect={onChange}

@@ -2,7 +2,6 @@ import { defineMessages } from '../../i18n/defineMessages';
 
 export const useScheduleMessages = defineMessages('schedule', {
   schedule: { en: 'Schedule', pl: 'Plan zajęć' },
-  timetable: { en: 'Timetable', pl: 'Grafik' },
   today: { en: 'Today', pl: 'Dziś' },
   week: { en: 'Week', pl: 'Tydzień' },
   all: { en: 'All', pl: 'Wszystkie' },

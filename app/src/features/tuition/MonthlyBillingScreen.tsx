@@ -4,6 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { joinDetails, useFormatters } from '../../i18n/useFormatters';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { Button } from '../../ui/Button';
@@ -77,6 +78,7 @@ function IssueButton({
 
 export function MonthlyBillingScreen(): ReactElement {
   const t = useTuitionMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const groupOptions = useGroupOptions();
   const currentMonth = getMonth(useSchoolTime().date);
@@ -85,7 +87,7 @@ export function MonthlyBillingScreen(): ReactElement {
   const query = useApiPagedQuery('previewMonthlyBilling', { month, groupId });
   const preview = query.data;
   const hasCharges = preview !== undefined && preview.chargeCount > 0;
-  const scopeName = groupOptions.find(({ value }) => value === groupId)?.label ?? t('wholeSchool');
+  const scopeName = groupOptions.find(({ value }) => value === groupId)?.label ?? common('wholeSchool');
   const existingChargesText = preview?.existingChargeCount
     ? t('existingCharges', { count: preview.existingChargeCount })
     : null;
@@ -108,7 +110,7 @@ export function MonthlyBillingScreen(): ReactElement {
             />
             <Row>
               <FilterSelect
-                label={t('groups')}
+                label={common('groups')}
                 options={groupOptions}
                 value={groupId}
                 onChange={setGroupId}

@@ -8,8 +8,6 @@ export const useTuitionMessages = defineMessages('tuition', {
     pl: 'Dla całej szkoły, z uwzględnieniem stałych zniżek.',
   },
   nextRun: { en: 'Next on {{date}}', pl: 'Następne naliczenie: {{date}}' },
-  groups: { en: 'Groups', pl: 'Grupy' },
-  wholeSchool: { en: 'Whole school', pl: 'Cała szkoła' },
   dueOn: { en: 'due {{date}}', pl: 'termin {{date}}' },
   listPrice: { en: 'instead of {{amount}}', pl: 'zamiast {{amount}}' },
   existingCharges: {

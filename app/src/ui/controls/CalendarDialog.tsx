@@ -1,14 +1,22 @@
-import dayjs from 'dayjs';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
-import DateTimePicker from 'react-native-ui-datepicker';
-import { useLanguage } from '../../i18n/defineMessages';
-import { Icon } from '../Icon';
-import { Card } from '../layout/Card';
+import { getMonth } from '@attendance/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { defineMessages } from '../../i18n/defineMessages';
+import { useSchoolTime } from '../../session/useSchoolTime';
+import { IconButton } from '../Button';
+import { Stack } from '../layout/Stack';
 import { Dialog } from '../overlay/Dialog';
-import { fontFamily, radius, spacing, typography } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
+import { MonthGrid } from './MonthGrid';
+import { MonthStepper } from './MonthStepper';
+import type { Option } from './option';
+import { OptionPicker } from './OptionPicker';
+
+const FUTURE_YEAR_COUNT = 2;
+const LISTED_YEAR_COUNT = 30;
+
+const useMessages = defineMessages('calendarDialog', {
+  chooseYear: { en: 'Choose a year', pl: 'Wybierz rok' },
+});
 
 interface CalendarDialogProps {
   title: string;
@@ -17,50 +25,43 @@ interface CalendarDialogProps {
   onClose: () => void;
 }
 
-export default function CalendarDialog({
-  title,
-  date,
-  onSelect,
-  onClose,
-}: CalendarDialogProps): ReactElement {
-  const language = useLanguage();
-  const { colors } = useTheme();
-  const label = { ...typography.body, color: colors.text };
-  const strongLabel = { ...label, fontFamily: fontFamily.strong };
-  const selectedCell = { backgroundColor: colors.accent, borderRadius: radius.card };
-  const selectedLabel = { ...strongLabel, color: colors.onFill };
+function listYearOptions(today: string): Option<string>[] {
+  const lastYear = Number(today.slice(0, 4)) + FUTURE_YEAR_COUNT;
+  return Array.from({ length: LISTED_YEAR_COUNT }, (_, index) => {
+    const year = String(lastYear - index);
+    return { value: year, label: year };
+  });
+}
+
+/** Works on date strings. Pickers that use the time zone plugin of Day.js return invalid dates on Hermes. */
+export function CalendarDialog({ title, date, onSelect, onClose }: CalendarDialogProps): ReactElement {
+  const t = useMessages();
+  const today = useSchoolTime().date;
+  const [month, setMonth] = useState(getMonth(date ?? today));
+  const [isYearPickerOpen, setIsYearPickerOpen] = useState(false);
+
+  function selectDate(selectedDate: string): void {
+    onSelect(selectedDate);
+    onClose();
+  }
+
   return (
     <Dialog title={title} onClose={onClose}>
-      <Card>
-        <DateTimePicker
-          mode="single"
-          locale={language}
-          firstDayOfWeek={1}
-          date={date}
-          onChange={(selection) => {
-            onSelect(dayjs(selection.date).format('YYYY-MM-DD'));
-            onClose();
-          }}
-          components={{ IconPrev: <Icon source={ChevronLeft} />, IconNext: <Icon source={ChevronRight} /> }}
-          styles={{
-            button_prev: { padding: spacing.md },
-            button_next: { padding: spacing.md },
-            day_label: label,
-            month_label: label,
-            year_label: label,
-            month_selector_label: strongLabel,
-            year_selector_label: strongLabel,
-            weekday_label: { ...typography.caption, color: colors.muted },
-            today: { backgroundColor: colors.accentTint, borderRadius: radius.card },
-            selected: selectedCell,
-            selected_month: selectedCell,
-            selected_year: selectedCell,
-            selected_label: selectedLabel,
-            selected_month_label: selectedLabel,
-            selected_year_label: selectedLabel,
-          }}
+      <Stack gap="xs">
+        <MonthStepper month={month} onChange={setMonth}>
+          <IconButton icon={ChevronDown} label={t('chooseYear')} onPress={() => setIsYearPickerOpen(true)} />
+        </MonthStepper>
+        <MonthGrid month={month} today={today} selectedDate={date} onSelect={selectDate} />
+      </Stack>
+      {isYearPickerOpen && (
+        <OptionPicker
+          title={t('chooseYear')}
+          options={listYearOptions(today)}
+          selectedValues={[month.slice(0, 4)]}
+          onSelect={(year) => setMonth(year + month.slice(4))}
+          onClose={() => setIsYearPickerOpen(false)}
         />
-      </Card>
+      )}
     </Dialog>
   );
 }

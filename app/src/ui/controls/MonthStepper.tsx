@@ -1,5 +1,5 @@
 import { addMonths } from '@attendance/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { defineMessages } from '../../i18n/defineMessages';
 import { capitalizeText, useFormatters } from '../../i18n/useFormatters';
 import { Text } from '../Text';
@@ -16,9 +16,17 @@ interface MonthStepperProps {
   minMonth?: string;
   maxMonth?: string;
   onChange: (month: string) => void;
+  /** Shown after the month's name. */
+  children?: ReactNode;
 }
 
-export function MonthStepper({ month, minMonth, maxMonth, onChange }: MonthStepperProps): ReactElement {
+export function MonthStepper({
+  month,
+  minMonth,
+  maxMonth,
+  onChange,
+  children,
+}: MonthStepperProps): ReactElement {
   const t = useMessages();
   const { formatDate } = useFormatters();
   return (
@@ -37,6 +45,7 @@ export function MonthStepper({ month, minMonth, maxMonth, onChange }: MonthStepp
       <Text isStrong aria-live="polite">
         {capitalizeText(formatDate(month, 'month'))}
       </Text>
+      {children}
     </Stepper>
   );
 }

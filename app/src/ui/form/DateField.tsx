@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useCommonMessages } from '../../i18n/commonMessages';
 import { IconButton } from '../Button';
-import { LazyCalendarDialog } from '../controls/LazyCalendarDialog';
+import { CalendarDialog } from '../controls/CalendarDialog';
 import type { FieldProps } from './FieldFrame';
 import { ParsedField } from './ParsedField';
 import { dateCodec } from './textCodecs';
@@ -33,7 +33,7 @@ export function DateField<Values extends FieldValues>(props: FieldProps<Values>)
         }}
       />
       {isCalendarOpen && (
-        <LazyCalendarDialog
+        <CalendarDialog
           title={props.label}
           date={isValidDate(value ?? '') ? value : undefined}
           onSelect={onChange}

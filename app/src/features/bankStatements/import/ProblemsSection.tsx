@@ -15,7 +15,7 @@ interface ProblemsSectionProps {
 
 export function ProblemsSection({ problems, totalCount }: ProblemsSectionProps): ReactElement {
   const t = useStatementMessages();
-  const spreadsheets = useSpreadsheetsMessages();
+  const tableText = useSpreadsheetsMessages();
   const getProblemText = useStatementProblemText();
   return (
     <RowListSection
@@ -27,7 +27,7 @@ export function ProblemsSection({ problems, totalCount }: ProblemsSectionProps):
         <ListRow
           leading={<Icon source={CircleAlert} color="negative" />}
           title={getProblemText(problem, { value })}
-          subtitle={joinDetails(spreadsheets('row', { rowNumber }), description)}
+          subtitle={joinDetails(tableText('row', { rowNumber }), description)}
         />
       )}
     />

@@ -17,7 +17,7 @@ import { StatementReview } from './StatementReview';
 
 export function StatementImportScreen(): ReactElement {
   const t = useStatementMessages();
-  const transfers = useTransferMessages();
+  const transferText = useTransferMessages();
   const { formatDate } = useFormatters();
   const { openScreen } = useScreenNavigation();
   const { file, chooseFile } = useTableFile();
@@ -33,7 +33,7 @@ export function StatementImportScreen(): ReactElement {
         <List>
           <ListRow
             icon={Landmark}
-            title={transfers('title')}
+            title={transferText('title')}
             subtitle={t('importedThrough', { date: formatDate(lastDate) })}
             onPress={() => openScreen('Transfers', { view: 'assigned' })}
           />

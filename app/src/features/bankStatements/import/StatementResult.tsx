@@ -16,7 +16,7 @@ interface StatementResultProps {
 
 export function StatementResult({ result, problems }: StatementResultProps): ReactElement {
   const t = useStatementMessages();
-  const transfers = useTransferMessages();
+  const transferText = useTransferMessages();
   const { replaceScreen } = useScreenNavigation();
   const hasUnassigned = result.unassignedCount > 0;
   return (
@@ -35,7 +35,7 @@ export function StatementResult({ result, problems }: StatementResultProps): Rea
         {hasUnassigned && (
           <Button
             variant="filled"
-            label={transfers('assignTransfers')}
+            label={transferText('assignTransfers')}
             onPress={() => replaceScreen('Transfers')}
           />
         )}

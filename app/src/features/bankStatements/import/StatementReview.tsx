@@ -27,7 +27,7 @@ interface StatementReviewProps {
 
 export function StatementReview({ file, onChooseFile }: StatementReviewProps): ReactElement {
   const t = useStatementMessages();
-  const transfers = useTransferMessages();
+  const transferText = useTransferMessages();
   const getFieldName = useStatementFieldName();
   const write = useApiWrite();
   const [options, setOptions] = useState<Partial<StatementOptions>>({});
@@ -66,7 +66,7 @@ export function StatementReview({ file, onChooseFile }: StatementReviewProps): R
       return null;
     }
     const count = booked.count - deferredRows.length;
-    const label = count > 0 ? transfers('bookTransfers', { count }) : t('importTransfers');
+    const label = count > 0 ? transferText('bookTransfers', { count }) : t('importTransfers');
     return <Button variant="filled" label={label} isDisabled={query.isFetching} onPress={importStatement} />;
   }
 

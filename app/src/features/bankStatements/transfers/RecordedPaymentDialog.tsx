@@ -26,7 +26,7 @@ export function RecordedPaymentDialog({
   onClose,
 }: RecordedPaymentDialogProps): ReactElement {
   const t = useTransferMessages();
-  const billing = useBillingMessages();
+  const billingText = useBillingMessages();
   const { formatDate } = useFormatters();
   return (
     <Dialog
@@ -43,7 +43,7 @@ export function RecordedPaymentDialog({
         <TransferRow transfer={transfer} badges={[{ label: t('fromStatement'), tone: 'accent' }]} />
         <ListRow
           title={recordedPayment.guardianName}
-          subtitle={billing(recordedPayment.method)}
+          subtitle={billingText(recordedPayment.method)}
           trailing={
             <AmountText amount={transfer.amount} caption={formatDate(recordedPayment.date, 'short')} />
           }

@@ -2,7 +2,7 @@ import type { OpenGroup } from '@attendance/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { joinLines, useFormatters } from '../../../i18n/useFormatters';
 import { Badge } from '../../../ui/Badge';
 import { CheckRow } from '../../../ui/controls/CheckRow';
 import { Text } from '../../../ui/Text';
@@ -22,18 +22,18 @@ export function OpenGroupRadio({ group, isChecked, onSelect }: OpenGroupRadioPro
   const { formatDate } = useFormatters();
   const getWeeklyTimesText = useWeeklyTimesText();
   const getPriceText = useMonthlyPriceText();
-  const detailLines = [
+  const details = joinLines(
     group.upcomingFirstDate && t('startsOn', { date: formatDate(group.upcomingFirstDate) }),
     getWeeklyTimesText(group.weeklyTimes),
     ...new Set(group.weeklyTimes.map(({ locationName, address }) => `${locationName}, ${address}`)),
-  ];
+  );
   // An import creates groups with neither a price nor classes. They must not be advertised as free.
   const isPriceKnown = group.monthlyPrice > 0 || group.weeklyTimes.length > 0;
   return (
     <CheckRow
       role="radio"
       label={group.name}
-      description={detailLines.filter(Boolean).join('\n')}
+      description={details}
       isChecked={isChecked}
       onChange={() => onSelect(group.id)}
     >

@@ -1,6 +1,6 @@
 import type { EnrolmentRequest } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
-import { formatPhone, useFormatters } from '../../../i18n/useFormatters';
+import { formatPhone, joinLines, useFormatters } from '../../../i18n/useFormatters';
 import { Button } from '../../../ui/Button';
 import { ContactButtons } from '../../../ui/ContactButtons';
 import { Stack } from '../../../ui/layout/Stack';
@@ -39,7 +39,7 @@ export function RequestSummary({ request }: { request: EnrolmentRequest }): Reac
       {guardianName !== null && (
         <ListRow
           title={guardianName}
-          subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
+          subtitle={joinLines(phone && formatPhone(phone), email)}
           actions={
             <Stack gap="none">
               <ContactButtons name={guardianName} phone={phone} />

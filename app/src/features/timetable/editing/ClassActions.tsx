@@ -4,6 +4,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Button } from '../../../ui/Button';
 import { Columns } from '../../../ui/layout/Columns';
@@ -15,6 +16,7 @@ import { useEditingMessages } from './messages';
 
 export function ClassActions({ item }: { item: ManagedClass }): ReactElement {
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
   const now = useSchoolTime().instant;
@@ -26,7 +28,7 @@ export function ClassActions({ item }: { item: ManagedClass }): ReactElement {
     const isConfirmed = await requestConfirmation({
       title: t('restoreTitle'),
       message,
-      confirmLabel: t('restore'),
+      confirmLabel: common('restore'),
     });
     if (isConfirmed) {
       await runWithClashConfirmation((allowsClashes) =>

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Shapes from 'lucide-react-native/icons/shapes';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { List } from '../../../ui/list/List';
@@ -15,6 +16,7 @@ import { SubstituteDialog } from './SubstituteDialog';
 
 export function ClassLinks({ item }: { item: ManagedClass }): ReactElement {
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const { openScreen } = useScreenNavigation();
   const headcountText = useHeadcountText(item);
@@ -49,7 +51,7 @@ export function ClassLinks({ item }: { item: ManagedClass }): ReactElement {
         )}
         <ListRow
           icon={Shapes}
-          title={t('group')}
+          title={common('group')}
           subtitle={item.groupName}
           onPress={() => openScreen('GroupDetail', { groupId: item.groupId })}
         />

@@ -2,6 +2,7 @@ import { field, type ClassInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { TimeField } from '../../../ui/form/ParsedField';
 import { SelectField } from '../../../ui/form/SelectField';
 import type { SchemaForm } from '../../../ui/form/useSchemaForm';
@@ -26,6 +27,7 @@ export function ClassTimeFields<Values extends ClassTimes>({
   // The form type is invariant in its values, so a form with more fields needs a cast.
   const form = parentForm as unknown as SchemaForm<ClassTimes>;
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const { data: locations } = useApiQuery('listLocations', {});
   const roomOptions = listRoomOptions(locations ?? []);
   const onlyRoomId = roomOptions.length === 1 ? roomOptions[0]?.value : undefined;
@@ -45,7 +47,7 @@ export function ClassTimeFields<Values extends ClassTimes>({
       <SelectField
         form={form}
         name="roomId"
-        label={t('room')}
+        label={common('room')}
         options={roomOptions}
         hint={locations && roomOptions.length === 0 ? t('noRoomsHint') : undefined}
       />

@@ -2,6 +2,7 @@ import { classInput, followingClassesInput, getWeekday } from '@attendance/contr
 import type { ClassInput, ClassSummary, FollowingClassesInput } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { DateField } from '../../../ui/form/DateField';
@@ -29,6 +30,7 @@ export function EditClassDialog({
   onClose,
 }: EditClassDialogProps): ReactElement {
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
@@ -63,7 +65,7 @@ export function EditClassDialog({
         />
       )}
       {scope === 'single' ? (
-        <DateField form={form} name="date" label={t('date')} />
+        <DateField form={form} name="date" label={common('date')} />
       ) : (
         <WeekdayField form={form} name="weekday" label={t('weekday')} />
       )}

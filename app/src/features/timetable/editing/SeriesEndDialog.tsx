@@ -1,6 +1,7 @@
 import { seriesEndInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { DateField } from '../../../ui/form/DateField';
 import { FormDialog } from '../../../ui/form/FormDialog';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
@@ -16,6 +17,7 @@ interface SeriesEndDialogProps {
 
 export function SeriesEndDialog({ seriesId, lastDate, onClose }: SeriesEndDialogProps): ReactElement {
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
   const form = useSchemaForm({
@@ -29,7 +31,7 @@ export function SeriesEndDialog({ seriesId, lastDate, onClose }: SeriesEndDialog
   });
   return (
     <FormDialog title={t('setSeriesEnd')} form={form} onClose={onClose}>
-      <DateField form={form} name="lastDate" label={t('seriesLastDate')} hint={t('seriesEndHint')} />
+      <DateField form={form} name="lastDate" label={common('lastDate')} hint={t('seriesEndHint')} />
       <Notice title={t('notificationHint')} />
     </FormDialog>
   );

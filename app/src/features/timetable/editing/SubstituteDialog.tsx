@@ -2,6 +2,7 @@ import { substituteInput, type ManagedClass } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { DateField } from '../../../ui/form/DateField';
 import { FormDialog } from '../../../ui/form/FormDialog';
 import { SelectField } from '../../../ui/form/SelectField';
@@ -17,6 +18,7 @@ export function SubstituteDialog({
   onClose: () => void;
 }): ReactElement {
   const t = useEditingMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
   const { data: teachers = [] } = useApiQuery('listTeachers', {});
@@ -37,7 +39,7 @@ export function SubstituteDialog({
       <SelectField
         form={form}
         name="teacherId"
-        label={t('teacher')}
+        label={common('teacher')}
         options={[{ value: null, label: t('noSubstitute') }, ...teacherOptions]}
       />
       <DateField

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { HeaderButton } from '../../../ui/screen/HeaderButton';
@@ -23,6 +24,7 @@ const NO_FILTER = { locationId: undefined, roomId: undefined, teacherId: undefin
 
 export function TimetableScreen(): ReactElement {
   const t = useScheduleMessages();
+  const getSectionLabel = useSectionLabel();
   const { isWide } = useLayout();
   const { openScreen, setParams } = useScreenNavigation();
   const today = useSchoolTime().date;
@@ -54,7 +56,7 @@ export function TimetableScreen(): ReactElement {
   );
   return (
     <Screen
-      title={t('timetable')}
+      title={getSectionLabel('Timetable')}
       width="wide"
       scrolls={false}
       toolbar={toolbar}
