@@ -20,3 +20,16 @@ alter table memberships
   add column suggested_group_id uuid,
   add foreign key (school_id, suggested_group_id) references groups (school_id, id)
     on delete set null (suggested_group_id);
+
+-- A former admin knows every code and could enter one from a new account. An admin can renew the codes.
+create function expire_staff_codes() returns trigger
+language plpgsql as $$
+begin
+  update join_codes set expires_at = new.ended_at
+  where school_id = new.school_id and role <> 'guardian' and expires_at > new.ended_at;
+  return null;
+end $$;
+
+create trigger expire_staff_codes after update of ended_at on memberships
+  for each row when (new.role = 'admin' and old.ended_at is null and new.ended_at is not null)
+  execute function expire_staff_codes();

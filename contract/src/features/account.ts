@@ -6,12 +6,25 @@ import { shape, type Infer } from '../core/shape';
 
 export const MAX_LISTED_SESSIONS = 100;
 
-export const accountErrors = { wrong_password: 403, reset_link_invalid: 404 } as const;
+export const accountErrors = {
+  wrong_password: 403,
+  reset_link_invalid: 404,
+  account_not_replaceable: 409,
+} as const;
 
 export const profileInput = object({ displayName: field.name, phone: field.optional(field.phone) });
 export const passwordResetRequestInput = object({ email: field.email });
-export const newPasswordInput = object({ newPassword: field.newPassword });
+const newPasswordInput = object({ newPassword: field.newPassword });
 export const passwordChangeInput = newPasswordInput.shape({ currentPassword: field.password });
+export const passwordResetInput = newPasswordInput.shape({
+  /** Deletes an account that someone else registered, and creates one named `displayName`. */
+  isAccountReplaced: field.optional(field.boolean),
+  displayName: field
+    .optional(field.name)
+    .when('isAccountReplaced', ([isAccountReplaced], optional) =>
+      isAccountReplaced ? field.name : optional,
+    ),
+});
 
 const deviceSessionShape = shape.object({
   id: shape.id,
@@ -69,9 +82,9 @@ export const accountRoutes = {
   resetPassword: defineRoute({
     method: 'POST',
     path: '/api/account/password-reset',
-    summary: 'Set a password by a reset token, sign out every device and revoke calendar feeds',
+    summary: 'Set a password by a reset token, sign out every device and revoke calendar feeds and ID codes',
     access: 'public',
-    input: newPasswordInput.shape({ token: field.token }),
+    input: passwordResetInput.shape({ token: field.token, language: field.optional(field.enum(LANGUAGES)) }),
     output: shape.object({ email: shape.string }),
   }),
 };

@@ -7,6 +7,7 @@ import { MAX_FILE_BYTES } from './files';
 export const idCardErrors = {
   id_code_unrecognised: 422,
   id_code_altered: 422,
+  id_code_revoked: 422,
   id_code_other_day: 422,
   id_code_other_school: 404,
   id_holder_not_member: 410,

@@ -40,6 +40,15 @@ export const useAuthMessages = defineMessages('auth', {
   },
   sendAgain: { en: 'Send another link', pl: 'Wyślij nowy link' },
   resetTitle: { en: 'Set a new password', pl: 'Ustaw nowe hasło' },
+  replaceAccount: { en: 'Someone else created this account', pl: 'To konto założył ktoś inny' },
+  replaceAccountTitle: {
+    en: 'The existing account will be deleted',
+    pl: 'Dotychczasowe konto zostanie usunięte',
+  },
+  replaceAccountMessage: {
+    en: 'You get a new, empty account. To join a school, you will need its invitation or code.',
+    pl: 'Dostaniesz nowe, puste konto. Do szkoły dołączysz z zaproszenia albo kodem.',
+  },
   resetHint: {
     en: 'This signs you out on every other device and turns off your calendar feeds.',
     pl: 'Wylogujemy Cię na pozostałych urządzeniach i wyłączymy Twoje subskrypcje kalendarza.',

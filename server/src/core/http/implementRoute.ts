@@ -31,10 +31,13 @@ type HandlerResult<Route> = Route extends { output: unknown }
 type MemberRoute = RouteDefinition & { access: readonly Role[] };
 type MemberContext<Route extends RouteDefinition> = MemberScope & ParsedRequest<Route>;
 
+type UserContext<Route extends RouteDefinition> = UserScope &
+  ParsedRequest<Route> & { user: AuthenticatedUser };
+
 export interface UserScope {
   /** An open transaction that bypasses row-level security. `enterSchoolScope` restricts it. */
   unscopedDb: Database;
-  user: AuthenticatedUser;
+  user: { id: string };
   now: Date;
   settings: Settings;
 }
@@ -129,7 +132,7 @@ export function implementTwoPhaseRoute<Route extends MemberRoute, Subject, Commi
 /** Implements a route for a signed-in user outside any school. */
 export function implementUserRoute<Route extends RouteDefinition & { access: 'user' }>(
   route: Route,
-  handle: (context: UserScope & ParsedRequest<NoInfer<Route>>) => HandlerResult<NoInfer<Route>>,
+  handle: (context: UserContext<NoInfer<Route>>) => HandlerResult<NoInfer<Route>>,
 ): RouteImplementation {
   return {
     route,

@@ -66,6 +66,7 @@ export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
     { name: 'publicRequestsByEmail', key: ['email'], maxCount: 30, windowMs: HOUR_MS },
   ],
   createSchool: [limitNetwork('newSchools', 30, DAY_MS)],
+  uploadDocument: [limitNetwork('documentUploads', 100, HOUR_MS)],
   startPayment: [limitNetwork('paymentOrders', 200, QUARTER_HOUR_MS)],
   checkOperatorKeys: [limitNetwork('operatorKeyChecks', 30, HOUR_MS)],
   previewFamilyImport: [IMPORTS],

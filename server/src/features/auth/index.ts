@@ -5,7 +5,9 @@ import { deleteExpiredTokensSweep } from './sessions';
 
 export { redeemPasswordReset, requestPasswordReset } from './passwordResets';
 export { confirmPassword, hashPassword, storePasswordHash } from './passwords';
+export { registerUser } from './registerUser';
 export { replacePassword } from './replacePassword';
+export { resetUnusedProfile } from './resetUnusedProfile';
 export { revokeSession } from './sessions';
 
 export const authFeature: Feature = {

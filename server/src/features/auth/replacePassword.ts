@@ -8,13 +8,18 @@ interface PasswordReplacement {
   retainedSessionId?: string;
 }
 
-/** Stores `newPassword`, voids any reset link and ends every session except `retainedSessionId`. */
+/** Stores `newPassword`, voids the reset link and ID codes, and ends every session except `retainedSessionId`. */
 export async function replacePassword(
   unscopedDb: Database,
   { userId, newPassword, retainedSessionId }: PasswordReplacement,
 ): Promise<void> {
   assertUncommonPassword(newPassword, 'newPassword');
   await storePasswordHash(unscopedDb, userId, await hashPassword(newPassword));
+  await unscopedDb
+    .updateTable('users')
+    .set((eb) => ({ passwordRevision: eb('passwordRevision', '+', 1) }))
+    .where('id', '=', userId)
+    .execute();
   await unscopedDb.deleteFrom('passwordResets').where('userId', '=', userId).execute();
   await unscopedDb
     .deleteFrom('sessions')

@@ -11,7 +11,7 @@ export async function getIdCard(scope: MemberScope): Promise<IdCard> {
   }
   const user = await db
     .selectFrom('users')
-    .select('displayName')
+    .select(['displayName', 'passwordRevision'])
     .where('id', '=', member.userId)
     .executeTakeFirstOrThrow();
   const dates = Array.from({ length: ID_TOKEN_DAY_COUNT }, (_, dayOffset) => addDays(today, dayOffset));
@@ -19,7 +19,11 @@ export async function getIdCard(scope: MemberScope): Promise<IdCard> {
     name: user.displayName,
     tokens: dates.map((date) => ({
       date,
-      code: buildIdCode(settings.secretKey, { membershipId: member.id, date }),
+      code: buildIdCode(settings.secretKey, {
+        membershipId: member.id,
+        date,
+        passwordRevision: user.passwordRevision,
+      }),
     })),
   };
 }

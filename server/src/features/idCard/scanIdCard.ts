@@ -16,11 +16,11 @@ const CHILD_NAMES = sql<string[]>`array(
   order by children.name)`;
 
 export async function scanIdCard(scope: MemberScope, code: string): Promise<IdHolder> {
-  const { membershipId, date } = verifyIdCode(scope.settings.secretKey, code);
+  const { membershipId, date, passwordRevision } = verifyIdCode(scope.settings.secretKey, code);
   const holder = await scope.db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'displayName as name', 'role', 'endedAt'])
+    .select(['userId', 'displayName as name', 'role', 'endedAt', 'passwordRevision'])
     .select([GROUP_NAMES.as('groupNames'), CHILD_NAMES.as('childNames')])
     .where('memberships.id', '=', membershipId)
     .executeTakeFirst();
@@ -30,6 +30,9 @@ export async function scanIdCard(scope: MemberScope, code: string): Promise<IdHo
   }
   if (holder.endedAt) {
     throw new ApiError('id_holder_not_member', 'The membership in code has ended');
+  }
+  if (passwordRevision !== holder.passwordRevision) {
+    throw new ApiError('id_code_revoked', "code predates a change of the holder's password");
   }
   if (date !== scope.today) {
     throw new ApiError('id_code_other_day', `code is valid on ${date}, not on ${scope.today}`);

@@ -184,3 +184,13 @@ test('renewing an expired code makes it work again', async () => {
     role: 'guardian',
   });
 });
+
+test('a removed admin cannot use an earlier staff code from a new account', async () => {
+  const school = await server.createSchool();
+  const formerAdmin = await school.addMember('admin');
+  const { code } = await createJoinCode(school, { role: 'admin' });
+
+  await server.call(school.admin, 'removeMember', { userId: formerAdmin.userId });
+
+  await expect(joinAsNewUser(code)).rejects.toMatchObject(NOT_RECOGNISED);
+});

@@ -1,0 +1,46 @@
+import type { RouteInput, routes } from '@attendance/contract';
+import type { Database } from '../../core/db/database';
+import { ApiError } from '../../core/errors';
+import type { Services } from '../../core/services';
+import { redeemPasswordReset, registerUser, replacePassword, resetUnusedProfile } from '../../features/auth';
+import { revokeCalendarFeeds } from '../../features/calendarFeed';
+import { deleteAccount } from '../erasure';
+
+async function deleteReplacedAccount(
+  { clock, settings }: Services,
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  try {
+    await deleteAccount({ unscopedDb: transaction, user: { id: userId }, now: clock.now(), settings });
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'last_admin') {
+      throw new ApiError('account_not_replaceable', `User ${userId} is the only admin of a school`);
+    }
+    throw error;
+  }
+}
+
+/**
+ * Anyone can register an address, and only its owner knows whether a stranger did. With
+ * `isAccountReplaced`, a new account takes the address, so that nothing of the stranger's carries over.
+ */
+export async function resetPassword(
+  services: Services,
+  { token, newPassword, isAccountReplaced, displayName, language }: RouteInput<typeof routes.resetPassword>,
+): Promise<{ email: string }> {
+  const email = await services.unscopedDb.transaction().execute(async (transaction) => {
+    const { userId, email: userEmail } = await redeemPasswordReset(transaction, token, services.clock.now());
+    await replacePassword(transaction, { userId, newPassword });
+    await revokeCalendarFeeds(transaction, userId);
+    await resetUnusedProfile(transaction, userId);
+    if (isAccountReplaced) {
+      await deleteReplacedAccount(services, transaction, userId);
+    }
+    return userEmail;
+  });
+  if (isAccountReplaced && displayName) {
+    await registerUser(services, { email, displayName, language, password: newPassword });
+  }
+  return { email };
+}
