@@ -162,7 +162,7 @@ test("an admin assigns another bank's columns and links a transfer to the paymen
     C: 'Title or description',
     F: 'Amount',
     D: 'Sender',
-    E: "Sender's account",
+    E: 'Sender’s account',
   };
   for (const [letter, field] of Object.entries(fieldsByColumn)) {
     await pressButton(page, new RegExp(`^Column ${letter}`));

@@ -13,7 +13,7 @@ import { expect, LAPTOP, test } from './support/fixtures';
 
 async function fillPublicForm(page: Page, email: string) {
   await fillFields(page, {
-    "Child's full name": 'Maja Lis',
+    'Child’s full name': 'Maja Lis',
     'Birth date': '04.03.2019',
     'Your full name': 'Ewa Lis',
     'E-mail': email,

@@ -19,12 +19,18 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** Polish typography forbids a one-letter word at the end of a line. */
+function bindSingleLetterWords(text: string): string {
+  return text.replace(/(^|\s)([aiouwz]) /gi, '$1$2\u00a0');
+}
+
 function toResources(messages: Record<string, Message>, language: Language): Record<string, string> {
+  const formatText = (text: string): string => (language === 'pl' ? bindSingleLetterWords(text) : text);
   const entries = Object.entries(messages).flatMap(([key, message]) => {
     const text = message[language];
     return typeof text === 'string'
-      ? [[key, text]]
-      : Object.entries(text).map(([form, formText]) => [`${key}_${form}`, formText]);
+      ? [[key, formatText(text)]]
+      : Object.entries(text).map(([form, formText]) => [`${key}_${form}`, formatText(formText)]);
   });
   return Object.fromEntries(entries);
 }

@@ -37,7 +37,7 @@ export const useExportsMessages = defineMessages('exports', {
     en: 'Families overdue today, with their contacts',
     pl: 'Rodziny po terminie i ich kontakty, stan na dziś',
   },
-  exportTeacherHours: { en: "Teachers' hours", pl: 'Godziny nauczycieli' },
+  exportTeacherHours: { en: 'Teachers’ hours', pl: 'Godziny nauczycieli' },
   exportTeacherHoursHint: {
     en: 'Classes held and covered in a month',
     pl: 'Zajęcia i zastępstwa w wybranym miesiącu',

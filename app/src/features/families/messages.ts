@@ -7,7 +7,7 @@ export const useFamiliesMessages = defineMessages('families', {
   safetyNote: { en: 'Safety note', pl: 'Ważne informacje' },
   safetyNoteHint: {
     en: 'Allergies, medicines or who collects the child. Teachers see this.',
-    pl: 'Alergie, leki lub kto odbiera dziecko. Zobaczą to nauczyciele.',
+    pl: 'Alergie, leki, osoby odbierające dziecko. Zobaczą to nauczyciele.',
   },
   noPeople: { en: 'Add a child under Families first', pl: 'Najpierw dodaj dziecko w sekcji Rodziny' },
   searchPeople: { en: 'Search by name or phone', pl: 'Szukaj: nazwisko lub telefon' },
@@ -42,9 +42,9 @@ export const useFamiliesMessages = defineMessages('families', {
   deleteChildTitle: { en: 'Delete {{name}}?', pl: 'Usunąć profil: {{name}}?' },
   deleteChildMessage: { en: 'This cannot be undone.', pl: 'Tego nie można cofnąć.' },
   group: { en: 'Group', pl: 'Grupa' },
-  issueFirstCharge: { en: 'Issue the first charge now', pl: 'Wystaw teraz pierwszą należność' },
+  issueFirstCharge: { en: 'Issue the first charge now', pl: 'Nalicz teraz pierwszą opłatę' },
   issueFirstChargeHint: {
     en: 'The monthly price, for the month of the first class. Otherwise monthly billing issues it.',
-    pl: 'Cena za miesiąc pierwszych zajęć. W przeciwnym razie wystawi ją rozliczenie miesięczne.',
+    pl: 'Cena za miesiąc pierwszych zajęć. Możesz ją też naliczyć później, z opłatami miesięcznymi.',
   },
 });

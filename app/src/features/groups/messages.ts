@@ -81,5 +81,5 @@ export const useGroupsMessages = defineMessages('groups', {
     pl: 'Późniejsze zajęcia zostaną odwołane, a rodziny powiadomione. Opłaty za kolejne miesiące zostaną anulowane.',
   },
   earlierEndConfirmation: { en: 'Set last day', pl: 'Ustaw ostatni dzień' },
-  priceChangeHint: { en: 'Issued charges stay unchanged.', pl: 'Nie zmienia wystawionych należności.' },
+  priceChangeHint: { en: 'Issued charges stay unchanged.', pl: 'Naliczone opłaty się nie zmienią.' },
 });

@@ -57,6 +57,6 @@ export const useImportsMessages = defineMessages('imports', {
     en: 'By e-mail, now or later from Families. New guardians with an address: {{emailCount}} of {{totalCount}}.',
     pl: 'E-mailem, teraz albo później w sekcji Rodziny. Nowi opiekunowie z adresem: {{emailCount}} z {{totalCount}}.',
   },
-  importAnother: { en: 'Import another file', pl: 'Zaimportuj kolejny plik' },
+  importAnother: { en: 'Import another file', pl: 'Importuj kolejny plik' },
   openFamilies: { en: 'Go to families', pl: 'Przejdź do rodzin' },
 });

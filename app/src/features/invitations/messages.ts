@@ -7,8 +7,8 @@ export const useInvitationsMessages = defineMessages('invitations', {
     pl: 'Wyślemy jednorazowy link, ważny przez {{dayCount}} dni.',
   },
   groupsHint: {
-    en: 'On accepting, this person takes those that have no teacher.',
-    pl: 'Po przyjęciu zaproszenia ta osoba obejmie te, które nie mają nauczyciela.',
+    en: 'On accepting, this person takes the chosen groups that have no teacher.',
+    pl: 'Po przyjęciu zaproszenia ta osoba obejmie wybrane grupy, o ile nie mają nauczyciela.',
   },
   send: { en: 'Send invitation', pl: 'Wyślij zaproszenie' },
   sent: { en: 'Invitation sent to {{email}}', pl: 'Wysłano zaproszenie na adres {{email}}' },

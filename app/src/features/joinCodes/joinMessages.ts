@@ -2,7 +2,10 @@ import { defineMessages } from '../../i18n/defineMessages';
 
 export const useJoinMessages = defineMessages('join', {
   code: { en: 'Code', pl: 'Kod' },
-  codeHint: { en: 'The 8 characters that your school gave you', pl: '8 znaków, które dostajesz od szkoły' },
+  codeHint: {
+    en: 'The 8 characters that your school gave you',
+    pl: '8 znaków z plakatu lub wiadomości od szkoły',
+  },
   join: { en: 'Join', pl: 'Dołącz' },
   scan: { en: 'Scan QR code', pl: 'Zeskanuj kod QR' },
   typeCode: { en: 'Type the code', pl: 'Wpisz kod' },

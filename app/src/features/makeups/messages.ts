@@ -4,7 +4,7 @@ export const useMakeupsMessages = defineMessages('makeups', {
   title: { en: 'Make-up', pl: 'Odrabianie' },
   missedClass: { en: 'For {{group}}, {{date}}', pl: 'Za: {{group}}, {{date}}' },
   toBook: { en: 'Book a make-up', pl: 'Wybierz termin odrabiania' },
-  useBy: { en: 'Use by {{date}}', pl: 'Do wykorzystania do {{date}}' },
+  useBy: { en: 'Use by {{date}}', pl: 'Można odrobić do {{date}}' },
   slots: { en: 'Make-up slots', pl: 'Terminy odrabiania' },
   otherSlots: { en: 'Other slots', pl: 'Inne terminy' },
   allSlots: { en: 'Show all slots', pl: 'Pokaż wszystkie terminy' },

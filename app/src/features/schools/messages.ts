@@ -15,7 +15,7 @@ export const useSchoolsMessages = defineMessages('schools', {
   currencyName: { en: 'Polish złoty (PLN)', pl: 'Złoty polski (PLN)' },
   languageHint: {
     en: 'For invitations, and e-mails to families without an account.',
-    pl: 'Dla zaproszeń oraz e-maili do rodzin bez konta.',
+    pl: 'W tym języku wyślemy zaproszenia i e-maile do rodzin bez konta.',
   },
   timeZone: { en: 'Time zone', pl: 'Strefa czasowa' },
   timeZoneHint: {
@@ -36,7 +36,7 @@ export const useSchoolsMessages = defineMessages('schools', {
   enrolmentLink: { en: 'Enrolment link', pl: 'Link do zapisów' },
   enrolmentLinkHint: { en: 'The public form and its QR code', pl: 'Publiczny formularz i jego kod QR' },
   makeups: { en: 'Make-ups', pl: 'Odrabianie zajęć' },
-  makeupsHint: { en: 'Which seats guests can book', pl: 'Które miejsca można rezerwować' },
+  makeupsHint: { en: 'Which places guests can book', pl: 'Które miejsca można rezerwować' },
   daysOff: { en: 'Days off', pl: 'Dni wolne' },
   daysOffHint: { en: 'Holidays and breaks', pl: 'Święta, ferie i przerwy' },
   newSeason: { en: 'New season', pl: 'Nowy sezon' },

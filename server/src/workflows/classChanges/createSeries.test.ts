@@ -34,7 +34,7 @@ test('a new series sends one notice to a guardian', async () => {
   await addSeries({ weekdays: [2, 4] });
 
   expect(await listNotices(guardian)).toMatchObject([
-    { event: 'class_changed', title: 'New classes: Balet' },
+    { event: 'class_changed', title: 'New classes: Balet, 12 Jan – 2 Feb' },
   ]);
 });
 

@@ -54,7 +54,7 @@ test("one notice lists a guardian's own classes and no others", async () => {
   expect(await listNotices(guardian)).toMatchObject([
     {
       event: 'class_cancelled',
-      title: 'No classes: Remont',
+      title: 'No classes: Remont, 19 Jan – 26 Jan',
       body: 'These classes will not take place:\nBalet, Tue, 19 Jan, 17:00\nBalet, Tue, 26 Jan, 17:00',
     },
   ]);

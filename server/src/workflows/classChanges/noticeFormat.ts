@@ -62,6 +62,15 @@ export function formatClassName({ groupName, date, startTime }: ClassSummaryRow,
   return `${groupName}, ${formatDate(date, 'weekdayShort', language)}, ${startTime}`;
 }
 
+/** "Tue, 12 Jan", or "12 Jan – 26 Jan" for classes on several dates. */
+export function formatClassDates(classes: NoticeClasses, language: Language): string {
+  const firstDate = classes[0].date;
+  const lastDate = classes.at(-1)?.date ?? firstDate;
+  return firstDate === lastDate
+    ? formatDate(firstDate, 'weekdayShort', language)
+    : `${formatDate(firstDate, 'short', language)} – ${formatDate(lastDate, 'short', language)}`;
+}
+
 /** "Tuesday, 12 January, 17:00–18:00, Mokotów, Sala Lustrzana" */
 export function formatSlot(
   { date, startTime, endTime, locationName, roomName }: ClassSummaryRow,

@@ -2,6 +2,7 @@ import { formatDate, type Language } from '@attendance/contract';
 import type { NotificationDraft } from '../../features/notifications';
 import type { ClassSummaryRow } from '../../features/timetable';
 import {
+  formatClassDates,
   formatClassList,
   formatClassName,
   formatMoveTarget,
@@ -41,7 +42,7 @@ export const CLASS_CANCELLED = defineTemplate('class_cancelled', ([summary], phr
 }));
 
 export const DAYS_OFF_ADDED = defineTemplate('class_cancelled', (classes, phrases, language) => ({
-  title: `${phrases.daysOff}: ${[...new Set(classes.map((summary) => summary.cancellationReason))].join(', ')}`,
+  title: `${phrases.daysOff}: ${[...new Set(classes.map((summary) => summary.cancellationReason))].join(', ')}, ${formatClassDates(classes, language)}`,
   body: joinLines(phrases.notHeld, formatClassList(classes, language)),
 }));
 
@@ -56,7 +57,7 @@ export const CLASS_RESTORED = defineTemplate('class_changed', ([summary], phrase
 }));
 
 export const DAY_OFF_REMOVED = defineTemplate('class_changed', (classes, phrases, language) => ({
-  title: phrases.daysOffRemoved,
+  title: `${phrases.daysOffRemoved}: ${formatClassDates(classes, language)}`,
   body: formatClassList(classes, language),
 }));
 
@@ -66,14 +67,14 @@ export const CLASS_ADDED = defineTemplate('class_changed', ([summary], phrases, 
 }));
 
 export const SERIES_ADDED = defineTemplate('class_changed', (classes, phrases, language) => ({
-  title: `${phrases.seriesAdded}: ${classes[0].groupName}`,
+  title: `${phrases.seriesAdded}: ${classes[0].groupName}, ${formatClassDates(classes, language)}`,
   body: formatClassList(classes, language),
 }));
 
 export const SUBSTITUTE_CHANGED = defineTemplate('class_changed', (classes, phrases, language) => {
   const [{ hasSubstitute, teacherName, groupName }] = classes;
   return {
-    title: `${hasSubstitute ? phrases.substitute : phrases.substituteRemoved}: ${groupName}`,
+    title: `${hasSubstitute ? phrases.substitute : phrases.substituteRemoved}: ${groupName}, ${formatClassDates(classes, language)}`,
     body: joinLines(teacherName && `${phrases.teacher}: ${teacherName}`, formatClassList(classes, language)),
   };
 });

@@ -26,7 +26,10 @@ test('a substitution notifies the substitute, the teacher and the guardians', as
 
   for (const recipient of [substitute, teacher, guardian]) {
     expect(await listNotices(recipient)).toMatchObject([
-      { title: 'Substitute teacher: Balet', body: expect.stringContaining('Olga Sokołowska') },
+      {
+        title: 'Substitute teacher: Balet, 19 Jan – 26 Jan',
+        body: expect.stringContaining('Olga Sokołowska'),
+      },
     ]);
   }
 });
@@ -48,7 +51,7 @@ test('a removed substitute is told so and loses the class', async () => {
 
   await server.call(admin, 'setSubstitute', { classId, teacherId: null });
 
-  expect((await listNotices(substitute)).at(-1)?.title).toBe('Regular teacher is back: Balet');
+  expect((await listNotices(substitute)).at(-1)?.title).toBe('Regular teacher is back: Balet, Tue, 19 Jan');
   expect(await listCoveredDates()).toEqual([]);
 });
 

@@ -9,7 +9,7 @@ export const useRosterMessages = defineMessages('roster', {
   absent: { en: 'Absent', pl: 'Nie ma' },
   excused: { en: 'Excused', pl: 'Uspraw.' },
   guest: { en: 'Make-up guest', pl: 'Odrabia zajęcia' },
-  safetyNote: { en: 'Safety note', pl: 'Ważna informacja' },
+  safetyNote: { en: 'Safety note', pl: 'Ważne informacje' },
   openChild: { en: '{{name}}: contacts and details', pl: '{{name}}: kontakt i szczegóły' },
   guardians: { en: 'Guardians', pl: 'Opiekunowie' },
   contactsHint: {

@@ -1,14 +1,14 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useTodayMessages = defineMessages('teacherToday', {
-  title: { en: 'Today', pl: 'Dzisiaj' },
+  title: { en: 'Today', pl: 'Dziś' },
   inProgress: { en: 'In progress', pl: 'Trwają teraz' },
   next: { en: 'Next', pl: 'Najbliższe zajęcia' },
   takeAttendance: { en: 'Take attendance', pl: 'Sprawdź obecność' },
   openList: { en: 'Open the list', pl: 'Otwórz listę' },
   todayClasses: { en: 'Today’s classes', pl: 'Dzisiejsze zajęcia' },
-  otherClasses: { en: 'Also today', pl: 'Pozostałe dzisiaj' },
-  comingUp: { en: 'Coming up', pl: 'Następne zajęcia' },
+  otherClasses: { en: 'Also today', pl: 'Także dziś' },
+  comingUp: { en: 'Coming up', pl: 'Kolejne zajęcia' },
   emptyTitle: { en: 'No classes today', pl: 'Dziś nie ma zajęć' },
   overdue: { en: 'Attendance still to take', pl: 'Obecność do uzupełnienia' },
   partlyMarked: { en: 'Partly marked', pl: 'Sprawdzono częściowo' },

@@ -22,7 +22,7 @@ export const useStatementMessages = defineMessages('statementImport', {
   },
   missingColumns: { en: 'Point out the columns', pl: 'Wskaż kolumny' },
   missingColumnsHint: {
-    en: "Still needed: {{names}}. The sender and the sender's account improve the matching.",
+    en: 'Still needed: {{names}}. The sender and the sender’s account improve the matching.',
     pl: 'Brakuje jeszcze: {{names}}. Nadawca i jego rachunek poprawiają dopasowanie.',
   },
   columnsReady: { en: 'Show transfers', pl: 'Pokaż przelewy' },
@@ -62,11 +62,11 @@ export const useStatementFieldName = defineMessages<StatementField>('statementFi
   amount: { en: 'Amount', pl: 'Kwota' },
   title: { en: 'Title or description', pl: 'Tytuł lub opis' },
   senderName: { en: 'Sender', pl: 'Nadawca' },
-  senderAccount: { en: "Sender's account", pl: 'Rachunek nadawcy' },
+  senderAccount: { en: 'Sender’s account', pl: 'Rachunek nadawcy' },
   currency: { en: 'Currency', pl: 'Waluta' },
   debit: { en: 'Debit or hold', pl: 'Obciążenie lub blokada' },
   balance: { en: 'Balance after', pl: 'Saldo po operacji' },
-  transactionId: { en: "Bank's transaction number", pl: 'Numer transakcji w banku' },
+  transactionId: { en: 'Bank’s transaction number', pl: 'Numer transakcji w banku' },
 });
 
 export const useStatementProblemText = defineMessages<StatementProblem>('statementProblems', {

@@ -55,7 +55,7 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
     },
   },
   withoutEmailCount: { en: 'without e-mail: {{count}}', pl: 'bez adresu e-mail: {{count}}' },
-  alreadyRemindedCount: { en: 'already reminded today: {{count}}', pl: 'wysłane już dzisiaj: {{count}}' },
+  alreadyRemindedCount: { en: 'already reminded today: {{count}}', pl: 'wysłane już dziś: {{count}}' },
 
   charged: { en: 'Charged', pl: 'Naliczono' },
 
@@ -102,7 +102,7 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
   },
   cancelMonthlyChargeMessage: {
     en: 'Anything already paid becomes credit. Monthly billing will not issue this charge again.',
-    pl: 'To, co już wpłacono, stanie się nadpłatą. Naliczanie miesięczne nie wystawi tej należności ponownie.',
+    pl: 'To, co już wpłacono, stanie się nadpłatą. Tej opłaty nie naliczymy ponownie.',
   },
   keepCharge: { en: 'Keep', pl: 'Zostaw' },
   chargeCancelled: { en: 'Cancelled', pl: 'Anulowano' },

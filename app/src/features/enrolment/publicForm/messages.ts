@@ -3,7 +3,7 @@ import { defineMessages } from '../../../i18n/defineMessages';
 export const usePublicFormMessages = defineMessages('publicEnrolment', {
   title: { en: 'Enrol a child', pl: 'Zapisz dziecko' },
   codeIntro: {
-    en: "Enter the code from the school's poster or message. You do not need an account.",
+    en: 'Enter the code from the school’s poster or message. You do not need an account.',
     pl: 'Wpisz kod z plakatu lub wiadomości od szkoły. Konto nie jest potrzebne.',
   },
   code: { en: 'School code', pl: 'Kod szkoły' },
@@ -14,9 +14,9 @@ export const usePublicFormMessages = defineMessages('publicEnrolment', {
   },
   changeGroup: { en: 'Change group', pl: 'Zmień grupę' },
   guardian: { en: 'Parent or guardian', pl: 'Rodzic lub opiekun' },
-  childName: { en: "Child's full name", pl: 'Imię i nazwisko dziecka' },
+  childName: { en: 'Child’s full name', pl: 'Imię i nazwisko dziecka' },
   guardianName: { en: 'Your full name', pl: 'Twoje imię i nazwisko' },
-  emailHint: { en: "The school's decision will come here.", pl: 'Na ten adres przyjdzie decyzja szkoły.' },
+  emailHint: { en: 'The school’s decision will come here.', pl: 'Na ten adres przyjdzie decyzja szkoły.' },
   consent: { en: 'I agree', pl: 'Wyrażam zgodę' },
   sendRequest: { en: 'Send request', pl: 'Wyślij zgłoszenie' },
   sentTitle: { en: 'Request sent', pl: 'Zgłoszenie wysłane' },

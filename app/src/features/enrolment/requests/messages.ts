@@ -5,7 +5,7 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   enrolmentLink: { en: 'Enrolment link', pl: 'Link do zapisów' },
   status: { en: 'Status', pl: 'Status' },
   open: { en: 'Open', pl: 'Otwarte' },
-  waitlist: { en: 'Waiting list', pl: 'Lista rezerwowa' },
+  waitlist: { en: 'Waiting list', pl: 'Rezerwowe' },
   closed: { en: 'Closed', pl: 'Zamknięte' },
   group: { en: 'Group', pl: 'Grupa' },
   emptyTitle: { en: 'No requests', pl: 'Brak zgłoszeń' },
@@ -38,7 +38,7 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   groupFull: { en: 'The group is full', pl: 'Grupa jest pełna' },
   groupFullHint: {
     en: 'You can approve once a place is freed or you raise the capacity.',
-    pl: 'Przyjmiesz dziecko, gdy zwolni się miejsce lub zwiększysz ich liczbę.',
+    pl: 'Przyjmiesz dziecko, gdy zwolni się miejsce lub zwiększysz liczbę miejsc.',
   },
 
   duplicateQuestion: { en: 'Is this child already at the school?', pl: 'Czy to dziecko jest już w szkole?' },

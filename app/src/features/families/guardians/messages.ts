@@ -3,7 +3,7 @@ import { defineMessages } from '../../../i18n/defineMessages';
 export const useGuardiansMessages = defineMessages('guardians', {
   family: { en: 'Family', pl: 'Rodzina' },
   current: { en: 'All', pl: 'Wszystkie' },
-  withoutLogin: { en: 'No login', pl: 'Bez konta' },
+  withoutLogin: { en: 'No account', pl: 'Bez konta' },
   archived: { en: 'Archived', pl: 'Archiwum' },
   emptyTitle: { en: 'No families yet', pl: 'Nie ma jeszcze rodzin' },
   emptyMessage: {
@@ -35,13 +35,13 @@ export const useGuardiansMessages = defineMessages('guardians', {
   active: { en: 'Uses the app', pl: 'Korzysta z aplikacji' },
   invited: { en: 'Invited', pl: 'Zaproszono' },
   ended: { en: 'No access or e-mails', pl: 'Bez dostępu i e-maili' },
-  none: { en: 'No login', pl: 'Bez konta' },
+  none: { en: 'No account', pl: 'Bez konta' },
   invite: { en: 'Invite to the app', pl: 'Zaproś do aplikacji' },
   inviteAgain: { en: 'Send again', pl: 'Wyślij ponownie' },
   inviteHint: { en: 'The e-mailed link works for 14 days.', pl: 'Link z e-maila działa przez 14 dni.' },
-  inviteAll: { en: 'Invite everyone not yet invited', pl: 'Zaproś wszystkich niezaproszonych' },
+  inviteAll: { en: 'Invite everyone not yet invited', pl: 'Zaproś opiekunów bez konta' },
   inviteAllMessage: {
-    en: 'Each guardian who has an e-mail address, and no login or valid invitation, will get a link to their children’s classes and charges.',
+    en: 'Each guardian who has an e-mail address, and no account or valid invitation, will get a link to their children’s classes and charges.',
     pl: 'Każdy opiekun z adresem e-mail, który nie ma konta ani ważnego zaproszenia, dostanie link do zajęć i należności swoich dzieci.',
   },
   sendInvitations: { en: 'Send invitations', pl: 'Wyślij zaproszenia' },

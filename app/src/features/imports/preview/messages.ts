@@ -48,7 +48,7 @@ export const usePreviewMessages = defineMessages('importPreview', {
   chooseGroup: { en: 'Choose a group', pl: 'Wskaż grupę' },
   capacityRaised: { en: 'Places raised to {{capacity}}', pl: 'Limit miejsc wzrośnie do {{capacity}}' },
   targetGroup: { en: 'Enrol the children in', pl: 'Dokąd zapisać dzieci' },
-  monthlyPrice: { en: 'Monthly price', pl: 'Cena miesięczna' },
+  monthlyPrice: { en: 'Monthly price', pl: 'Cena za miesiąc' },
   newChildren: { en: 'New children', pl: 'Nowe dzieci' },
   debt: { en: 'Owes {{amount}}', pl: 'Zaległość {{amount}}' },
   credit: { en: 'Credit {{amount}}', pl: 'Nadpłata {{amount}}' },

@@ -1,11 +1,11 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useHomeMessages = defineMessages('home', {
-  today: { en: 'Today', pl: 'Dzisiaj' },
+  today: { en: 'Today', pl: 'Dziś' },
   inProgress: { en: 'In progress', pl: 'Trwają teraz' },
-  alsoToday: { en: 'Also today', pl: 'Również dzisiaj' },
-  noClassesToday: { en: 'No classes today', pl: 'Dzisiaj nie ma zajęć' },
-  nextClasses: { en: 'Coming up', pl: 'Wkrótce' },
+  alsoToday: { en: 'Also today', pl: 'Także dziś' },
+  noClassesToday: { en: 'No classes today', pl: 'Dziś nie ma zajęć' },
+  nextClasses: { en: 'Coming up', pl: 'Kolejne zajęcia' },
   outdatedSchedule: {
     en: 'Go online to see today’s classes',
     pl: 'Połącz się z internetem, aby zobaczyć dzisiejsze zajęcia',

@@ -9,7 +9,7 @@ export const useSetupMessages = defineMessages('setup', {
   schoolTitle: { en: 'Your school', pl: 'Twoja szkoła' },
   schoolDescription: {
     en: 'You get the full panel for 30 days, with no card. Each step is saved, so you can stop and come back.',
-    pl: 'Pełny panel masz na 30 dni, bez karty. Każdy krok się zapisuje, więc możesz przerwać i wrócić.',
+    pl: 'Przez 30 dni korzystasz ze wszystkiego bez karty. Każdy krok się zapisuje, więc możesz przerwać i wrócić.',
   },
 
   locationsTitle: { en: 'Locations and rooms', pl: 'Lokalizacje i sale' },

@@ -31,6 +31,19 @@ test('an approved visitor is mailed the decision and an invitation', async () =>
   expect(texts).toContainEqual(expect.stringContaining('/invitation/'));
 });
 
+test('the confirmation says when and where the first class is', async () => {
+  const { school, group, admin, applyAsVisitor } = await createEnrolmentScenario(server);
+  await school.addClass(group.id, '2027-01-12');
+  const { requestId, email } = await applyAsVisitor();
+
+  await server.call(admin, 'approveRequest', { requestId });
+
+  const confirmation = (await server.readMail(email)).find(({ subject }) => subject.includes('confirmed'));
+  expect(confirmation?.text).toContain(
+    'First class: Tuesday, 12 January, 17:00\nMokotów, Sala Lustrzana, ul. Puławska 112, Warszawa',
+  );
+});
+
 test('an approval that a full group refuses creates no family', async () => {
   const { admin, addEnrolledFamily, applyAsVisitor, countRows } = await createEnrolmentScenario(server, {
     capacity: 1,

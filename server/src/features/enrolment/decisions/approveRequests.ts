@@ -91,7 +91,7 @@ async function admitApplicants(
     const enrolment = enrolments.find(
       ({ childId, groupId }) => childId === request.childId && groupId === request.groupId,
     );
-    return buildEnrolledText(request, enrolment?.firstClassDate ?? null);
+    return buildEnrolledText(request, enrolment);
   });
   await invitePrimaryGuardians(scope, childIds, newGuardianIds);
   await recordDecision(scope, 'enrolment_created', enrolments);

@@ -15,9 +15,7 @@ export function placeChild(
   assertNotPastFirstDate(scope, firstDate);
   return changeOccupancy(scope, [groupId], async (occupancies) => {
     const enrolment = await createEnrolment(scope, occupancies, { childId, groupId, firstDate, firstCharge });
-    await notifyGuardians(scope, enrolment, (subject) =>
-      buildEnrolledText(subject, enrolment.firstClassDate),
-    );
+    await notifyGuardians(scope, enrolment, (subject) => buildEnrolledText(subject, enrolment));
     await recordAuditEvent(scope, { action: 'enrolment_created', childId, groupId });
   });
 }

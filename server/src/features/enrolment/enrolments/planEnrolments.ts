@@ -15,6 +15,10 @@ export interface EnrolmentPlan {
   /** Not before the group starts, and after the child's previous enrolment in it. */
   firstDate: string;
   firstClassDate: string | null;
+  /** HH:MM. */
+  firstClassTime: string | null;
+  /** The location, the room and the address. */
+  firstClassVenue: string | null;
   /** YYYY-MM of the first class, or of `firstDate` if none is planned. */
   firstMonth: string;
   monthlyPrice: number;
@@ -37,6 +41,9 @@ export async function planEnrolments<Target extends EnrolmentTarget>(
 ): Promise<(Target & EnrolmentPlan)[]> {
   const { rows } = await sql<EnrolmentPlan>`
     select start.first_date, first_class.date as first_class_date,
+      to_char(first_class.start_time, 'HH24:MI') as first_class_time,
+      (select concat_ws(', ', l.name, r.name, l.address)
+        from rooms r join locations l on l.id = r.location_id where r.id = first_class.room_id) as first_class_venue,
       to_char(coalesce(first_class.date, start.first_date), 'YYYY-MM') as first_month,
       g.monthly_price, g.last_date as group_last_date,
       exists (
@@ -58,8 +65,9 @@ export async function planEnrolments<Target extends EnrolmentTarget>(
       from enrolments e where e.child_id = t.child_id and e.group_id = g.id and e.last_date >= e.first_date
     ) start
     left join lateral (
-      select date from classes where group_id = g.id and date >= start.first_date and status <> 'cancelled'
-      order by date limit 1
+      select date, start_time, room_id from classes
+      where group_id = g.id and date >= start.first_date and status <> 'cancelled'
+      order by date, start_time limit 1
     ) first_class on true
     order by t.index`.execute(db);
   // An unknown group drops its row, which leaves the last target without one.

@@ -12,6 +12,12 @@ export interface RequestSubject extends NoticeSubject {
   position: number | null;
 }
 
+interface FirstClass {
+  firstClassDate: string | null;
+  firstClassTime: string | null;
+  firstClassVenue: string | null;
+}
+
 export function buildReceivedText({ childName, groupName }: NoticeSubject): NoticeText {
   return {
     en: {
@@ -69,19 +75,19 @@ export function buildRejectedText(
 
 export function buildEnrolledText(
   { childName, groupName }: NoticeSubject,
-  firstClassDate: string | null,
+  { firstClassDate, firstClassTime, firstClassVenue }: Partial<FirstClass> = {},
 ): NoticeText {
   return {
     en: {
       title: `Enrolment confirmed: ${childName}, ${groupName}`,
       body: firstClassDate
-        ? `First class: ${formatDate(firstClassDate, 'weekdayLong', 'en')}.`
+        ? `First class: ${formatDate(firstClassDate, 'weekdayLong', 'en')}, ${firstClassTime}\n${firstClassVenue}`
         : 'The classes will appear in the schedule.',
     },
     pl: {
       title: `Zapis potwierdzony: ${childName}, ${groupName}`,
       body: firstClassDate
-        ? `Pierwsze zajęcia: ${formatDate(firstClassDate, 'weekdayLong', 'pl')}.`
+        ? `Pierwsze zajęcia: ${formatDate(firstClassDate, 'weekdayLong', 'pl')}, ${firstClassTime}\n${firstClassVenue}`
         : 'Terminy pojawią się w planie zajęć.',
     },
   };
