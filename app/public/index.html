@@ -29,7 +29,14 @@
       #root {
         display: flex;
       }
-      :focus-visible:not(input, textarea) {
+      /* Inactive tabs stay mounted behind the active one. This takes them out of the Tab order. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
+      }
+      main {
+        outline: none;
+      }
+      :focus-visible:not(input, textarea, main) {
         outline: 2px solid var(--focus-color);
         outline-offset: -2px;
       }

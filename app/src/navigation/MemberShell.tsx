@@ -9,7 +9,9 @@ import { Sidebar } from './Sidebar';
 /** Screens stay mounted in tabs and under the stack, so returning to one triggers no refetch itself. */
 function useRefetchOnNavigation(): void {
   const queryClient = useQueryClient();
-  const position = useNavigationState((state) => `${state.index}:${state.routes[0]?.state?.index ?? 0}`);
+  const position = useNavigationState(
+    (state) => `${state.index}:${state.routes[state.index]?.state?.index ?? 0}`,
+  );
   useEffect(() => {
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
   }, [queryClient, position]);

@@ -97,6 +97,7 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
     <NavigationContainer
       ref={containerRef}
       onReady={() => platform.monitor.trackNavigation(containerRef)}
+      onStateChange={platform.keyboardFocus?.enterScreen}
       linking={linking}
       initialState={initialState}
       theme={theme}

@@ -14,7 +14,10 @@ import { createThemedStyles } from '../ui/theme/useTheme';
 import { NavigationItem } from './NavigationItem';
 import type { SectionName } from './sectionLabels';
 import { useSections } from './sections';
-import { useScreenNavigation } from './useScreenNavigation';
+import { TABS_ROUTE_NAME, useScreenNavigation } from './useScreenNavigation';
+
+// Visited sections stay on the stack, so that Back returns to them. They stay mounted, hence the limit.
+const MAX_STACKED_SECTION_COUNT = 6;
 
 /** The navigation of wide screens: a rail, or a sidebar when there is room for one. */
 export function Sidebar(): ReactElement {
@@ -24,22 +27,35 @@ export function Sidebar(): ReactElement {
   const { tabs, sidebarGroups } = useSections();
   const navigation = useNavigation();
   const { openScreen } = useScreenNavigation();
-  const routes = useNavigationState((state) => state.routes);
+  const stackState = useNavigationState((state) => state);
+  const { routes } = stackState;
 
-  const openScreenNames = routes.map((route, index) =>
-    index === 0 ? (getFocusedRouteNameFromRoute(route) ?? tabs[0]) : route.name,
+  const sectionRoutes = routes.filter(
+    ({ name }) => name === TABS_ROUTE_NAME || sidebarGroups.flat().includes(name as SectionName),
   );
-  const selectedSection = openScreenNames
-    .filter((name) => sidebarGroups.flat().includes(name as SectionName))
+  const selectedSection = sectionRoutes
+    .map((route) =>
+      route.name === TABS_ROUTE_NAME ? (getFocusedRouteNameFromRoute(route) ?? tabs[0]) : route.name,
+    )
     .at(-1);
 
+  function resetStack(nextRoutes: object[]): void {
+    // A browser adds a history entry only if the state keeps its key.
+    navigation.dispatch(
+      CommonActions.reset({ ...stackState, index: nextRoutes.length - 1, routes: nextRoutes } as never),
+    );
+  }
+
   function openSection(section: SectionName): void {
-    if (tabs.includes(section)) {
+    const keptRoutes = sectionRoutes.length < MAX_STACKED_SECTION_COUNT ? sectionRoutes : routes.slice(0, 1);
+    if (section === selectedSection) {
+      resetStack(sectionRoutes);
+    } else if (!tabs.includes(section)) {
+      resetStack([...keptRoutes, { name: section }]);
+    } else if (routes.at(-1)?.name === TABS_ROUTE_NAME) {
       openScreen(section);
     } else {
-      navigation.dispatch(
-        CommonActions.reset({ index: 1, routes: [...routes.slice(0, 1), { name: section }] as never }),
-      );
+      resetStack([...keptRoutes, { name: TABS_ROUTE_NAME, params: { screen: section } }]);
     }
   }
 

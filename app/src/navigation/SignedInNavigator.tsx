@@ -1,6 +1,7 @@
 import { ROLES, SETUP_STEP_COUNT } from '@attendance/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { SyncBanner } from '../features/attendance/sync/SyncBanner';
 import { useAudience, useMembership } from '../session/useSession';
 import { ScreenChromeContext, type ScreenChrome } from '../ui/screen/screenChrome';
@@ -18,6 +19,9 @@ import { TabBar } from './TabBar';
 import { TABS_ROUTE_NAME } from './useScreenNavigation';
 
 const Tabs = createBottomTabNavigator();
+
+// A browser's Back retraces every tab visited. Android's returns to the first.
+const TAB_BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 const ALL_SCREENS: ScreenDefinition[] = [
   ...publicScreens,
@@ -44,6 +48,7 @@ function TabNavigator(): ReactElement {
   const { tabScreens } = useScreens();
   return (
     <Tabs.Navigator
+      backBehavior={TAB_BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
       tabBar={(props) => <TabBar {...props} />}

@@ -62,6 +62,13 @@ export interface SystemAppearance {
 }
 
 /** Everything that differs between phones and browsers. An entry point hands in one implementation. */
+export interface KeyboardFocus {
+  /** Focuses the screen in front, or the control that the user left it by. */
+  enterScreen: () => void;
+  /** Focuses the input that the topmost dialog starts with, if any. */
+  enterDialog: () => void;
+}
+
 export interface Platform {
   serverUrl: string;
   /** The origin of links that are shared with other people. */
@@ -81,6 +88,8 @@ export interface Platform {
   monitor: Monitor;
   externalPages: ExternalPages;
   files: DeviceFiles;
+  /** A phone's system moves the focus by itself. */
+  keyboardFocus?: KeyboardFocus;
   /** Shows a PDF inside a screen. Without it, documents open through `externalPages`. */
   EmbeddedDocument?: ComponentType<{ url: string; title: string }>;
   fetch: (url: string, init?: RequestInit) => Promise<Response>;

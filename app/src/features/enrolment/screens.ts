@@ -6,7 +6,7 @@ import { RequestsScreen } from './requests/RequestsScreen';
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
     Enrol: { childId?: string; groupId?: string } | undefined;
-    Requests: { groupId?: string } | undefined;
+    Requests: { groupId?: string; filter?: string } | undefined;
     EnrolmentLink: undefined;
   }
 }

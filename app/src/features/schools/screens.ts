@@ -9,7 +9,7 @@ declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
     SchoolPicker: undefined;
     CreateSchool: undefined;
-    SetupWizard: undefined;
+    SetupWizard: { step?: string } | undefined;
     Settings: undefined;
   }
 }

@@ -9,7 +9,7 @@ import { TimetableScreen } from './office/TimetableScreen';
 declare module '../../navigation/screenDefinition' {
   interface ScreenParams {
     Timetable: ({ date?: string } & TimetableFilter) | undefined;
-    Schedule: undefined;
+    Schedule: { period?: string } | undefined;
     Week: undefined;
     ManageClass: { classId: string };
     DaysOff: undefined;

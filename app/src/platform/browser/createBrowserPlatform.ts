@@ -2,6 +2,7 @@ import { del, get, keys, set } from 'idb-keyval';
 import type { KeyValueStorage, Platform, SystemAppearance } from '../platform';
 import { EmbeddedDocument } from './EmbeddedDocument';
 import { browserFiles } from './files';
+import { createBrowserKeyboardFocus } from './keyboard';
 import { createBrowserMonitor } from './monitor';
 import { createBrowserNotifier } from './notifier';
 import { createSessionChannel } from './sessionChannel';
@@ -57,6 +58,7 @@ export function createBrowserPlatform(serverUrl: string): Platform {
       openDocument: async (url) => void window.open(url, '_blank', 'noopener'),
     },
     files: browserFiles,
+    keyboardFocus: createBrowserKeyboardFocus(),
     EmbeddedDocument: navigator.pdfViewerEnabled ? EmbeddedDocument : undefined,
     fetch: (url, init) => fetch(url, { ...init, credentials: 'include' }),
     generateId: () => crypto.randomUUID(),

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Dialog } from '../overlay/Dialog';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
@@ -18,7 +19,22 @@ export function FormDialog<Values extends FieldValues>({
   children,
   ...submitProps
 }: FormDialogProps<Values>): ReactElement {
-  const confirmDiscard = useDiscardConfirmation(useHasUnsavedChanges(submitProps.form));
+  const navigation = useNavigation();
+  const hasUnsavedChanges = useHasUnsavedChanges(submitProps.form);
+  const confirmDiscard = useDiscardConfirmation(hasUnsavedChanges);
+
+  // A browser's Back would remove the screen together with the dialog.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (hasUnsavedChanges) {
+          event.preventDefault();
+          void confirmDiscard(onClose);
+        }
+      }),
+    [navigation, hasUnsavedChanges, confirmDiscard, onClose],
+  );
+
   return (
     <Dialog
       title={title}

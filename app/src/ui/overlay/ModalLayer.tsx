@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, BackHandler, Keyboard, Modal, Platform } from 'react-native';
+import { useServices } from '../../services';
 import { Portal } from './Portal';
 import { useIsMotionReduced } from './useIsMotionReduced';
 
@@ -46,12 +47,14 @@ function PhoneModalLayer({ label, onRequestClose, children }: ModalLayerProps): 
 export function ModalLayer(props: ModalLayerProps): ReactElement {
   const { label, onRequestClose, children } = props;
   const isMotionReduced = useIsMotionReduced();
+  const { keyboardFocus } = useServices().platform;
   // In a browser, Modal traps the keyboard focus.
   return Platform.OS === 'web' ? (
     <Modal
       transparent
       aria-label={label}
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={keyboardFocus?.enterDialog}
       onRequestClose={onRequestClose}
     >
       {children}

@@ -30,9 +30,9 @@ export function RequestsScreen(): ReactElement {
   const t = useRequestsMessages();
   const common = useCommonMessages();
   const { openScreen, setParams } = useScreenNavigation();
-  const { groupId = null } = useScreenParams<'Requests'>();
+  const { groupId = null, filter: filterParam } = useScreenParams<'Requests'>();
   const groupOptions = useGroupOptions();
-  const [filter, setFilter] = useState<RequestFilter>('open');
+  const filter = REQUEST_FILTERS.find((name) => name === filterParam) ?? 'open';
   const [openedId, setOpenedId] = useState<string | null>(null);
   // Null outside selection mode.
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
@@ -45,7 +45,7 @@ export function RequestsScreen(): ReactElement {
   const selectedIds = requests.map(({ id }) => id).filter((id) => checkedIds?.includes(id));
 
   function changeFilter(nextFilter: RequestFilter): void {
-    setFilter(nextFilter);
+    setParams({ filter: nextFilter });
     setOpenedId(null);
     setCheckedIds(null);
   }

@@ -2,7 +2,7 @@ import { SETUP_STEP_COUNT } from '@attendance/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Button } from '../../../ui/Button';
-import { useDiscardConfirmation, useRemovalConfirmation } from '../../../ui/form/useDiscardConfirmation';
+import { useRemovalConfirmation } from '../../../ui/form/useDiscardConfirmation';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Screen } from '../../../ui/screen/Screen';
 import { useSetupMessages } from './messages';
@@ -49,7 +49,6 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactElement {
   const t = useSetupMessages();
-  const confirmDiscard = useDiscardConfirmation(hasUnsavedChanges);
   useRemovalConfirmation(hasUnsavedChanges);
 
   return (
@@ -58,9 +57,7 @@ export function StepScreen({
       subtitle={t('progress', { step: SETUP_STEPS.indexOf(step) + 1, stepCount: SETUP_STEP_COUNT })}
       footer={
         <Row align="flex-end" gap="md">
-          {onPrevious && (
-            <Button variant="plain" label={t('previous')} onPress={() => void confirmDiscard(onPrevious)} />
-          )}
+          {onPrevious && <Button variant="plain" label={t('previous')} onPress={onPrevious} />}
           <Stack fills>{nextButton}</Stack>
         </Row>
       }

@@ -1,6 +1,7 @@
 import { addDays, getWeekRange, LIMITS, type ScheduleRange } from '@attendance/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
+import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Button } from '../../../ui/Button';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
@@ -17,7 +18,8 @@ import { useSchedule } from './useSchedule';
 const TABS = ['today', 'week', 'all'] as const;
 
 /** 'past' is the All tab looking back. */
-type Period = (typeof TABS)[number] | 'past';
+const PERIODS = [...TABS, 'past'] as const;
+type Period = (typeof PERIODS)[number];
 
 const EMPTY_TITLES = {
   today: 'noClassesToday',
@@ -42,7 +44,10 @@ function getRange(period: Period, today: string, weekDate: string): ScheduleRang
 export function ScheduleScreen(): ReactElement {
   const t = useScheduleMessages();
   const today = useSchoolTime().date;
-  const [period, setPeriod] = useState<Period>('week');
+  const { setParams } = useScreenNavigation();
+  const params = useScreenParams<'Schedule'>();
+  const period = PERIODS.find((name) => name === params.period) ?? 'week';
+  const setPeriod = (nextPeriod: Period): void => setParams({ period: nextPeriod });
   const [weekDate = today, setWeekDate] = useState<string>();
   const [selectedChildId, setSelectedChildId] = useState<string | null>(null);
   const range = getRange(period, today, weekDate);
