@@ -50,3 +50,7 @@ export async function fetchPageByIds<Schema, Table extends keyof Schema, Row>(
   const pageQuery = query.clearWhere().where(sql<boolean>`${id} = any(array${pageIds})`);
   return toPage((await pageQuery.execute()) as Row[], offset);
 }
+
+export function getIds(rows: readonly { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
+}

@@ -1,7 +1,7 @@
 import type { AbsenceReport, ScheduleRange } from '@attendance/contract';
 import type { MemberScope } from '../../core/access/memberScope';
 import { lockSchool } from '../../core/db/lockSchool';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { deleteAbsenceReport, storeAbsenceReports } from '../attendance';
 import {
@@ -12,7 +12,7 @@ import {
   releaseBookings,
 } from '../makeups';
 import { publishChange } from '../notifications';
-import { getIds, isClassInRange, lockClass, lockClasses, type ClassRow } from '../timetable';
+import { isClassInRange, lockClass, lockClasses, type ClassRow } from '../timetable';
 import { loadParticipation, type Participation } from './access';
 
 async function lockUpcomingClass(scope: MemberScope, participation: Participation): Promise<ClassRow> {

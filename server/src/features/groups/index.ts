@@ -4,7 +4,6 @@ import { groupsRoutes } from './routes';
 export { deactivateGroup } from './archiveGroup';
 export { createGroups } from './createGroups';
 export { assignTeacherIfNone, unassignTeachers } from './groupTeachers';
-export { lockGroup, lockGroups } from './lockGroups';
 export { raiseGroupCapacities } from './raiseGroupCapacities';
 export { selectEnrolledCount, selectGroupSummaries } from './selectGroupSummaries';
 export { updateGroup } from './updateGroup';

@@ -39,7 +39,7 @@ async function recordPaidTransactions(
     if (paidReferences.includes(reference)) {
       continue;
     }
-    // A further transaction, or one that arrives after the office voided the attempt, is money too.
+    // A further transaction, or one whose payment was voided, is recorded as a new payment.
     const needsNewPayment = paidReferences.length > 0 || order.status === 'voided';
     const paymentId = needsNewPayment
       ? (await createPendingPayment(scope, { guardianId, amount, chargeIds, isSandbox, provider })).id

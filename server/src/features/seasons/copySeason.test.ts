@@ -81,7 +81,7 @@ test('a series in an archived room is left out and counted', async () => {
   expect(await copySeason()).toMatchObject({ groupCount: 1, classCount: 0, skippedSeriesCount: 1 });
 });
 
-test('current children come along as pending requests, without a charge', async () => {
+test('current children are copied as pending requests, without a charge', async () => {
   const { admin, addEnrolledFamily, copySeason, listRequests, countRows } = await createSeason();
   await addEnrolledFamily('Zosia');
   const { enrolmentId } = await addEnrolledFamily('Lena');
@@ -95,7 +95,7 @@ test('current children come along as pending requests, without a charge', async 
   expect(await countRows('charges')).toBe(0);
 });
 
-test('children of a season that has ended come along', async () => {
+test('children of a season that has ended are copied', async () => {
   const { addEnrolledFamily, copySeason } = await createSeason();
   await addEnrolledFamily();
   server.clock.setWarsawTime('2027-08-20');
@@ -103,7 +103,7 @@ test('children of a season that has ended come along', async () => {
   expect(await copySeason()).toMatchObject({ requestCount: 1 });
 });
 
-test('children stay behind unless they are included', async () => {
+test('no request is created when includesChildren is false', async () => {
   const { addEnrolledFamily, copySeason, listRequests } = await createSeason();
   await addEnrolledFamily();
 
@@ -120,6 +120,17 @@ test("a continuing child's first charge is the new price less their standing dis
   await server.call(admin, 'approveRequests', { requestIds: (await listRequests()).map(({ id }) => id) });
 
   expect(await listUncancelledCharges()).toMatchObject([{ month: '2027-09-01', amount: 19_800 }]);
+});
+
+test('a continuing child who is enrolled from their profile keeps the standing discount', async () => {
+  const { admin, addEnrolledFamily, copySeason, listCopies } = await createSeason();
+  const { child } = await addEnrolledFamily('Zosia', { discountPercent: 10 });
+  await copySeason();
+
+  await server.call(admin, 'placeChild', { childId: child.id, groupId: (await listCopies())[0]!.id });
+
+  const { enrolments } = await server.call(admin, 'getChildEnrolments', { childId: child.id });
+  expect(enrolments.at(-1)).toMatchObject({ groupName: COPY_NAME, discountPercent: 10 });
 });
 
 test('a copy that clashes with planned classes creates nothing', async () => {

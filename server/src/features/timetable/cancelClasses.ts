@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { isUpcomingSlot, moveClasses, planMoveToWeeklySlot } from './moveClasses';
-import { getIds, type ClassRow } from './rows';
+import type { ClassRow } from './rows';
 
 /** Returns the ids of the classes that were not already cancelled. */
 export async function cancelClasses(

@@ -1,13 +1,13 @@
 import { createIssue, type DayOffInput, type DayOffRange } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { createValidationError } from '../../core/errors';
 import { cancelClassesOnDaysOff, restoreClasses } from './cancelClasses';
 import { IS_WITHIN_GROUP_DATES } from './classChecks';
 import { isClassInRange, selectClassSummaries } from './classSummaries';
 import { lockClasses } from './locks';
-import { getIds, type DayOffRow } from './rows';
+import type { DayOffRow } from './rows';
 import { insertMissingOccurrences } from './seriesDates';
 
 function isRoomAtLocation(locationId: string | null): RawBuilder<boolean> {

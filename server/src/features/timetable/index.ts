@@ -18,9 +18,14 @@ export { lockClass, lockClasses, lockDayOff, lockSeries } from './locks';
 export { moveSingleClass } from './moveClasses';
 export { lockSeriesTail, moveSeriesTail } from './moveSeries';
 export { assertClassDeletable, assertSeriesDeletable, deleteOrCancelClasses } from './removeClasses';
-export { getIds, type ClassRow, type DayOffRow, type SeriesRow } from './rows';
+export type { ClassRow, DayOffRow, SeriesRow } from './rows';
 export { assertValidSeriesEnd, extendSeries, truncateSeries } from './seriesDates';
 export { listSeriesParts } from './seriesParts';
-export { assignSubstitute, lockCoveredClasses, lockTeacher, unassignSubstituteTeachers } from './substitutes';
+export {
+  assertCurrentTeacher,
+  assignSubstitute,
+  lockCoveredClasses,
+  unassignSubstituteTeachers,
+} from './substitutes';
 
 export const timetableFeature: Feature = { routes: timetableRoutes };

@@ -2,9 +2,10 @@ import { addDays, getWeekday } from '@attendance/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { lockSchool } from '../../core/db/lockSchool';
+import { getIds } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { toInstant } from '../../core/timeZone';
-import { getIds, type SeriesRow } from './rows';
+import type { SeriesRow } from './rows';
 
 /** When and where a class is held, by the school's wall clock. */
 export interface ClassSlot {

@@ -1,10 +1,11 @@
 import { addDays, getWeekStart } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { getIds } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { toInstant } from '../../core/timeZone';
 import { serializeSlots, SLOT_COLUMNS, type ClassSlot } from './insertClasses';
-import { getIds, type ClassRow, type SeriesRow } from './rows';
+import type { ClassRow, SeriesRow } from './rows';
 
 export type WeeklySlot = Pick<SeriesRow, 'weekday' | 'startTime' | 'endTime' | 'roomId'>;
 
@@ -32,7 +33,7 @@ function isEffectiveMove({ current, slot }: ClassMove): boolean {
   return (['date', 'startTime', 'endTime', 'roomId'] as const).some((key) => current[key] !== slot[key]);
 }
 
-/** A second move of one class keeps the regular start, which is the one that families remember. */
+/** A second individual move keeps `originalDate` and `originalStartTime` from the first. */
 function getOriginalStart({
   current,
   slot,

@@ -1,7 +1,7 @@
 import { addDays } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { ApiError, requireFound } from '../../core/errors';
 import { cancelClasses, cancelClassesOnDaysOff } from './cancelClasses';
 import { lockClasses, lockSeries } from './locks';
@@ -13,7 +13,7 @@ import {
   planMoveToWeeklySlot,
   type WeeklySlot,
 } from './moveClasses';
-import { getIds, type ClassRow, type SeriesRow } from './rows';
+import type { ClassRow, SeriesRow } from './rows';
 import { truncateSeries } from './seriesDates';
 import { getRootId, listSeriesParts } from './seriesParts';
 

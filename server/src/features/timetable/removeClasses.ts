@@ -9,13 +9,13 @@ export const HAS_HISTORY = sql<boolean>`(
   or exists (select from makeups where missed_class_id = classes.id)
   or exists (select from makeups where target_class_id = classes.id))`;
 
-/** A class that families expect stays in their schedules, struck through, instead of disappearing. */
-function isExpectedByFamilies(now: Date): RawBuilder<boolean> {
+/** Such a class is cancelled instead of deleted, so that it stays in guardians' schedules. */
+function isUpcomingWithRoster(now: Date): RawBuilder<boolean> {
   return sql`(classes.ends_at > ${now} and exists (select from class_rosters where class_id = classes.id))`;
 }
 
 export function isClassDeletable(now: Date): RawBuilder<boolean> {
-  return sql`not (${HAS_HISTORY} or ${isExpectedByFamilies(now)})`;
+  return sql`not (${HAS_HISTORY} or ${isUpcomingWithRoster(now)})`;
 }
 
 export async function assertClassDeletable({ db, now }: SchoolScope, classId: string): Promise<void> {
@@ -33,8 +33,8 @@ export async function assertSeriesDeletable({ db }: SchoolScope, seriesId: strin
 }
 
 /**
- * Deletes the locked classes `classIds`, except `retainedIds`, those with history and cancellations
- * that families were told of. Returns the ids of the classes that it cancelled instead.
+ * Deletes the locked classes `classIds`, except `retainedIds`, those with history and cancelled
+ * upcoming ones with a roster. Returns the ids of the classes that it cancelled instead.
  */
 export async function deleteOrCancelClasses(
   scope: SchoolScope,
@@ -43,7 +43,7 @@ export async function deleteOrCancelClasses(
 ): Promise<string[]> {
   const { db, now } = scope;
   const isRetained = sql`${isAnyId('id', retainedIds)} or ${HAS_HISTORY}
-    or (status = 'cancelled' and ${isExpectedByFamilies(now)})`;
+    or (status = 'cancelled' and ${isUpcomingWithRoster(now)})`;
   await db
     .deleteFrom('classes')
     .where(isAnyId('id', classIds))

@@ -4,7 +4,3 @@ import type { Classes, ClassSeries, DaysOff } from '../../core/db/schema.generat
 export type ClassRow = Selectable<Classes>;
 export type SeriesRow = Selectable<ClassSeries>;
 export type DayOffRow = Selectable<DaysOff>;
-
-export function getIds(rows: readonly { id: string }[]): string[] {
-  return rows.map(({ id }) => id);
-}

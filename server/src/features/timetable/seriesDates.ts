@@ -2,13 +2,13 @@ import { addDays, countDaysBetween, createIssue, getWeekStart, MAX_SERIES_DAYS }
 import type { ScheduleRange } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { createValidationError } from '../../core/errors';
 import { restoreClasses } from './cancelClasses';
 import { insertClasses, listOccurrences, type SeriesPattern } from './insertClasses';
 import { lockClasses } from './locks';
 import { getSeriesWeekStart, isUpcomingSlot } from './moveClasses';
-import { getIds, type SeriesRow } from './rows';
+import type { SeriesRow } from './rows';
 
 /** Inserts the upcoming occurrences in `range` whose week has no class of their series. */
 export async function insertMissingOccurrences(

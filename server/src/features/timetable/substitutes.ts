@@ -1,10 +1,10 @@
 import { countDaysBetween, createIssue, LIMITS } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { ApiError, createValidationError, requireFound } from '../../core/errors';
 import { lockClasses } from './locks';
-import { getIds, type ClassRow } from './rows';
+import type { ClassRow } from './rows';
 
 /** Locks `firstClass` and, with `lastDate`, the later classes of its group through that date. */
 export async function lockCoveredClasses(
@@ -31,15 +31,13 @@ export async function lockCoveredClasses(
   );
 }
 
-/** The share lock keeps the membership from ending before the transaction commits. */
-export async function lockTeacher({ db }: SchoolScope, teacherId: string): Promise<void> {
+export async function assertCurrentTeacher({ db }: SchoolScope, teacherId: string): Promise<void> {
   const query = db
     .selectFrom('memberships')
     .select('id')
     .where('id', '=', teacherId)
     .where('role', '=', 'teacher')
-    .where('endedAt', 'is', null)
-    .forShare();
+    .where('endedAt', 'is', null);
   requireFound(await query.executeTakeFirst(), 'Teacher');
 }
 

@@ -198,7 +198,7 @@ describe('a withdrawal in March with April partly prepaid', () => {
   test('April is cancelled and its prepayment moves to March', async () => {
     const { school, withdrawal, listCharges } = await createPrepaidScenario();
 
-    await school.runInScope((scope) => cancelChargesAfterWithdrawal(scope, [withdrawal]));
+    await school.runInScope((scope) => cancelChargesAfterWithdrawal(scope, withdrawal));
 
     expect(await listCharges()).toMatchObject([
       { status: 'open', paidAmount: 5000 },

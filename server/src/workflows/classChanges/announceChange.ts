@@ -1,7 +1,7 @@
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { publishChange, sendNotifications, type NotificationDraft } from '../../features/notifications';
-import { getIds, selectClassSummaries } from '../../features/timetable';
+import { selectClassSummaries } from '../../features/timetable';
 import type { NoticeTemplate } from './noticeTemplates';
 import { groupRecipients, listRecipients, type Recipient } from './recipients';
 

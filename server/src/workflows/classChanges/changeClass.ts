@@ -1,5 +1,6 @@
 import type { ClashOverride, ClassInput, NewClassInput, SubstituteInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { getIds } from '../../core/db/queryHelpers';
 import { requireFound } from '../../core/errors';
 import { reconcileMovedClasses } from '../../features/attendance';
 import { cancelGrantsOfRestoredClasses, returnMakeupsOfCancelledClasses } from '../../features/makeups';
@@ -69,9 +70,9 @@ export async function setSubstitute(
   { teacherId, lastDate, allowsClashes }: SubstituteInput,
 ): Promise<void> {
   if (teacherId) {
-    await timetable.lockTeacher(scope, teacherId);
+    await timetable.assertCurrentTeacher(scope, teacherId);
   }
-  const classIds = timetable.getIds(await timetable.lockCoveredClasses(scope, firstClass, lastDate));
+  const classIds = getIds(await timetable.lockCoveredClasses(scope, firstClass, lastDate));
   const previousRecipients = await listRecipients(scope, classIds);
   const changedIds = await timetable.assignSubstitute(scope, classIds, teacherId);
   if (!allowsClashes) {

@@ -1,5 +1,6 @@
 import type { FollowingClassesInput, SeriesEndInput, SeriesInput } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { getIds } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { reconcileMovedClasses } from '../../features/attendance';
 import { returnMakeupsOfCancelledClasses } from '../../features/makeups';
@@ -28,7 +29,7 @@ export async function updateFollowingClasses(
 ): Promise<void> {
   const tail = await timetable.lockSeriesTail(scope, firstClass);
   const previous = await loadClassSummary(scope, firstClass.id);
-  const previousRecipients = await listRecipients(scope, timetable.getIds(tail.classes));
+  const previousRecipients = await listRecipients(scope, getIds(tail.classes));
   const { movedIds, cancelledIds } = await timetable.moveSeriesTail(scope, tail, weeklySlot);
   await timetable.assertClassesCanBeHeld(scope, movedIds, { allowsClashes });
   const template = createSeriesMovedTemplate(previous, await loadClassSummary(scope, firstClass.id));

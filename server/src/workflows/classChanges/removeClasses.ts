@@ -1,7 +1,7 @@
 import { addDays } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { returnMakeupsOfCancelledClasses } from '../../features/makeups';
 import * as timetable from '../../features/timetable';
 import { announceChange } from './announceChange';
@@ -14,11 +14,11 @@ async function removeClasses(
   classes: timetable.ClassRow[],
   template: NoticeTemplate,
 ): Promise<void> {
-  const plannedIds = timetable.getIds(classes.filter(({ status }) => status !== 'cancelled'));
+  const plannedIds = getIds(classes.filter(({ status }) => status !== 'cancelled'));
   const guardians = (await listRecipients(scope, plannedIds)).filter(({ role }) => role === 'guardian');
   const retainedIds = guardians.flatMap(({ classIds }) => classIds.slice(0, 1));
   await announceChange(scope, plannedIds, template);
-  const cancelledIds = await timetable.deleteOrCancelClasses(scope, timetable.getIds(classes), retainedIds);
+  const cancelledIds = await timetable.deleteOrCancelClasses(scope, getIds(classes), retainedIds);
   await returnMakeupsOfCancelledClasses(scope, cancelledIds);
 }
 
@@ -41,7 +41,7 @@ export async function endSeries(
 ): Promise<void> {
   const classes = await timetable.lockClasses(
     scope,
-    sql`${isAnyId('seriesId', timetable.getIds(parts))} and date > ${lastDate} and starts_at > ${scope.now}`,
+    sql`${isAnyId('seriesId', getIds(parts))} and date > ${lastDate} and starts_at > ${scope.now}`,
   );
   await removeClasses(scope, classes, CLASSES_ENDED);
   await timetable.truncateSeries(scope, parts, lastDate);

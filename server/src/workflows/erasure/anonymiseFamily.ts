@@ -3,14 +3,14 @@ import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
 import { lockSchool } from '../../core/db/lockSchool';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { ApiError } from '../../core/errors';
 import { enqueueJobs } from '../../core/jobs/job';
 import { getGuardianBalance } from '../../features/billing';
 import { publishChange } from '../../features/notifications';
-import { revokeMemberships } from '../membershipChanges';
+import { revokeGuardianLogins } from '../membershipChanges';
 import { eraseFamilyData } from './eraseFamilyData';
-import { findFamilyMembers, getIds, isFamilyRequest, type FamilyMembers } from './findFamilyMembers';
+import { findFamilyMembers, isFamilyRequest, type FamilyMembers } from './findFamilyMembers';
 import { unlinkAccountJob } from './unlinkAccount';
 
 async function listEnrolledChildNames({ db, today }: SchoolScope, family: FamilyMembers): Promise<string[]> {
@@ -39,14 +39,7 @@ export async function previewAnonymisation(
 
 async function endFamilyAccess(scope: SchoolScope, { guardians, children }: FamilyMembers): Promise<void> {
   const { db, school } = scope;
-  const memberships = await db
-    .selectFrom('memberships')
-    .innerJoin('guardians', 'guardians.userId', 'memberships.userId')
-    .select('memberships.id')
-    .where(isAnyId('guardians.id', getIds(guardians)))
-    .where('role', '=', 'guardian')
-    .execute();
-  await revokeMemberships(scope, getIds(memberships));
+  await revokeGuardianLogins(scope, getIds(guardians));
   await db
     .deleteFrom('childGuardians')
     .where(isAnyId('guardianId', getIds(guardians)))

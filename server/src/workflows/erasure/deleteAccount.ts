@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 import { enterSchoolScope, type SchoolScope } from '../../core/access/schoolScope';
 import { lockSchool } from '../../core/db/lockSchool';
+import { getIds } from '../../core/db/queryHelpers';
 import type { UserScope } from '../../core/http/implementRoute';
 import { listSchoolIdsOfUser } from '../../features/members';
 import { revokeMemberships } from '../membershipChanges';
 import { deleteTemporaryCopies } from './deleteTemporaryCopies';
 import { eraseFamilyData } from './eraseFamilyData';
 import { deleteUserContent, eraseUser } from './eraseUserData';
-import { findFamilyMembers, getIds } from './findFamilyMembers';
+import { findFamilyMembers } from './findFamilyMembers';
 
 /** A record with a child, a payment or a request is the school's to keep, and to anonymise on request. */
 async function eraseUnusedGuardianRecords(scope: SchoolScope, userId: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import { anonymiseTransfers } from '../../features/bankStatements';
 import { deleteTemporaryCopies } from './deleteTemporaryCopies';
-import { getIds, isFamilyRequest, isSentByGuardians, type FamilyMembers } from './findFamilyMembers';
+import { isFamilyRequest, isSentByGuardians, type FamilyMembers } from './findFamilyMembers';
 import { erasedName, erasedText } from './placeholders';
 
 async function listPersonalValues({ db }: SchoolScope, family: FamilyMembers): Promise<(string | null)[]> {

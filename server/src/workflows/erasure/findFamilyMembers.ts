@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { isAnyId } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 
 export interface ErasedGuardian {
   id: string;
@@ -14,10 +14,6 @@ export interface ErasedGuardian {
 export interface FamilyMembers {
   guardians: ErasedGuardian[];
   children: { id: string; name: string }[];
-}
-
-export function getIds(rows: readonly { id: string }[]): string[] {
-  return rows.map(({ id }) => id);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Feature } from '../../core/feature';
 import { membershipChangeRoutes } from './routes';
 
-export { revokeMemberships } from './roles';
+export { revokeGuardianLogins, revokeMemberships } from './roles';
 
 export const membershipChangesWorkflow: Feature = { routes: membershipChangeRoutes };

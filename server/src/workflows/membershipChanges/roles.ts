@@ -1,5 +1,6 @@
 import type { Role } from '@attendance/contract';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { isAnyId } from '../../core/db/queryHelpers';
 import { detachGuardianLogins, ensureGuardianForUser } from '../../features/families';
 import { assignTeacherIfNone, unassignTeachers } from '../../features/groups';
 import { revokeStaffInvitations } from '../../features/invitations';
@@ -37,5 +38,23 @@ export async function revokeMemberships(scope: SchoolScope, membershipIds: reado
   await detachGuardianLogins(
     scope,
     endedMemberships.filter(({ role }) => role === 'guardian').map(({ userId }) => userId),
+  );
+}
+
+/** Ends the guardian memberships of the users who sign in as `guardianIds`. */
+export async function revokeGuardianLogins(
+  scope: SchoolScope,
+  guardianIds: readonly string[],
+): Promise<void> {
+  const memberships = await scope.db
+    .selectFrom('memberships')
+    .innerJoin('guardians', 'guardians.userId', 'memberships.userId')
+    .select('memberships.id')
+    .where(isAnyId('guardians.id', guardianIds))
+    .where('role', '=', 'guardian')
+    .execute();
+  await revokeMemberships(
+    scope,
+    memberships.map(({ id }) => id),
   );
 }

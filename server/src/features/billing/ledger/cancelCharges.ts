@@ -41,22 +41,17 @@ export function cancelCharges(scope: SchoolScope, chargeIds: readonly string[]):
   return cancelMatchingCharges(scope, isAnyId('id', chargeIds), { isCancelledByWithdrawal: false });
 }
 
-function isAfterWithdrawal({ today }: SchoolScope, withdrawals: readonly Withdrawal[]): RawBuilder<boolean> {
-  return sql`charges.id in (
-    select c.id from unnest(
-      ${withdrawals.map(({ childId }) => childId)}::uuid[],
-      ${withdrawals.map(({ groupId }) => groupId)}::uuid[],
-      ${withdrawals.map(({ lastMonth = getMonth(today) }) => `${lastMonth}-01`)}::date[]
-    ) as w (child_id, group_id, last_month)
-    join charges c on c.child_id = w.child_id and c.group_id = w.group_id and c.month > w.last_month)`;
+function isAfterWithdrawal({ today }: SchoolScope, withdrawal: Withdrawal): RawBuilder<boolean> {
+  const { childId, groupId, lastMonth = getMonth(today) } = withdrawal;
+  return sql`(child_id = ${childId} and group_id = ${groupId} and month > ${`${lastMonth}-01`}) is true`;
 }
 
 /** Cancels the later months' charges. They are issued again if the child enrols again. */
 export async function cancelChargesAfterWithdrawal(
   scope: SchoolScope,
-  withdrawals: readonly Withdrawal[],
+  withdrawal: Withdrawal,
 ): Promise<void> {
-  await cancelMatchingCharges(scope, isAfterWithdrawal(scope, withdrawals), {
+  await cancelMatchingCharges(scope, isAfterWithdrawal(scope, withdrawal), {
     isCancelledByWithdrawal: true,
   });
 }
@@ -95,7 +90,7 @@ export function previewWithdrawalCharges(
     where e.child_id = charges.child_id and e.group_id = charges.group_id and e.group_id <> ${withdrawal.groupId})`;
   const charges = scope.db
     .selectFrom('charges')
-    .select(['amount', 'paidAmount', isAfterWithdrawal(scope, [withdrawal]).as('isLater')])
+    .select(['amount', 'paidAmount', isAfterWithdrawal(scope, withdrawal).as('isLater')])
     .where('childId', '=', withdrawal.childId)
     .where(sql<boolean>`not ${isOfOtherCurrentGroup}`)
     .where('cancelledAt', 'is', null);

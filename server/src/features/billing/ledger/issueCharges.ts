@@ -1,10 +1,10 @@
 import { addDays, type ChargeTotals } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
+import { lockSchool } from '../../../core/db/lockSchool';
 import type { ChargeKind } from '../../../core/db/schema.generated';
 import { publishChange } from '../../notifications';
 import { applyCredit } from './allocations';
-import { lockLedger } from './lockLedger';
 
 const MIN_DAYS_UNTIL_DUE = 7;
 
@@ -40,7 +40,7 @@ export async function issueCharges(
   scope: SchoolScope,
   drafts: readonly ChargeDraft[],
 ): Promise<ChargeTotals> {
-  await lockLedger(scope);
+  await lockSchool(scope);
   const { rows } = await sql<{ childId: string; amount: number }>`
     insert into charges (child_id, group_id, kind, month, description, amount, due_date, created_at)
     select d."childId", d."groupId", d.kind, to_date(d.month, 'YYYY-MM'),

@@ -26,7 +26,7 @@ async function closeRequests(
   return requests;
 }
 
-/** Closing twice is harmless, but a caller who lost a race with an approval must learn of it. */
+/** Closing is idempotent, but a request that was approved concurrently throws 'request_closed'. */
 async function assertNotApproved({ db }: SchoolScope, condition: RawBuilder<boolean>): Promise<void> {
   const request = await db
     .selectFrom('enrolmentRequests')

@@ -21,6 +21,7 @@ function assertCapacity(occupancies: OccupancyByGroupId, enrolments: NewEnrolmen
   }
 }
 
+/** Closes the children's open requests. An enrolment without a discount takes that of its request. */
 async function storeEnrolments({ db, now }: SchoolScope, enrolments: NewEnrolment[]): Promise<void> {
   const rows = enrolments.map((enrolment) => ({
     ...enrolment,
@@ -30,11 +31,15 @@ async function storeEnrolments({ db, now }: SchoolScope, enrolments: NewEnrolmen
     with created as (
       insert into enrolments (child_id, group_id, first_date, discount_percent, discount_amount,
         previous_enrolment_id, first_billed_month, created_at)
-      select "childId", "groupId", "firstDate", "discountPercent", "discountAmount",
+      select "childId", "groupId", "firstDate",
+        coalesce("discountPercent", request.discount_percent), coalesce("discountAmount", request.discount_amount),
         "previousEnrolmentId", to_date("firstBilledMonth", 'YYYY-MM'), ${now}
       from json_to_recordset(${JSON.stringify(rows)}) as draft (
         "childId" uuid, "groupId" uuid, "firstDate" date, "discountPercent" integer, "discountAmount" integer,
         "previousEnrolmentId" uuid, "firstBilledMonth" text)
+      left join enrolment_requests request
+        on request.child_id = "childId" and request.group_id = "groupId" and request.status in ('pending', 'waitlist')
+          and "discountPercent" is null and "discountAmount" is null
       returning child_id, group_id
     )
     update enrolment_requests set status = 'approved', decided_at = ${now}

@@ -83,7 +83,7 @@ export async function transferLaterCharges(
           and date_trunc('month', date) = charges.month)`,
     )
     .execute();
-  await cancelChargesAfterWithdrawal(scope, [{ childId, groupId, lastMonth }]);
+  await cancelChargesAfterWithdrawal(scope, { childId, groupId, lastMonth });
   await issueMonthlyCharges(
     scope,
     billedMonths.map(({ month, monthlyPrice, ...discount }) => {

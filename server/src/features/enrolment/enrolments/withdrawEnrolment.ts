@@ -17,7 +17,7 @@ export function withdrawEnrolment(
     if (!(await endEnrolmentNow(scope, id))) {
       return false;
     }
-    await cancelChargesAfterWithdrawal(scope, [{ childId, groupId }]);
+    await cancelChargesAfterWithdrawal(scope, { childId, groupId });
     await billMoveMonthToTarget(scope, id);
     await notifyGuardians(scope, { childId, groupId }, buildWithdrawnText);
     await recordAuditEvent(scope, { action: 'enrolment_withdrawn', childId, groupId });

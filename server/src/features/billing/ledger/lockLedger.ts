@@ -1,1 +1,0 @@
-export { lockSchool as lockLedger } from '../../../core/db/lockSchool';
