@@ -4,7 +4,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { joinDetails } from '../../i18n/useFormatters';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { useMembership } from '../../session/useSession';
 import { Button } from '../../ui/Button';
@@ -49,6 +51,8 @@ function selectChildOptions(
 
 function LoadedEnrolScreen({ options }: { options: EnrolmentOptions }): ReactElement {
   const t = useEnrolmentMessages();
+  const getSectionLabel = useSectionLabel();
+  const common = useCommonMessages();
   const groupsText = useOpenGroupsMessages();
   const requestEnrolment = useRequestEnrolment();
   const params = useScreenParams<'Enrol'>();
@@ -70,7 +74,7 @@ function LoadedEnrolScreen({ options }: { options: EnrolmentOptions }): ReactEle
 
   const childChips = children.length > 1 && (
     <Chips
-      label={t('child')}
+      label={common('child')}
       options={children.map(({ id, name }) => ({ value: id, label: name }))}
       value={child?.id}
       onChange={(childId) => setParams({ childId })}
@@ -122,7 +126,7 @@ function LoadedEnrolScreen({ options }: { options: EnrolmentOptions }): ReactEle
 
   return (
     <Screen
-      title={t('enrolTitle')}
+      title={getSectionLabel('Enrol')}
       subtitle={children.length === 1 ? child?.name : null}
       scrolls={false}
       actions={
@@ -151,12 +155,12 @@ function LoadedEnrolScreen({ options }: { options: EnrolmentOptions }): ReactEle
 }
 
 export function EnrolScreen(): ReactElement {
-  const t = useEnrolmentMessages();
+  const getSectionLabel = useSectionLabel();
   const query = useApiQuery('getEnrolmentOptions', {});
   const options = getVisibleData(query);
   return options ? (
     <LoadedEnrolScreen options={options} />
   ) : (
-    <QueryStatusScreen title={t('enrolTitle')} query={query} />
+    <QueryStatusScreen title={getSectionLabel('Enrol')} query={query} />
   );
 }

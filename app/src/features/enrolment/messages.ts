@@ -1,8 +1,6 @@
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useEnrolmentMessages = defineMessages('enrolment', {
-  enrolTitle: { en: 'Enrol', pl: 'Zapisy' },
-  child: { en: 'Child', pl: 'Dziecko' },
   addChild: { en: 'Add child', pl: 'Dodaj dziecko' },
   addChildFirst: { en: 'Add your child to request a place', pl: 'Dodaj dziecko, aby wysłać zgłoszenie' },
   currentGroups: { en: 'Groups and requests', pl: 'Grupy i zgłoszenia' },

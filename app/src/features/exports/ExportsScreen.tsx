@@ -8,6 +8,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ComponentType, type ReactElement } from 'react';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import type { IconSource } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
@@ -42,10 +43,11 @@ const EXPORT_OPTIONS: ExportOption[] = [
 
 export function ExportsScreen(): ReactElement {
   const t = useExportsMessages();
+  const getSectionLabel = useSectionLabel();
   const { openScreen } = useScreenNavigation();
   const [openOption, setOpenOption] = useState<ExportOption | null>(null);
   return (
-    <Screen title={t('title')}>
+    <Screen title={getSectionLabel('Exports')}>
       <UnassignedTransfersNotice />
       <Section title={t('importSection')}>
         <List>

@@ -1,6 +1,7 @@
 import { attendanceExportInput } from '@attendance/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { Chips } from '../../ui/controls/Chips';
 import { DateField } from '../../ui/form/DateField';
@@ -13,6 +14,7 @@ import { useExportForm } from './useExportForm';
 
 export function PeriodExportDialog(props: ExportDialogProps): ReactElement {
   const t = useExportsMessages();
+  const common = useCommonMessages();
   const groupOptions = useGroupOptions();
   const periods = getPeriods(useSchoolTime().date);
   const form = useExportForm({
@@ -50,7 +52,7 @@ export function PeriodExportDialog(props: ExportDialogProps): ReactElement {
         <SelectField
           form={form}
           name="groupId"
-          label={t('group')}
+          label={common('group')}
           options={[{ value: null, label: t('allGroups') }, ...groupOptions]}
         />
       )}

@@ -1,7 +1,6 @@
 import { defineMessages } from '../../i18n/defineMessages';
 
 export const useExportsMessages = defineMessages('exports', {
-  title: { en: 'Import and export', pl: 'Import i eksport' },
   importSection: { en: 'Import', pl: 'Import' },
   familyImport: { en: 'Import families', pl: 'Importuj rodziny' },
   familyImportHint: {
@@ -65,7 +64,6 @@ export const useExportsMessages = defineMessages('exports', {
     pl: 'Należności eksportujemy za pełne miesiące.',
   },
   month: { en: 'Month', pl: 'Miesiąc' },
-  group: { en: 'Group', pl: 'Grupa' },
   allGroups: { en: 'All groups', pl: 'Wszystkie grupy' },
   submit: { en: 'Export', pl: 'Eksportuj' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { DateField } from '../../ui/form/DateField';
 import { TextField } from '../../ui/form/TextField';
 import type { SchemaForm } from '../../ui/form/useSchemaForm';
@@ -18,10 +19,11 @@ export function ChildFields<Values extends ChildValues>({
   children,
 }: ChildFieldsProps<Values>): ReactElement {
   const t = useFamiliesMessages();
+  const common = useCommonMessages();
   return (
     <>
       <TextField form={form} name={'name' as Path<Values>} kind="name" label={t('childName')} />
-      <DateField form={form} name={'birthDate' as Path<Values>} label={t('birthDate')} />
+      <DateField form={form} name={'birthDate' as Path<Values>} label={common('birthDate')} />
       {children}
       <TextField
         form={form}

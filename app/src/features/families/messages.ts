@@ -3,7 +3,6 @@ import { defineMessages } from '../../i18n/defineMessages';
 export const useFamiliesMessages = defineMessages('families', {
   addChild: { en: 'Add child', pl: 'Dodaj dziecko' },
   childName: { en: 'Child’s name', pl: 'Imię i nazwisko dziecka' },
-  birthDate: { en: 'Birth date', pl: 'Data urodzenia' },
   safetyNote: { en: 'Safety note', pl: 'Ważne informacje' },
   safetyNoteHint: {
     en: 'Allergies, medicines or who collects the child. Teachers see this.',
@@ -17,7 +16,6 @@ export const useFamiliesMessages = defineMessages('families', {
     pl: { one: '{{count}} rok', few: '{{count}} lata', many: '{{count}} lat' },
   },
   ageUnderOne: { en: 'Under 1', pl: 'Poniżej roku' },
-  child: { en: 'Child', pl: 'Dziecko' },
   children: { en: 'Children', pl: 'Dzieci' },
   editChild: { en: 'Edit child', pl: 'Edytuj dane dziecka' },
   notEnrolled: { en: 'Not in a group', pl: 'Bez grupy' },
@@ -29,8 +27,6 @@ export const useFamiliesMessages = defineMessages('families', {
     en: 'If your child already attends, open the school’s e-mailed invitation or ask the office to link you. Otherwise add your child here.',
     pl: 'Jeśli dziecko już chodzi na zajęcia, otwórz zaproszenie z e-maila lub zgłoś się do biura. Jeśli nie, dodaj je tutaj.',
   },
-  joinWithCode: { en: 'Join with code', pl: 'Dołącz z kodem' },
-  archive: { en: 'Archive', pl: 'Zarchiwizuj' },
   archived: { en: 'Archived', pl: 'Archiwum' },
   restore: { en: 'Restore', pl: 'Przywróć' },
   archiveChildTitle: { en: 'Archive {{name}}?', pl: 'Zarchiwizować profil: {{name}}?' },
@@ -40,8 +36,6 @@ export const useFamiliesMessages = defineMessages('families', {
   },
   archivedChildNotice: { en: 'This profile is archived', pl: 'Ten profil jest w archiwum' },
   deleteChildTitle: { en: 'Delete {{name}}?', pl: 'Usunąć profil: {{name}}?' },
-  deleteChildMessage: { en: 'This cannot be undone.', pl: 'Tego nie można cofnąć.' },
-  group: { en: 'Group', pl: 'Grupa' },
   issueFirstCharge: { en: 'Issue the first charge now', pl: 'Nalicz teraz pierwszą opłatę' },
   issueFirstChargeHint: {
     en: 'The monthly price, for the month of the first class. Otherwise monthly billing issues it.',

@@ -24,7 +24,7 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
     const isConfirmed = await requestConfirmation({
       title: t('archiveTitle', { name }),
       message: t('archiveMessage'),
-      confirmLabel: t('archive'),
+      confirmLabel: common('archive'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -34,8 +34,8 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('deleteTitle', { name }),
-      message: t('deleteMessage'),
+      title: common('deleteTitle', { name }),
+      message: common('irreversibleWarning'),
       confirmLabel: common('delete'),
       isDestructive: true,
     });
@@ -51,7 +51,7 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
       <ActionMenu
         title={name}
         actions={[
-          { label: t('archive'), icon: Archive, onPress: confirmArchiving },
+          { label: common('archive'), icon: Archive, onPress: confirmArchiving },
           group.isDeletable && {
             label: common('delete'),
             icon: Trash,

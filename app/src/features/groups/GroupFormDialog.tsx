@@ -2,6 +2,7 @@ import { DEFAULT_MAKEUP_WINDOW_DAYS, groupInput, type GroupSummary } from '@atte
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSchoolTime } from '../../session/useSchoolTime';
 import { DateField } from '../../ui/form/DateField';
@@ -22,6 +23,7 @@ interface GroupFormDialogProps {
 
 export function GroupFormDialog({ group, onCreated, onClose }: GroupFormDialogProps): ReactElement {
   const t = useGroupsMessages();
+  const common = useCommonMessages();
   const write = useApiWrite();
   const { formatDate } = useFormatters();
   const today = useSchoolTime().date;
@@ -60,9 +62,9 @@ export function GroupFormDialog({ group, onCreated, onClose }: GroupFormDialogPr
   ];
   return (
     <FormDialog title={t(group ? 'editGroup' : 'addGroup')} form={form} onClose={onClose}>
-      <TextField form={form} name="name" label={t('name')} />
+      <TextField form={form} name="name" label={common('name')} />
       <Columns minColumnWidth={130}>
-        <IntegerField form={form} name="capacity" label={t('capacity')} />
+        <IntegerField form={form} name="capacity" label={common('capacity')} />
         <AmountField
           form={form}
           name="monthlyPrice"
@@ -70,10 +72,10 @@ export function GroupFormDialog({ group, onCreated, onClose }: GroupFormDialogPr
           hint={group && t('priceChangeHint')}
         />
       </Columns>
-      <SelectField form={form} name="teacherId" label={t('teacher')} options={teacherOptions} />
+      <SelectField form={form} name="teacherId" label={common('teacher')} options={teacherOptions} />
       <Columns minColumnWidth={200}>
-        <DateField form={form} name="firstDate" label={t('firstDate')} />
-        <DateField form={form} name="lastDate" label={t('lastDate')} isOptional />
+        <DateField form={form} name="firstDate" label={common('firstDate')} />
+        <DateField form={form} name="lastDate" label={common('lastDate')} isOptional />
       </Columns>
       <Columns minColumnWidth={200}>
         <IntegerField

@@ -1,5 +1,6 @@
 import type { GroupSummary } from '@attendance/contract';
 import type { ReactElement } from 'react';
+import { useCommonMessages } from '../../i18n/commonMessages';
 import { useFormatters } from '../../i18n/useFormatters';
 import { HeroValue } from '../../ui/HeroValue';
 import { HeroCard } from '../../ui/layout/Card';
@@ -11,6 +12,7 @@ import { useOccupancyText } from './useOccupancyText';
 
 export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactElement {
   const t = useGroupsMessages();
+  const common = useCommonMessages();
   const { formatAmount, formatDate } = useFormatters();
   const getOccupancyText = useOccupancyText();
   return (
@@ -24,12 +26,12 @@ export function GroupSummaryCard({ group }: { group: GroupSummary }): ReactEleme
         </Text>
       </Stack>
       <Columns minColumnWidth={120}>
-        <HeroValue label={t('teacher')} value={group.teacherName ?? t('noTeacher')} />
+        <HeroValue label={common('teacher')} value={group.teacherName ?? t('noTeacher')} />
         <HeroValue label={t('monthlyPrice')} value={formatAmount(group.monthlyPrice)} />
       </Columns>
       <Columns minColumnWidth={120}>
-        <HeroValue label={t('firstDate')} value={formatDate(group.firstDate)} />
-        <HeroValue label={t('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} />
+        <HeroValue label={common('firstDate')} value={formatDate(group.firstDate)} />
+        <HeroValue label={common('lastDate')} value={group.lastDate ? formatDate(group.lastDate) : '—'} />
       </Columns>
       <Columns minColumnWidth={120}>
         <HeroValue label={t('category')} value={group.category ?? '—'} />

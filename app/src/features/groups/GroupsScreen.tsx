@@ -5,6 +5,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useCommonMessages } from '../../i18n/commonMessages';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/controls/Chips';
@@ -27,6 +28,7 @@ function searchGroups(groups: GroupSummary[], search: string): GroupSummary[] {
 
 export function GroupsScreen(): ReactElement {
   const t = useGroupsMessages();
+  const getSectionLabel = useSectionLabel();
   const common = useCommonMessages();
   const { openScreen } = useScreenNavigation();
   const [search, setSearch] = useState('');
@@ -41,7 +43,7 @@ export function GroupsScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('title')}
+      title={getSectionLabel('Groups')}
       width="wide"
       scrolls={false}
       primaryAction={{ label: t('addGroup'), icon: Plus, onPress: () => setIsAdding(true) }}
@@ -51,7 +53,7 @@ export function GroupsScreen(): ReactElement {
         header={
           <Row wraps justify="space-between">
             <Chips
-              label={t('title')}
+              label={getSectionLabel('Groups')}
               options={[
                 { value: false, label: t('current') },
                 { value: true, label: t('archived') },

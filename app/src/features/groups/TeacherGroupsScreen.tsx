@@ -4,6 +4,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useSectionLabel } from '../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -54,9 +55,10 @@ function TeacherGroupCard({ group }: { group: TeacherGroup }): ReactElement {
 
 export function TeacherGroupsScreen(): ReactElement {
   const t = useGroupsMessages();
+  const getSectionLabel = useSectionLabel();
   const query = useApiQuery('listTeacherGroups', {}, { isPersisted: true });
   return (
-    <Screen title={t('title')}>
+    <Screen title={getSectionLabel('Groups')}>
       <QueryView query={query}>
         {(groups) => (
           <Stack>

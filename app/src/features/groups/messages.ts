@@ -3,14 +3,9 @@ import { defineMessages } from '../../i18n/defineMessages';
 export const useGroupsMessages = defineMessages('groups', {
   addGroup: { en: 'Add group', pl: 'Dodaj grupę' },
   editGroup: { en: 'Edit group', pl: 'Edytuj grupę' },
-  name: { en: 'Name', pl: 'Nazwa' },
-  capacity: { en: 'Capacity', pl: 'Liczba miejsc' },
   monthlyPrice: { en: 'Monthly price', pl: 'Cena za miesiąc' },
-  teacher: { en: 'Teacher', pl: 'Nauczyciel' },
   noTeacher: { en: 'No teacher', pl: 'Bez nauczyciela' },
   noGroup: { en: 'No group', pl: 'Bez grupy' },
-  firstDate: { en: 'First day', pl: 'Pierwszy dzień' },
-  lastDate: { en: 'Last day', pl: 'Ostatni dzień' },
   makeupWindow: { en: 'Make-up window', pl: 'Czas na odrobienie' },
   makeupWindowHint: {
     en: 'How long after a missed class it can be made up.',
@@ -27,7 +22,6 @@ export const useGroupsMessages = defineMessages('groups', {
     en: '{{enrolledCount}} of {{capacity}}, {{waitingCount}}\u00a0waiting',
     pl: '{{enrolledCount}} z {{capacity}}, {{waitingCount}}\u00a0w\u00a0kolejce',
   },
-  title: { en: 'Groups', pl: 'Grupy' },
   group: { en: 'Group', pl: 'Grupa' },
   search: { en: 'Search groups', pl: 'Szukaj grupy' },
   current: { en: 'Current', pl: 'Aktualne' },
@@ -65,7 +59,6 @@ export const useGroupsMessages = defineMessages('groups', {
   noParticipants: { en: 'Nobody is enrolled', pl: 'Nikt nie jest zapisany' },
   history: { en: 'Attendance history', pl: 'Historia obecności' },
   historyButton: { en: 'History', pl: 'Historia' },
-  archive: { en: 'Archive', pl: 'Zarchiwizuj' },
   archiveTitle: { en: 'Archive “{{name}}”?', pl: 'Zarchiwizować „{{name}}”?' },
   archiveMessage: {
     en: 'Its upcoming classes will be cancelled and its open requests rejected. Attendance and charges stay.',
@@ -73,8 +66,6 @@ export const useGroupsMessages = defineMessages('groups', {
   },
   archivedNotice: { en: 'This group is archived', pl: 'Ta grupa jest w archiwum' },
   restore: { en: 'Restore', pl: 'Przywróć' },
-  deleteTitle: { en: 'Delete “{{name}}”?', pl: 'Usunąć „{{name}}”?' },
-  deleteMessage: { en: 'This cannot be undone.', pl: 'Tego nie można cofnąć.' },
   earlierEndTitle: { en: 'End the group on {{date}}?', pl: 'Zakończyć grupę {{date}}?' },
   earlierEndMessage: {
     en: 'Later classes will be cancelled and families notified. Charges for later months will be cancelled too.',

@@ -51,7 +51,7 @@ export function AnonymiseFamilyDialog({
   }
   const people = [
     ...guardianNames.map((name) => ({ name, label: common('guardian') })),
-    ...childNames.map((name) => ({ name, label: t('child') })),
+    ...childNames.map((name) => ({ name, label: common('child') })),
   ];
   return (
     <FormDialog

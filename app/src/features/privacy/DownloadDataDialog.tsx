@@ -15,7 +15,6 @@ export function DownloadDataDialog({ onClose }: { onClose: () => void }): ReactE
   const form = useSchemaForm({
     schema: passwordConfirmationInput,
     onSubmit: async (values) => {
-      // The dialog closes last, because iOS cannot present the share sheet over a closing modal.
       await platform.files.saveFile(await write('exportOwnData', values));
       onClose();
     },

@@ -65,7 +65,6 @@ export const usePrivacyMessages = defineMessages('privacy', {
     pl: 'Usuniemy nazwiska, kontakty, daty urodzenia, notatki i wiadomości tych osób, a także konta używane tylko w tej szkole. Należności, wpłaty i obecności zostaną bez nazwisk, więc sumy się nie zmienią.',
   },
   anonymise: { en: 'Anonymise', pl: 'Zanonimizuj' },
-  child: { en: 'Child', pl: 'Dziecko' },
   enrolledTitle: {
     en: 'Still enrolled or waiting: {{names}}',
     pl: 'Trwające zapisy lub zgłoszenia: {{names}}',

@@ -5,6 +5,7 @@ import { useCommonMessages } from '../../i18n/commonMessages';
 import { useInputStyles } from '../controls/Input';
 import type { Option } from '../controls/option';
 import { OptionPicker } from '../controls/OptionPicker';
+import { toggleItem } from '../controls/toggleItem';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { spacing } from '../theme/tokens';
@@ -42,10 +43,6 @@ interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values
   options: readonly Option<unknown>[];
   /** Makes the form value an array. */
   isMultiple?: boolean;
-}
-
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
 export function SelectField<Values extends FieldValues>({

@@ -3,6 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Section } from '../../../ui/layout/Section';
 import { Stack } from '../../../ui/layout/Stack';
@@ -84,12 +85,12 @@ function DayContent({
 }
 
 export function TodayScreen(): ReactElement {
-  const t = useTodayMessages();
+  const getSectionLabel = useSectionLabel();
   const { formatDate } = useFormatters();
   const now = useSchoolTime();
   const query = useApiQuery('getTeacherSchedule', {}, { isPersisted: true });
   return (
-    <Screen title={t('title')} subtitle={capitalizeText(formatDate(now.date, 'weekdayLong'))}>
+    <Screen title={getSectionLabel('Today')} subtitle={capitalizeText(formatDate(now.date, 'weekdayLong'))}>
       <QueryView query={query}>{(schedule) => <DayContent schedule={schedule} now={now} />}</QueryView>
     </Screen>
   );

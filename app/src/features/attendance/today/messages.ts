@@ -1,7 +1,6 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useTodayMessages = defineMessages('teacherToday', {
-  title: { en: 'Today', pl: 'Dziś' },
   inProgress: { en: 'In progress', pl: 'Trwają teraz' },
   next: { en: 'Next', pl: 'Najbliższe zajęcia' },
   takeAttendance: { en: 'Take attendance', pl: 'Sprawdź obecność' },

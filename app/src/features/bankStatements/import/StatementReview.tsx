@@ -7,7 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
 import { Button } from '../../../ui/Button';
-import { toggleItem } from '../../../ui/form/SelectField';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/screen/Screen';
 import { ColumnsSection } from '../../spreadsheets/ColumnsSection';

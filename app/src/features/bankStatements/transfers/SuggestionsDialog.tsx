@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
 import { Button } from '../../../ui/Button';
 import { CheckRow } from '../../../ui/controls/CheckRow';
-import { toggleItem } from '../../../ui/form/SelectField';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { List } from '../../../ui/list/List';
 import { VirtualList } from '../../../ui/list/VirtualList';
 import { Dialog } from '../../../ui/overlay/Dialog';

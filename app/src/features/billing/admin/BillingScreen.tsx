@@ -6,6 +6,8 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
@@ -27,6 +29,8 @@ type BillingDialog = { type: 'charge' } | { type: 'payer' } | { type: 'payment';
 
 export function BillingScreen(): ReactElement {
   const t = useAdminBillingMessages();
+  const getSectionLabel = useSectionLabel();
+  const common = useCommonMessages();
   const { openScreen, setParams } = useScreenNavigation();
   const params = useScreenParams<'Billing'>();
   const { date } = useSchoolTime();
@@ -37,7 +41,7 @@ export function BillingScreen(): ReactElement {
   const closeDialog = (): void => setDialog(null);
   return (
     <Screen
-      title={t('title')}
+      title={getSectionLabel('Billing')}
       width="wide"
       scrolls={false}
       primaryAction={{
@@ -48,7 +52,7 @@ export function BillingScreen(): ReactElement {
       }}
       actions={
         <ActionMenu
-          title={t('title')}
+          title={getSectionLabel('Billing')}
           actions={[
             { label: t('newCharge'), icon: Plus, onPress: openChargeDialog },
             { label: t('monthlyCharges'), icon: CalendarSync, onPress: () => openScreen('MonthlyBilling') },
@@ -60,7 +64,7 @@ export function BillingScreen(): ReactElement {
       }
       toolbar={
         <SegmentedControl
-          label={t('view')}
+          label={common('view')}
           options={TAB_VIEWS.map((value) => ({ value, label: t(value) }))}
           value={view === 'flagged' ? 'payments' : view}
           onChange={(value) => setParams({ view: value })}

@@ -1,8 +1,6 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useAdminBillingMessages = defineMessages('adminBilling', {
-  title: { en: 'Billing', pl: 'Rozliczenia' },
-  view: { en: 'View', pl: 'Widok' },
   arrears: { en: 'Arrears', pl: 'Zaległości' },
   charges: { en: 'Charges', pl: 'Należności' },
   payments: { en: 'Payments', pl: 'Wpłaty' },

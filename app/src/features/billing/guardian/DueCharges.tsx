@@ -2,7 +2,7 @@ import { sumUnpaidAmounts, type GuardianBilling } from '@attendance/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { toggleItem } from '../../../ui/form/SelectField';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { Section } from '../../../ui/layout/Section';
 import { List } from '../../../ui/list/List';
 import { EmptyState } from '../../../ui/state/EmptyState';

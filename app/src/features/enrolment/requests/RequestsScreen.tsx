@@ -9,11 +9,12 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { useApiPagedQuery } from '../../../api/useApiQuery';
 import { useCommonMessages } from '../../../i18n/commonMessages';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation, useScreenParams } from '../../../navigation/useScreenNavigation';
 import { Button } from '../../../ui/Button';
 import { FilterSelect } from '../../../ui/controls/FilterSelect';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
-import { toggleItem } from '../../../ui/form/SelectField';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { Row } from '../../../ui/layout/Stack';
 import { PagedList } from '../../../ui/list/VirtualList';
 import { HeaderButton } from '../../../ui/screen/HeaderButton';
@@ -28,6 +29,7 @@ import { RequestRow } from './RequestRow';
 
 export function RequestsScreen(): ReactElement {
   const t = useRequestsMessages();
+  const getSectionLabel = useSectionLabel();
   const common = useCommonMessages();
   const { openScreen, setParams } = useScreenNavigation();
   const { groupId = null, filter: filterParam } = useScreenParams<'Requests'>();
@@ -61,14 +63,14 @@ export function RequestsScreen(): ReactElement {
   const toolbar = (
     <>
       <SegmentedControl
-        label={t('status')}
+        label={common('status')}
         options={REQUEST_FILTERS.map((value) => ({ value, label: t(value) }))}
         value={filter}
         onChange={changeFilter}
       />
       <Row wraps justify="space-between">
         <FilterSelect
-          label={t('group')}
+          label={common('group')}
           options={groupOptions}
           value={groupId}
           onChange={(id) => setParams({ groupId: id ?? undefined })}
@@ -89,7 +91,7 @@ export function RequestsScreen(): ReactElement {
         <Text isStrong aria-live="polite">
           {t('selectedCount', { count: selectedIds.length })}
         </Text>
-        <Button variant="plain" label={t('selectAll')} onPress={selectAll} />
+        <Button variant="plain" label={common('selectAll')} onPress={selectAll} />
       </Row>
       {selectedIds.length > 0 && (
         <BulkActions requestIds={selectedIds} onApproved={setApproval} onDone={() => setCheckedIds(null)} />
@@ -99,7 +101,7 @@ export function RequestsScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('title')}
+      title={getSectionLabel('Requests')}
       scrolls={false}
       actions={
         <HeaderButton icon={QrCode} label={t('enrolmentLink')} onPress={() => openScreen('EnrolmentLink')} />

@@ -1,13 +1,10 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useRequestsMessages = defineMessages('enrolmentRequests', {
-  title: { en: 'Requests', pl: 'Zgłoszenia' },
   enrolmentLink: { en: 'Enrolment link', pl: 'Link do zapisów' },
-  status: { en: 'Status', pl: 'Status' },
   open: { en: 'Open', pl: 'Otwarte' },
   waitlist: { en: 'Waiting list', pl: 'Rezerwowe' },
   closed: { en: 'Closed', pl: 'Zamknięte' },
-  group: { en: 'Group', pl: 'Grupa' },
   emptyTitle: { en: 'No requests', pl: 'Brak zgłoszeń' },
   emptyMessage: {
     en: 'Requests from guardians and from your enrolment link appear here.',
@@ -83,7 +80,6 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
   },
 
   select: { en: 'Select', pl: 'Zaznacz' },
-  selectAll: { en: 'Select all', pl: 'Zaznacz wszystkie' },
   selectedCount: { en: 'Selected: {{count}}', pl: 'Zaznaczono: {{count}}' },
   approvedCount: { en: 'Approved: {{count}}', pl: 'Przyjęto: {{count}}' },
   approvedChild: { en: 'Approved: {{name}}', pl: 'Przyjęto: {{name}}' },

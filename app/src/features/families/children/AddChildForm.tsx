@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { Button, IconButton } from '../../../ui/Button';
 import { SwitchField } from '../../../ui/form/ChoiceFields';
@@ -25,6 +26,7 @@ interface AddChildFormProps {
 
 export function AddChildForm({ primaryGuardian, groupId }: AddChildFormProps): ReactElement {
   const t = useFamiliesMessages();
+  const common = useCommonMessages();
   const guardiansText = useGuardiansMessages();
   const write = useApiWrite();
   const { replaceScreen } = useScreenNavigation();
@@ -47,7 +49,7 @@ export function AddChildForm({ primaryGuardian, groupId }: AddChildFormProps): R
   return (
     <FormScreen title={t('addChild')} form={form}>
       <ChildFields form={form}>
-        <GroupSelectField form={form} name="groupId" label={t('group')} isOptional />
+        <GroupSelectField form={form} name="groupId" label={common('group')} isOptional />
         {selectedGroupId ? (
           <SwitchField
             form={form}

@@ -26,7 +26,7 @@ export function ChildActions({ child }: { child: ChildProfile }): ReactElement {
     const isConfirmed = await requestConfirmation({
       title: t('archiveChildTitle', { name }),
       message: t('archiveChildMessage'),
-      confirmLabel: t('archive'),
+      confirmLabel: common('archive'),
     });
     if (isConfirmed) {
       await write('archiveChild', { childId });
@@ -36,7 +36,7 @@ export function ChildActions({ child }: { child: ChildProfile }): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('deleteChildTitle', { name }),
-      message: t('deleteChildMessage'),
+      message: common('irreversibleWarning'),
       confirmLabel: common('delete'),
       isDestructive: true,
     });
@@ -53,7 +53,7 @@ export function ChildActions({ child }: { child: ChildProfile }): ReactElement {
         <ActionMenu
           title={name}
           actions={[
-            isArchivable && { label: t('archive'), icon: Archive, onPress: confirmArchiving },
+            isArchivable && { label: common('archive'), icon: Archive, onPress: confirmArchiving },
             child.isDeletable && {
               label: common('delete'),
               icon: Trash,

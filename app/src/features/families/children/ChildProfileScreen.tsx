@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { useScreenParams } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
@@ -42,7 +43,7 @@ function ChildNotices({ child }: { child: ChildProfile }): ReactElement {
 }
 
 export function ChildProfileScreen(): ReactElement {
-  const t = useFamiliesMessages();
+  const common = useCommonMessages();
   const { formatDate } = useFormatters();
   const getAgeText = useAgeText(useSchoolTime().date);
   const { childId } = useScreenParams<'ChildProfile'>();
@@ -52,7 +53,7 @@ export function ChildProfileScreen(): ReactElement {
   useMarkSubjectSeen(childId);
   return (
     <Screen
-      title={child?.name ?? t('child')}
+      title={child?.name ?? common('child')}
       subtitle={child?.birthDate && joinDetails(getAgeText(child.birthDate), formatDate(child.birthDate))}
       actions={child && <ChildActions child={child} />}
     >

@@ -1,6 +1,7 @@
 import Baby from 'lucide-react-native/icons/baby';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { Button } from '../../../ui/Button';
 import { Stack } from '../../../ui/layout/Stack';
@@ -10,6 +11,7 @@ import { useFamiliesMessages } from '../messages';
 
 export function NoChildrenState(): ReactElement {
   const t = useFamiliesMessages();
+  const common = useCommonMessages();
   const { openScreen } = useScreenNavigation();
   const [isAdding, setIsAdding] = useState(false);
   return (
@@ -20,7 +22,7 @@ export function NoChildrenState(): ReactElement {
         message={t('noChildrenMessage')}
         action={{ variant: 'filled', icon: Plus, label: t('addChild'), onPress: () => setIsAdding(true) }}
       />
-      <Button variant="plain" label={t('joinWithCode')} onPress={() => openScreen('Join')} />
+      <Button variant="plain" label={common('joinWithCode')} onPress={() => openScreen('Join')} />
       {isAdding && (
         <AddChildDialog
           onAdded={(childId) => openScreen('Enrol', { childId })}

@@ -1,6 +1,7 @@
 import { FAMILY_FIELDS, FAMILY_HEADINGS, formatGroupChoices, parseGroupChoices } from '@attendance/contract';
 import type { FamilyImportOptions, FamilyImportPreview, GroupChoice } from '@attendance/contract';
 import { useState, type ReactElement } from 'react';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useLanguage } from '../../../i18n/defineMessages';
 import { Notice } from '../../../ui/Notice';
 import { ColumnsSection } from '../../spreadsheets/ColumnsSection';
@@ -30,6 +31,7 @@ export function PreviewContent({
   onChooseFile,
 }: PreviewContentProps): ReactElement {
   const t = usePreviewMessages();
+  const common = useCommonMessages();
   const language = useLanguage();
   const { layout, columnProblem, totals } = preview;
   // The list stays after the required columns are assigned, so that the optional ones can follow.
@@ -59,7 +61,7 @@ export function PreviewContent({
       {columnProblem === null && <TotalsPanel title={t('preview')} totals={totals} />}
       <ProblemSections preview={preview} />
       <RowListSection
-        title={t('groups')}
+        title={common('groups')}
         description={t('groupsHint')}
         items={preview.groups}
         renderRow={(group) => (

@@ -34,7 +34,6 @@ export const usePreviewMessages = defineMessages('importPreview', {
     en: 'Import either Balance, or Amount owed and Credit. Together they would count twice.',
     pl: 'Zaimportuj albo Saldo, albo Zaległość i Nadpłatę. Razem liczyłyby się podwójnie.',
   },
-  groups: { en: 'Groups', pl: 'Grupy' },
   groupsHint: {
     en: 'Choose one to set its price or match it to a group you already have.',
     pl: 'Wybierz grupę, aby ustalić jej cenę albo połączyć ją z istniejącą.',

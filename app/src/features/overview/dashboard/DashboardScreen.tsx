@@ -3,7 +3,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
+import { useCommonMessages } from '../../../i18n/commonMessages';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
+import { useSectionLabel } from '../../../navigation/sectionLabels';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { Columns } from '../../../ui/layout/Columns';
@@ -60,9 +62,10 @@ function NextClassesSection({ classes }: { classes: ClassSummary[] }): ReactElem
 
 function GroupsSection({ groups }: { groups: GroupSummary[] }): ReactElement {
   const t = useDashboardMessages();
+  const common = useCommonMessages();
   const { openScreen } = useScreenNavigation();
   return (
-    <LinkedSection title={t('groups')} linkLabel={t('openGroups')} onOpen={() => openScreen('Groups')}>
+    <LinkedSection title={common('groups')} linkLabel={t('openGroups')} onOpen={() => openScreen('Groups')}>
       <List>
         {groups.map((group) => (
           <GroupRow
@@ -80,7 +83,7 @@ function GroupsSection({ groups }: { groups: GroupSummary[] }): ReactElement {
 }
 
 export function DashboardScreen(): ReactElement {
-  const t = useDashboardMessages();
+  const getSectionLabel = useSectionLabel();
   const previewText = usePreviewMessages();
   const { formatDate } = useFormatters();
   const { openScreen } = useScreenNavigation();
@@ -92,7 +95,7 @@ export function DashboardScreen(): ReactElement {
   );
   return (
     <Screen
-      title={t('title')}
+      title={getSectionLabel('Dashboard')}
       subtitle={capitalizeText(formatDate(today, 'weekdayLong'))}
       width="wide"
       actions={

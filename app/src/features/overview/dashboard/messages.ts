@@ -1,7 +1,6 @@
 import { defineMessages } from '../../../i18n/defineMessages';
 
 export const useDashboardMessages = defineMessages('dashboard', {
-  title: { en: 'Dashboard', pl: 'Pulpit' },
   revenue: { en: 'Revenue this month', pl: 'Przychód w tym miesiącu' },
   attendance: { en: 'Attendance, 30 days', pl: 'Frekwencja z 30 dni' },
   pendingRequests: { en: 'Pending requests', pl: 'Nowe zgłoszenia' },
@@ -57,7 +56,6 @@ export const useDashboardMessages = defineMessages('dashboard', {
   openTimetable: { en: 'Full timetable', pl: 'Cały grafik' },
   planClasses: { en: 'Plan classes', pl: 'Zaplanuj zajęcia' },
   noClasses: { en: 'No classes are planned', pl: 'Nie ma zaplanowanych zajęć' },
-  groups: { en: 'Groups', pl: 'Grupy' },
   openGroups: { en: 'All groups', pl: 'Wszystkie grupy' },
   createGroup: { en: 'Create a group', pl: 'Utwórz grupę' },
   weeklyAttendance: { en: 'Attendance by week', pl: 'Frekwencja tygodniowa' },

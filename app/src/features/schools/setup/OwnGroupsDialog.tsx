@@ -5,7 +5,7 @@ import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useAccount } from '../../../session/useSession';
 import { Button } from '../../../ui/Button';
 import { CheckRow } from '../../../ui/controls/CheckRow';
-import { toggleItem } from '../../../ui/form/SelectField';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { List } from '../../../ui/list/List';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { QueryView } from '../../../ui/state/QueryView';

@@ -7,7 +7,7 @@ import { useLanguage } from '../../../i18n/defineMessages';
 import { capitalizeText, joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { Button } from '../../../ui/Button';
 import { CheckRow } from '../../../ui/controls/CheckRow';
-import { toggleItem } from '../../../ui/form/SelectField';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { List } from '../../../ui/list/List';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { EmptyState } from '../../../ui/state/EmptyState';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
 import { Chip } from '../../../ui/controls/Chips';
+import { toggleItem } from '../../../ui/controls/toggleItem';
 import { FieldFrame, type FieldProps } from '../../../ui/form/FieldFrame';
-import { toggleItem } from '../../../ui/form/SelectField';
 import { Row } from '../../../ui/layout/Stack';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
