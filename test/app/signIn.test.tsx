@@ -44,6 +44,15 @@ test('a link that the running app receives opens after sign-in', async () => {
   await waitFor(() => expect(getScreenName()).toBe('Profile'));
 });
 
+test('a sign-in link that leads to a join code still asks before joining', async () => {
+  await renderApp('visitor', `/sign-in?next=/join/${backend.pathValues.joinCode}`);
+
+  signInWithReturnKey();
+
+  await screen.findByText('Use another account');
+  expect(screen.getByRole('button', { name: 'Join' })).toBeTruthy();
+});
+
 test('a link with a malformed escape sequence starts the app at the welcome screen', async () => {
   const { getScreenName } = await renderApp('visitor', '/join/%E0%A4%A');
 

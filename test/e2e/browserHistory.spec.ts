@@ -1,5 +1,5 @@
 import { SchoolFixture } from '../../dev/fixtures/SchoolFixture';
-import { getScreen, openSection, pressButton } from './support/actions';
+import { fillFields, getDialog, getScreen, openSection, pressButton } from './support/actions';
 import { expect, LAPTOP, test } from './support/fixtures';
 
 test('Back retraces the sections opened from the sidebar', async ({ school, openDevice }) => {
@@ -14,6 +14,18 @@ test('Back retraces the sections opened from the sidebar', async ({ school, open
     await page.goBack();
     await expect(heading).toHaveText(section);
   }
+});
+
+test('Back keeps what was typed in a dialog', async ({ school, openDevice }) => {
+  const page = await openDevice(school.admin, LAPTOP);
+  await openSection(page, 'Locations');
+  await pressButton(page, 'Add location');
+  await fillFields(getDialog(page), { Name: 'Wola' });
+
+  await page.goBack();
+  await pressButton(getDialog(page), 'Keep editing');
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Wola');
 });
 
 test('Back in the wizard opens the previous step, which survives a reload', async ({

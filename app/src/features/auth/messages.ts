@@ -19,7 +19,7 @@ export const useAuthMessages = defineMessages('auth', {
   newPassword: { en: 'New password', pl: 'Nowe hasło' },
   passwordHint: { en: 'At least 8 characters', pl: 'Co najmniej 8 znaków' },
   fullName: { en: 'Full name', pl: 'Imię i nazwisko' },
-  signInUnavailable: { en: "Can't sign in, try again", pl: 'Nie można się zalogować, spróbuj ponownie' },
+  signInUnavailable: { en: "Can't sign in, try again", pl: 'Nie udało się zalogować, spróbuj ponownie' },
   noAccount: { en: 'New here?', pl: 'Nie masz konta?' },
   hasAccount: { en: 'Have an account?', pl: 'Masz już konto?' },
   register: { en: 'Register', pl: 'Załóż konto' },

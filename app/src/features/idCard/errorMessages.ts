@@ -3,7 +3,7 @@ import type { Message } from '../../i18n/defineMessages';
 
 export const idCardErrorMessages: Record<keyof typeof idCardErrors, Message> = {
   id_code_unrecognised: { en: 'This code is not an ID card', pl: 'Ten kod nie jest legitymacją' },
-  id_code_altered: { en: 'This code has been altered', pl: 'Ten kod został przerobiony' },
+  id_code_altered: { en: 'This code has been altered', pl: 'Ten kod został zmieniony' },
   id_code_revoked: {
     en: 'This code is from before a password change. Ask the person to open their card while online.',
     pl: 'To kod sprzed zmiany hasła. Poproś o otwarcie legitymacji z włączonym internetem.',
