@@ -1,10 +1,18 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { restorePendingPath } from './navigation/pendingPath';
+import { preloadSignedInNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/platform';
 import { restorePreferences } from './preferences';
 import { createServices, type Services } from './services';
 import { loadFonts } from './ui/theme/fonts';
+
+async function restoreSession(session: Services['session']): Promise<void> {
+  await session.restore();
+  if (session.store.getState().account) {
+    await preloadSignedInNavigator();
+  }
+}
 
 /** Never rejects: the app starts with defaults if storage or a font is unavailable. */
 export async function restoreAppState({ platform, clock, session }: Services): Promise<void> {
@@ -13,7 +21,7 @@ export async function restoreAppState({ platform, clock, session }: Services): P
     restorePreferences(platform),
     restorePendingPath(platform),
     clock.restore(),
-    session.restore(),
+    restoreSession(session),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS, type ApiArgs, type ApiResult, type Page, type RouteName } from '@attendance/contract';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../services';
 import { useCaller } from '../session/useSession';
@@ -49,6 +49,13 @@ export function useApiQuery<Name extends RouteName>(
     refetchInterval: options.refetchIntervalMs,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
+}
+
+/** Starts the request of a section that mounts only after the screen's own data has loaded. */
+export function usePrefetchApiQuery<Name extends RouteName>(name: Name, args: ApiArgs<Name>): void {
+  const { callApi } = useServices();
+  const caller = useCaller();
+  usePrefetchQuery(defineApiQuery(callApi, [name, args, caller]));
 }
 
 type PagedRouteName = {

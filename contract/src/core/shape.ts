@@ -12,27 +12,39 @@ export interface Page<Item> {
   nextOffset: number | null;
 }
 
+/** Defers building a response schema, which the app never needs and would pay for at every start. */
+class LazyShape<Value> implements Shape<Value> {
+  readonly __outputType!: Value;
+  readonly buildSchema: () => Schema;
+
+  constructor(buildSchema: () => Schema) {
+    this.buildSchema = buildSchema;
+  }
+}
+
 export function toYupSchema(source: Shape<unknown>): Schema {
-  return source as Schema;
+  return source instanceof LazyShape ? source.buildSchema() : (source as Schema);
 }
 
 function createObjectShape<Fields extends Record<string, Shape<unknown>>>(
   fields: Fields,
 ): Shape<{ [Key in keyof Fields]: Infer<Fields[Key]> }> {
-  const entries = Object.entries(fields).map(([key, value]) => [key, toYupSchema(value)] as const);
-  return toYupSchema(object(Object.fromEntries(entries)).defined());
+  return new LazyShape(() => {
+    const entries = Object.entries(fields).map(([key, value]) => [key, toYupSchema(value)] as const);
+    return object(Object.fromEntries(entries)).defined();
+  });
 }
 
 function createArrayShape<Item>(item: Shape<Item>): Shape<Item[]> {
-  return array(toYupSchema(item)).defined();
+  return new LazyShape(() => array(toYupSchema(item)).defined());
 }
 
 function createNullableShape<Value>(source: Shape<Value>): Shape<Value | null> {
-  return toYupSchema(source).nullable();
+  return new LazyShape(() => toYupSchema(source).nullable());
 }
 
 function createEnumShape<const Value extends string>(values: readonly Value[]): Shape<Value> {
-  return string().oneOf(values).defined();
+  return new LazyShape(() => string().oneOf(values).defined());
 }
 
 const stringShape: Shape<string> = string().defined();

@@ -1,4 +1,4 @@
-import { object, type Schema, type TestContext } from 'yup';
+import { object, type Schema, type TestContext, type ValidationError } from 'yup';
 import { isValidDate } from '../core/dates';
 import { field, UUID_PATTERN } from '../core/field';
 import { defineRoute } from '../core/route';
@@ -67,14 +67,25 @@ function findInvalidProperty({
   return Object.entries(validity).find(([, isValid]) => !isValid)?.[0];
 }
 
-// One test per mark: validating each property separately costs more than storing the mark.
-const markInput: Schema<Mark> = toYupSchema(markShape)
-  .required(createIssue('required'))
+function validateMarks(
+  marks: (Partial<Mark> | null)[],
+  { path, createError }: TestContext,
+): true | ValidationError {
+  for (const [index, mark] of marks.entries()) {
+    const property = findInvalidProperty(mark ?? {});
+    if (property) {
+      return createError({ path: `${path}[${index}].${property}`, message: createIssue('invalid') });
+    }
+  }
+  return true;
+}
+
+// One test for the whole list: yup's validation of each property costs more than storing the marks.
+const marksInput: Schema<Mark[]> = toYupSchema(
+  field.list(toYupSchema(markShape), 1, ATTENDANCE_LIMITS.marksPerBatch),
+)
   .clone({ strict: true, recursive: false })
-  .test('mark', (mark: Partial<Mark>, { path, createError }: TestContext) => {
-    const property = findInvalidProperty(mark);
-    return !property || createError({ path: `${path}.${property}`, message: createIssue('invalid') });
-  });
+  .test('marks', validateMarks);
 
 const rosterEntryShape = shape.object({
   childId: shape.id,
@@ -163,7 +174,7 @@ export const attendanceRoutes = {
     path: '/api/attendance/mark_attendance_bulk',
     summary: 'Save a batch of marks and answer for each; a repeated batchId gets the first answer',
     access: ['teacher', 'admin'],
-    input: object({ batchId: field.id, marks: field.list(markInput, 1, ATTENDANCE_LIMITS.marksPerBatch) }),
+    input: object({ batchId: field.id, marks: marksInput }),
     output: shape.object({ outcomes: shape.array(markOutcomeShape) }),
     isAllowedAfterTrial: true,
     isRepeatable: true,

@@ -3,7 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Contact from 'lucide-react-native/icons/contact';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
-import { useApiQuery } from '../../api/useApiQuery';
+import { useApiQuery, usePrefetchApiQuery } from '../../api/useApiQuery';
 import { useApiWrite } from '../../api/useApiWrite';
 import { useScreenNavigation, useScreenParams } from '../../navigation/useScreenNavigation';
 import { Columns } from '../../ui/layout/Columns';
@@ -64,6 +64,8 @@ export function GroupDetailScreen(): ReactElement {
   const t = useGroupsMessages();
   const { groupId } = useScreenParams<'GroupDetail'>();
   const query = useApiQuery('getGroup', { groupId });
+  usePrefetchApiQuery('listGroupSeries', { groupId });
+  usePrefetchApiQuery('listEnrolmentRequests', { filter: 'open', groupId });
   const group = getVisibleData(query);
   return (
     <Screen

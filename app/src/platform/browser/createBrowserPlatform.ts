@@ -45,7 +45,13 @@ export function createBrowserPlatform(serverUrl: string): Platform {
     webUrl: window.location.origin,
     linkPrefixes: [window.location.origin],
     deviceName: getDeviceName(),
-    locale: { languageTags: navigator.languages, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+    locale: {
+      languageTags: navigator.languages,
+      // A getter, because creating the first DateTimeFormat would delay every start.
+      get timeZone(): string {
+        return Intl.DateTimeFormat().resolvedOptions().timeZone;
+      },
+    },
     storage: indexedDbStorage,
     requestPersistentStorage: async () => navigator.storage.persist(),
     sessionChannel: createSessionChannel(),

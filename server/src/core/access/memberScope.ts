@@ -1,5 +1,5 @@
 import { HEADERS, type Role } from '@attendance/contract';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { ensurePreviewAudited } from '../audit';
 import type { Database } from '../db/database';
 import { ApiError, requireFound } from '../errors';
@@ -8,6 +8,8 @@ import type { Services } from '../services';
 import { toLocalDate } from '../timeZone';
 import { createUnauthenticatedError, type Credentials } from './credentials';
 import type { SchoolScope } from './schoolScope';
+
+const COMMIT = CompiledQuery.raw('commit');
 
 export interface Member {
   /** The membership id. `groups.teacherId` and `attendance.markedBy` refer to it. */
@@ -109,7 +111,7 @@ export function runAsMember<Result>(
         today: toLocalDate(now, school.timeZone),
         settings,
       });
-      await sql`commit`.execute(db);
+      await db.executeQuery(COMMIT);
       if (previewGuardianId) {
         await ensurePreviewAudited(
           db,

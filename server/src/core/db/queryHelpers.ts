@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from '
 import type { Enrolments } from './schema.generated';
 
 // The extra row shows whether another page follows.
-const FETCHED_ROW_COUNT = sql.lit(LIMITS.pageSize + 1);
+export const FETCHED_ROW_COUNT = sql.lit(LIMITS.pageSize + 1);
 
 /** Unlike `in`, this accepts an empty list and keeps one prepared statement for every list size. */
 export function isAnyId(column: string, ids: readonly string[]): RawBuilder<boolean> {
@@ -21,7 +21,8 @@ export function selectActiveEnrolments(today: string): RawBuilder<Selectable<Enr
   return sql<Selectable<Enrolments>>`active_enrolments(${today}::date)`;
 }
 
-function toPage<Row>(rows: Row[], offset: number): Page<Row> {
+/** `rows` are up to FETCHED_ROW_COUNT rows from `offset`. */
+export function toPage<Row>(rows: Row[], offset: number): Page<Row> {
   return {
     items: rows.slice(0, LIMITS.pageSize),
     nextOffset: rows.length > LIMITS.pageSize ? offset + LIMITS.pageSize : null,

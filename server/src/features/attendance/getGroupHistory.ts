@@ -21,7 +21,9 @@ interface HistoryRow extends Counts {
     childId: string;
     name: string;
     isGuest: boolean;
-    statuses: (AttendanceStatus | null)[];
+    /** With `statuses`, the child's records on the page. Column numbers start at 1. */
+    columnNumbers: number[];
+    statuses: AttendanceStatus[];
   })[];
 }
 
@@ -60,20 +62,20 @@ const queryHistory = definePrecompiledQuery(
     ), roster_children as (
       select child_id, bool_and(is_guest) as is_guest
       from class_rosters where class_id = any(array(select id from page)) group by child_id
-    ), grid_rows as materialized (
-      select child_id, (select name from children where id = child_id), is_guest is true as is_guest,
+    ), grid_cells as materialized (
+      select child_id, is_guest is true as is_guest,
         coalesce(attended_count, 0) as attended_count, coalesce(marked_count, 0) as marked_count,
-        array(
-          select statuses[array_position(column_numbers, generate_subscripts(ids, 1))] from page_ids
-        ) as statuses
+        coalesce(column_numbers, '{}') as column_numbers, coalesce(statuses, '{}') as statuses
       from roster_children full join child_records using (child_id)
       where is_guest is not null or column_numbers is not null
+    ), grid_rows as materialized (
+      select *, (select name from children where id = child_id) from grid_cells
     )
-    select ${COUNTS},
+    select coalesce(sum(attended_count), 0) as attended_count, coalesce(sum(marked_count), 0) as marked_count,
       (select count(*) from held_classes) as held_class_count,
       (select coalesce(json_agg(c order by starts_at, id), '[]') from grid_columns c) as classes,
       (select coalesce(json_agg(r order by is_guest, name, r.child_id), '[]') from grid_rows r) as participants
-    from records`.compile(db),
+    from child_records`.compile(db),
 );
 
 /** The participants are those on a roster of the page's classes, or with a record in one of them. */
@@ -88,6 +90,9 @@ export async function getGroupHistory(
     percent: addPercent(history).percent,
     hasEarlierClasses: history.heldClassCount > offset + classCount,
     classes: history.classes.map(addPercent),
-    participants: history.participants.map(addPercent),
+    participants: history.participants.map(({ columnNumbers, statuses, ...participant }) => ({
+      ...addPercent(participant),
+      statuses: history.classes.map((_class, index) => statuses[columnNumbers.indexOf(index + 1)] ?? null),
+    })),
   };
 }

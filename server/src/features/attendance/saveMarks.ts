@@ -6,7 +6,7 @@ import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
 import { requireFound } from '../../core/errors';
 import { defineSweep } from '../../core/jobs/job';
 import { applyMarksToMakeups, type StoredMark } from '../makeups';
-import { buildChangeSignal, publishChange } from '../notifications';
+import { buildNotifyCall, publishChange, serializeChange } from '../notifications';
 
 const BATCH_RETENTION_MS = 180 * DAY_MS;
 
@@ -41,14 +41,16 @@ export async function lockMarkedClasses(scope: MemberScope, marks: Mark[]): Prom
   return classes.map(({ id }) => id);
 }
 
-/** Checks, stores and announces a batch in one statement. Returns undefined when `batchId` is already stored. */
-async function insertBatch(
-  scope: MemberScope,
-  { batchId, marks }: Batch,
-  classIds: string[],
-): Promise<InsertedBatch | undefined> {
-  const { db, member, now, today } = scope;
-  const { rows } = await sql<InsertedBatch>`
+/** Checks, stores and announces a batch in one statement. Returns no row when `batchId` is already stored. */
+const insertBatch = definePrecompiledQuery(
+  (
+    { db, member, now, today },
+    batchId: string,
+    marksJson: string,
+    classIds: string[],
+    changePayload: string,
+  ) =>
+    sql<InsertedBatch>`
     with roster as materialized (
       select * from class_rosters where ${isAnyClassId('classId', classIds)}
     ), checked_marks as (
@@ -62,7 +64,7 @@ async function insertBatch(
           when r.child_id is null then 'not_on_roster'
           else 'accepted'
         end as outcome
-      from rows from (json_to_recordset(${JSON.stringify(marks)}) as (
+      from rows from (json_to_recordset(${marksJson}) as (
         "classId" uuid, "childId" uuid, status attendance_status, "markedAt" timestamptz, "isAllPresent" boolean
       )) with ordinality m
       left join classes c on c.id = m."classId" and ${isAnyClassId('c.id', classIds)}
@@ -87,15 +89,14 @@ async function insertBatch(
         where excluded.marked_at >= attendance.marked_at
       returning class_id, child_id, status, reported_at
     )
-    select outcomes, ${buildChangeSignal(scope, 'attendance', { classIds })}, (
+    select outcomes, ${buildNotifyCall(changePayload)}, (
       select json_agg(s) from stored_marks s
       where (class_id, child_id) in (select class_id, child_id from roster where is_guest)
         or reported_at is not null and (status = 'present' or (
           select is_cancelled_by_presence from makeups where missed_class_id = s.class_id and child_id = s.child_id))
     ) as makeup_marks
-    from new_batch`.execute(db);
-  return rows[0];
-}
+    from new_batch`.compile(db),
+);
 
 async function getStoredOutcomes({ db, member }: MemberScope, batchId: string): Promise<MarkOutcome[]> {
   const { outcomes } = await db
@@ -111,12 +112,13 @@ async function getStoredOutcomes({ db, member }: MemberScope, batchId: string): 
 /** `classIds` are the locked classes that the member can access. Returns one outcome per mark. */
 export async function saveMarks(
   scope: MemberScope,
-  batch: Batch,
+  { batchId, marks }: Batch,
   classIds: string[],
 ): Promise<MarkOutcome[]> {
-  const insertedBatch = await insertBatch(scope, batch, classIds);
+  const changePayload = serializeChange(scope, 'attendance', { classIds });
+  const [insertedBatch] = await insertBatch(scope, batchId, JSON.stringify(marks), classIds, changePayload);
   if (!insertedBatch) {
-    return getStoredOutcomes(scope, batch.batchId);
+    return getStoredOutcomes(scope, batchId);
   }
   const { outcomes, makeupMarks } = insertedBatch;
   const unbookedClassIds = makeupMarks ? await applyMarksToMakeups(scope, makeupMarks) : [];

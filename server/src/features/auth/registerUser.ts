@@ -16,7 +16,7 @@ export async function registerUser(
   { unscopedDb, clock }: Services,
   { email, displayName, password, language }: Registration,
 ): Promise<VerifiedPassword> {
-  assertUncommonPassword(password, 'password');
+  await assertUncommonPassword(password, 'password');
   const passwordHash = await hashPassword(password);
   const createdUserId = await unscopedDb.transaction().execute(async (db) => {
     const user = await db

@@ -13,7 +13,7 @@ export async function replacePassword(
   unscopedDb: Database,
   { userId, newPassword, retainedSessionId }: PasswordReplacement,
 ): Promise<void> {
-  assertUncommonPassword(newPassword, 'newPassword');
+  await assertUncommonPassword(newPassword, 'newPassword');
   await storePasswordHash(unscopedDb, userId, await hashPassword(newPassword));
   await unscopedDb
     .updateTable('users')

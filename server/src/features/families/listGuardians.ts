@@ -40,10 +40,8 @@ function matchesGuardianOrChild(search: string): RawBuilder<boolean> {
 
 function matchesFamilyMember(search: string): RawBuilder<boolean> {
   return sql`(${matchesGuardianOrChild(search)} or guardians.id in (
-    select children.primary_guardian_id from guardians
-    join child_guardians on child_guardians.guardian_id = guardians.id
-    join children on children.id = child_guardians.child_id
-    where ${matchesGuardianSearch(search)}
+    select (select primary_guardian_id from children where id = child_guardians.child_id) from child_guardians
+    where guardian_id = any(array(select id from guardians where ${matchesGuardianSearch(search)}))
   ))`;
 }
 

@@ -1,6 +1,6 @@
 import { FAMILY_COLUMNS, FAMILY_HEADINGS } from '@attendance/contract';
 import type { FamilyColumn, FileContent, Language } from '@attendance/contract';
-import writeXlsxFile, { type Row } from 'write-excel-file/node';
+import type { Row } from 'write-excel-file/node';
 import { WORKBOOK_CONTENT_TYPE } from '../spreadsheets';
 
 const TEXTS = {
@@ -77,6 +77,7 @@ export async function buildTemplate(language: Language): Promise<FileContent> {
     FAMILY_HEADINGS[column][language],
     COLUMN_HINTS[column][language],
   ]);
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
   const workbook = writeXlsxFile([
     {
       sheet: dataSheet,

@@ -19,7 +19,9 @@ export function listMembers(
     .select((eb) => ['userId', eb.fn.max('role').as('highestRole')])
     .where('endedAt', 'is', null)
     .$if(role !== null, (query) => query.where('role', '=', role))
-    .groupBy('userId');
+    .groupBy('userId')
+    // Looking the users up in index order is faster.
+    .orderBy('userId');
   const query = db
     .selectFrom(memberQuery.as('members'))
     .innerJoin('users', 'users.id', 'members.userId')

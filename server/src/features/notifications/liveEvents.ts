@@ -33,29 +33,30 @@ export type LiveEvent =
   /** Sent by database triggers. `id` is a session id or a membership id. */
   | { type: 'accessEnded'; id: string };
 
-function buildNotifyCall(event: LiveEvent): RawBuilder<void> {
-  return sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(event)})`;
+/** Selecting this expression in another statement saves a round trip. */
+export function buildNotifyCall(payload: string): RawBuilder<void> {
+  return sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${payload})`;
 }
 
 /** Sends `event` to every server process when the transaction of `db` commits. */
 export async function publishLiveEvent(db: Database, event: LiveEvent): Promise<void> {
-  await sql`select ${buildNotifyCall(event)}`.execute(db);
+  await sql`select ${buildNotifyCall(JSON.stringify(event))}`.execute(db);
 }
 
-/** The SQL expression behind `publishChange`. Selecting it in another statement saves a round trip. */
-export function buildChangeSignal(
+/** The payload that `publishChange` sends. */
+export function serializeChange(
   { school, today }: SchoolScope,
   topic: ChangeTopic,
   audience?: ChangeAudience,
-): RawBuilder<void> {
+): string {
   const idCount = Object.values(audience ?? {}).flat().length;
-  return buildNotifyCall({
+  return JSON.stringify({
     type: 'change',
     schoolId: school.id,
     today,
     topic,
     audience: idCount <= MAX_AUDIENCE_ID_COUNT ? audience : undefined,
-  });
+  } satisfies ChangeEvent);
 }
 
 /**
@@ -67,5 +68,5 @@ export async function publishChange(
   topic: ChangeTopic,
   audience?: ChangeAudience,
 ): Promise<void> {
-  await sql`select ${buildChangeSignal(scope, topic, audience)}`.execute(scope.db);
+  await sql`select ${buildNotifyCall(serializeChange(scope, topic, audience))}`.execute(scope.db);
 }

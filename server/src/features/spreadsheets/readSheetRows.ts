@@ -23,7 +23,7 @@ export async function readSheetRows(
     case SIGNATURES.pdf:
       throw new ApiError('table_pdf', 'The file is a PDF document');
   }
-  const encoding = options.encoding ?? detectEncoding(bytes);
+  const encoding = options.encoding ?? (await detectEncoding(bytes));
   const text = encoding ? decodeText(bytes, encoding) : '';
   if (!encoding || MARKUP_PATTERN.test(text)) {
     throw new ApiError('table_unsupported_format', 'The file must be an .xlsx workbook or CSV text');

@@ -1,10 +1,11 @@
 import { addMonths, BILLING_MONTH_RANGE, calculateDiscountedPrice, getMonth } from '@attendance/contract';
 import type { ChargeTotals, MonthlyBillingInput, MonthlyBillingPreview } from '@attendance/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
 import { lockSchool } from '../../core/db/lockSchool';
-import { fetchPage } from '../../core/db/queryHelpers';
+import { FETCHED_ROW_COUNT, toPage } from '../../core/db/queryHelpers';
 import type { DB } from '../../core/db/schema.generated';
 import { ApiError } from '../../core/errors';
 import { calculateDueDate, issueMonthlyCharges, runWithHashJoins } from '../billing';
@@ -65,13 +66,10 @@ function selectBillableEnrolments(
   return groupId ? query.where('enrolments.groupId', '=', groupId) : query;
 }
 
-async function sumPlannedCharges(scope: SchoolScope, input: MonthlyBillingInput): Promise<ChargeTotals> {
-  const priceColumns = ['listPrice', 'discountPercent', 'discountAmount'] as const;
-  const prices = await scope.db
-    .selectFrom(selectBillableEnrolments(scope, input).as('billable'))
-    .select([...priceColumns, sql<number>`count(*)`.as('chargeCount')])
-    .groupBy(priceColumns)
-    .execute();
+const PRICE_COLUMNS = ['listPrice', 'discountPercent', 'discountAmount'] as const;
+type PriceCount = Pick<BillableEnrolment, (typeof PRICE_COLUMNS)[number]> & { chargeCount: number };
+
+function sumPlannedCharges(prices: PriceCount[]): ChargeTotals {
   const totals = { chargeCount: 0, totalAmount: 0 };
   for (const price of prices) {
     totals.chargeCount += price.chargeCount;
@@ -86,17 +84,29 @@ export async function previewMonthlyBilling(
 ): Promise<MonthlyBillingPreview> {
   const { month, groupId, offset } = input;
   const query = scope.db
-    .selectFrom(selectBillableEnrolments(scope, input).as('billable'))
-    .innerJoin('children', 'children.id', 'billable.childId')
-    .selectAll('billable')
-    .select('children.name as childName')
-    .orderBy('groupName')
-    .orderBy('childName')
-    .orderBy('enrolmentId');
-  const { page, totals } = await runWithHashJoins(scope, async () => ({
-    page: await fetchPage(query, offset),
-    totals: await sumPlannedCharges(scope, input),
-  }));
+    .with('billable', () => selectBillableEnrolments(scope, input))
+    .selectNoFrom((eb) => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('billable')
+          .innerJoin('children', 'children.id', 'billable.childId')
+          .selectAll('billable')
+          .select('children.name as childName')
+          .orderBy('groupName')
+          .orderBy('childName')
+          .orderBy('enrolmentId')
+          .limit(FETCHED_ROW_COUNT)
+          .offset(offset),
+      ).as('rows'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('billable')
+          .select([...PRICE_COLUMNS, sql<number>`count(*)`.as('chargeCount')])
+          .groupBy(PRICE_COLUMNS),
+      ).as('prices'),
+    ]);
+  const { rows, prices } = await runWithHashJoins(scope, () => query.executeTakeFirstOrThrow());
+  const page = toPage(rows, offset);
   const chargeCount = sql<number>`(
     select count(*) from charges
     where listed_month = ${`${month}-01`} and kind = 'monthly' and not is_cancelled_by_withdrawal
@@ -106,7 +116,7 @@ export async function previewMonthlyBilling(
     .select(['dueDay', chargeCount.as('existingChargeCount')])
     .executeTakeFirstOrThrow();
   return {
-    ...totals,
+    ...sumPlannedCharges(prices),
     items: page.items.map((item) => ({ ...item, amount: calculateDiscountedPrice(item.listPrice, item) })),
     nextOffset: page.nextOffset,
     dueDate: calculateDueDate(month, dueDay, scope.today),

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useApiQuery } from '../../../api/useApiQuery';
+import { useApiQuery, usePrefetchApiQuery } from '../../../api/useApiQuery';
 import { useApiWrite } from '../../../api/useApiWrite';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { Section } from '../../../ui/layout/Section';
@@ -25,6 +25,7 @@ export function FamilyDetail({ guardianId }: { guardianId: string }): ReactEleme
   const write = useApiWrite();
   const { openScreen } = useScreenNavigation();
   const query = useApiQuery('getFamily', { guardianId });
+  usePrefetchApiQuery('getGuardianBilling', { guardianId });
   const restoreAction = {
     label: familiesText('restore'),
     onPress: () => write('restoreFamily', { guardianId }),

@@ -1,5 +1,5 @@
 import type { Home } from '@attendance/contract';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
 import { useSectionLabel } from '../../../navigation/sectionLabels';
@@ -26,6 +26,8 @@ function HomeContent({ home }: { home: Home }): ReactElement {
   const t = useHomeMessages();
   const { openScreen } = useScreenNavigation();
   const { isWide } = useLayout();
+  // On a phone these sections start below the fold, so the first paint does not wait for them.
+  const showsLowerSections = useDeferredValue(true, isWide);
   const { balance, makeups, posts } = home;
   const newsSection = posts.length > 0 && (
     <LinkedSection title={t('news')} linkLabel={t('openNews')} onOpen={() => openScreen('News')}>
@@ -49,20 +51,22 @@ function HomeContent({ home }: { home: Home }): ReactElement {
   return (
     <Columns minColumnWidth={isWide ? 300 : size.column} gap="xl">
       <HomeClasses home={home}>{!isWide && <HomeBalance balance={balance} />}</HomeClasses>
-      <Stack gap="xl">
-        {isWide && <HomeBalance balance={balance} />}
-        {makeups.length > 0 && (
-          <Section title={t('makeups')}>
-            <List>
-              {makeups.map((makeup) => (
-                <MakeupRow key={makeup.id} makeup={makeup} showsChildName />
-              ))}
-            </List>
-          </Section>
-        )}
-        <HomeEnrolment home={home} />
-        {newsSection}
-      </Stack>
+      {showsLowerSections && (
+        <Stack gap="xl">
+          {isWide && <HomeBalance balance={balance} />}
+          {makeups.length > 0 && (
+            <Section title={t('makeups')}>
+              <List>
+                {makeups.map((makeup) => (
+                  <MakeupRow key={makeup.id} makeup={makeup} showsChildName />
+                ))}
+              </List>
+            </Section>
+          )}
+          <HomeEnrolment home={home} />
+          {newsSection}
+        </Stack>
+      )}
     </Columns>
   );
 }

@@ -1,7 +1,9 @@
 import type { ArrearsPage } from '@attendance/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { MemberScope } from '../../../core/access/memberScope';
 import type { SchoolScope } from '../../../core/access/schoolScope';
-import { fetchPage, matchesSearch } from '../../../core/db/queryHelpers';
+import { definePrecompiledQuery } from '../../../core/db/precompiledQuery';
+import { FETCHED_ROW_COUNT, fetchPage, matchesSearch, toPage } from '../../../core/db/queryHelpers';
 import type { DB } from '../../../core/db/schema.generated';
 import { isOverdueCharge, unpaidAmount } from '../ledger/expressions';
 
@@ -10,6 +12,8 @@ interface ArrearsRow {
   amount: number;
   firstDueDate: string;
 }
+
+type ArrearsListRow = ArrearsPage['items'][number] & Pick<ArrearsPage, 'totalAmount' | 'familyCount'>;
 
 /** Null for a guardian whose access has ended. */
 export const reminderAddress = sql<
@@ -32,11 +36,8 @@ export function selectFamilyArrears({
     .groupBy('guardianId');
 }
 
-export async function listArrears(
-  scope: SchoolScope,
-  { search, offset }: { search: string | null; offset: number },
-): Promise<ArrearsPage> {
-  let query = scope.db
+function selectArrearsList(scope: SchoolScope): SelectQueryBuilder<DB, 'guardians', ArrearsListRow> {
+  return scope.db
     .selectFrom(selectFamilyArrears(scope).as('arrears'))
     .innerJoin('guardians', 'guardians.id', 'arrears.guardianId')
     .select([
@@ -60,11 +61,24 @@ export async function listArrears(
     .orderBy('arrears.amount', 'desc')
     .orderBy('guardians.name')
     .orderBy('guardians.id');
-  if (search) {
-    query = query.where(sql<boolean>`${matchesSearch('guardians.searchText', search)} or guardians.id in (
-      select primary_guardian_id from children where ${matchesSearch('children.searchText', search)})`);
-  }
-  const page = await fetchPage(query, offset);
+}
+
+function matchesFamilySearch(search: string): RawBuilder<boolean> {
+  return sql<boolean>`${matchesSearch('guardians.searchText', search)} or guardians.id in (
+      select primary_guardian_id from children where ${matchesSearch('children.searchText', search)})`;
+}
+
+const queryArrearsPage = definePrecompiledQuery((scope, offset: number) =>
+  selectArrearsList(scope).limit(FETCHED_ROW_COUNT).offset(offset).compile(),
+);
+
+export async function listArrears(
+  scope: MemberScope,
+  { search, offset }: { search: string | null; offset: number },
+): Promise<ArrearsPage> {
+  const page = search
+    ? await fetchPage(selectArrearsList(scope).where(matchesFamilySearch(search)), offset)
+    : toPage(await queryArrearsPage(scope, offset), offset);
   const { totalAmount = 0, familyCount = 0 } = page.items[0] ?? {};
   return { ...page, totalAmount, familyCount };
 }

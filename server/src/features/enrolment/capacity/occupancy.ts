@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { ApiError, requireFound } from '../../../core/errors';
+import { selectEnrolledCount } from '../../groups';
 import { isPendingContinuation } from '../requests/expressions';
 
 export interface GroupOccupancy {
@@ -30,7 +31,7 @@ export async function loadOccupancies(
 ): Promise<OccupancyByGroupId> {
   const { rows } = await sql<GroupOccupancy>`
     select groups.id, groups.name, ${isOpenGroup(today)} as is_open, requests.*,
-      capacity - (select count(*) from active_enrolments(${today}) where group_id = groups.id) as free_count
+      capacity - ${selectEnrolledCount(today)} as free_count
     from groups, lateral (
       select count(*) filter (where status = 'pending') as pending_count,
         count(*) filter (where ${isPendingContinuation}) as continuing_count,

@@ -1,6 +1,5 @@
 import type { TableEncoding } from '@attendance/contract';
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 
 const ENCODINGS_BY_DETECTOR_NAME: Record<string, TableEncoding> = {
   ascii: 'UTF-8',
@@ -16,7 +15,9 @@ const ENCODINGS_BY_DETECTOR_NAME: Record<string, TableEncoding> = {
 };
 
 /** Returns undefined for binary content. */
-export function detectEncoding(bytes: Buffer): TableEncoding | undefined {
+export async function detectEncoding(bytes: Buffer): Promise<TableEncoding | undefined> {
+  // Loaded on first use, because its language models take megabytes of memory.
+  const { chardet } = await import('jschardet');
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: Object.keys(ENCODINGS_BY_DETECTOR_NAME),
     compatNames: false,

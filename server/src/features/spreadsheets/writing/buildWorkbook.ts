@@ -1,4 +1,4 @@
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import type { Cell } from 'write-excel-file/node';
 import type { ColumnType, OutputSheet, OutputValue } from './outputSheet';
 
 function toWorkbookCell(value: OutputValue, type: ColumnType): Cell {
@@ -21,7 +21,8 @@ function toWorkbookCell(value: OutputValue, type: ColumnType): Cell {
 }
 
 /** Blocks the event loop for a time proportional to the number of cells. */
-export function buildWorkbook({ name, columns, rows }: OutputSheet): Promise<Buffer> {
+export async function buildWorkbook({ name, columns, rows }: OutputSheet): Promise<Buffer> {
+  const { default: writeExcelFile } = await import('write-excel-file/node');
   const header = columns.map(({ heading }): Cell => ({ value: heading, fontWeight: 'bold', wrap: true }));
   const body = rows.map((row) => columns.map(({ type }, index) => toWorkbookCell(row[index] ?? null, type)));
   return writeExcelFile([header, ...body], {
