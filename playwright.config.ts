@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
+    // Installing it is slow, so only the tests of starting offline allow it.
+    serviceWorkers: 'block',
     launchOptions: buildLaunchOptions(),
   },
 });

@@ -10,7 +10,7 @@ test('a crashed screen offers a way back and reaches Sentry without personal dat
   const sink = await startSentrySink();
   const backend = await startBackend({ SENTRY_DSN: sink.dsn });
   const { admin, record } = await SchoolFixture.create(backend.services, { admin: { phone: '601234567' } });
-  const page = await openDevice(admin, { ...LAPTOP, baseURL: backend.url, serviceWorkers: 'block' });
+  const page = await openDevice(admin, { ...LAPTOP, baseURL: backend.url });
   await page.goto(`/more?code=${record.publicCode}`);
   // React refuses to render an object, and its error message lists the object's keys.
   await page.route('**/api/locations', (route) =>

@@ -13,6 +13,8 @@ import { expect, test } from './support/fixtures';
 
 const MARK_ROUTE_PATTERN = '**/mark_attendance_bulk';
 
+test.use({ serviceWorkers: 'allow' });
+
 /** Adds a teacher whose group "Balet" has two children and a class today. */
 async function addTeacherWithClass(school: SchoolFixture) {
   const teacher = await school.addTeacher();

@@ -94,7 +94,7 @@ test("a phone in London shows a moved series in the school's time", async ({ sch
 test('the schedule opens offline in the following week, with its age', async ({ school, openDevice }) => {
   const { guardian, groupId } = await addEnrolledFamily(school);
   await school.addClass(groupId, addDays(getNextMonday(school), 3));
-  const page = await openDevice(guardian);
+  const page = await openDevice(guardian, { serviceWorkers: 'allow' });
   await openSection(page, 'Schedule');
   await expect(getScreen(page).getByText('No classes this week')).toBeVisible();
   await waitForServiceWorker(page);

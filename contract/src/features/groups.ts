@@ -38,7 +38,7 @@ export const weeklyTimeShape = shape.object({
 });
 export type WeeklyTime = Infer<typeof weeklyTimeShape>;
 
-export const groupSummaryFields = {
+const groupSummaryFields = {
   id: shape.id,
   name: shape.string,
   category: shape.nullable(shape.string),

@@ -15,7 +15,7 @@ export const JOIN_CODE_DEFAULTS: Record<Role, { validDays: number; maxUses: numb
 
 export const joinInput = object({ code: field.code });
 
-export const joinCodeLimitsInput = object({
+const joinCodeLimitsInput = object({
   validDays: field.optional(field.integer(1, 365)),
   maxUses: field.optional(field.integer(1, 10_000)),
 });

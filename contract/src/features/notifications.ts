@@ -4,7 +4,7 @@ import { LANGUAGES } from '../core/language';
 import { defineRoute, ROLES } from '../core/route';
 import { shape, type Infer } from '../core/shape';
 
-export const NOTIFICATION_EVENTS = [
+const NOTIFICATION_EVENTS = [
   'class_changed',
   'class_cancelled',
   'post_published',

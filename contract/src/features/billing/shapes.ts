@@ -66,7 +66,6 @@ export const paymentShape = shape.object({
 export type Payment = Infer<typeof paymentShape>;
 
 const paymentFlagShape = shape.enum(['duplicate', 'long_pending', 'unknown_status']);
-export type PaymentFlag = Infer<typeof paymentFlagShape>;
 
 export const flaggedPaymentShape = shape.object({ payment: paymentShape, flag: paymentFlagShape });
 

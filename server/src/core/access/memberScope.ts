@@ -11,7 +11,7 @@ import type { SchoolScope } from './schoolScope';
 
 const COMMIT = CompiledQuery.raw('commit');
 
-export interface Member {
+interface Member {
   /** The membership id. `groups.teacherId` and `attendance.markedBy` refer to it. */
   id: string;
   userId: string;

@@ -57,7 +57,7 @@ export async function loadGroup(scope: MemberScope, groupId: string): Promise<Se
   return requireFound(await query.executeTakeFirst(), 'Group');
 }
 
-export async function loadClass(scope: MemberScope, classId: string): Promise<Selectable<Classes>> {
+async function loadClass(scope: MemberScope, classId: string): Promise<Selectable<Classes>> {
   const query = scope.db
     .selectFrom('classes')
     .selectAll()

@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import type { Settings } from '../settings/settings';
 import { toLocalDate } from '../timeZone';
 
-export interface School {
+interface School {
   id: string;
   name: string;
   timeZone: string;

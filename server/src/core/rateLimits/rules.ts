@@ -73,6 +73,7 @@ export const RATE_LIMIT_RULES: Partial<Record<RouteName, RateLimitRule[]>> = {
   importFamilies: [IMPORTS],
   previewStatementImport: [IMPORTS],
   importStatement: [IMPORTS],
+  exportFamily: [EXPORTS],
   exportFamilies: [EXPORTS],
   exportAttendance: [EXPORTS],
   exportCharges: [EXPORTS],

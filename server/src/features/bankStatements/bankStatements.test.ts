@@ -3,7 +3,7 @@ import { buildIngFile } from '../../../../dev/fixtures/bankStatementFile';
 import { hashSchoolData } from '../../../../test/support/schoolData';
 import { createEntry, createStatementScenario } from '../../../../test/support/statementScenario';
 import { startTestServer } from '../../../../test/support/testServer';
-import { mergeGuardians } from '../../workflows/familyChanges';
+import { mergeGuardians } from '../../workflows/guardianMerge';
 import { anonymiseTransfers, listGuardianTransfers } from './personalData';
 
 const server = await startTestServer();

@@ -1,6 +1,6 @@
 import type { Feature } from '../../core/feature';
 import { locationsRoutes } from './routes';
 
-export { loadLocation, loadRoom } from './access';
+export { loadRoom } from './access';
 
 export const locationsFeature: Feature = { routes: locationsRoutes };

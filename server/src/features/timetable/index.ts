@@ -9,7 +9,6 @@ export {
   selectClassSummaries,
   selectTeacherClasses,
   selectUpcomingChildClasses,
-  type ChildClassRow,
   type ClassSummaryRow,
 } from './classSummaries';
 export { insertDaysOff, removeDayOff } from './daysOff';

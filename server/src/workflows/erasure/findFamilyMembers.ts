@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { getIds, isAnyId } from '../../core/db/queryHelpers';
 
-export interface ErasedGuardian {
+interface ErasedGuardian {
   id: string;
   name: string;
   email: string | null;

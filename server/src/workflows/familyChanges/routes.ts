@@ -5,7 +5,7 @@ import { implementMemberRoute } from '../../core/http/implementRoute';
 import { addChildWithGuardians } from './addChildWithGuardians';
 import { archiveFamily } from './archiveFamily';
 import { linkGuardian, unlinkGuardian } from './changeGuardianLinks';
-import { mergeGuardians } from './mergeGuardians';
+import { mergeGuardians } from '../guardianMerge';
 
 export const familyChangesRoutes = [
   implementMemberRoute(routes.addChildWithGuardians, {

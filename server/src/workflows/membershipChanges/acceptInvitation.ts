@@ -4,7 +4,7 @@ import type { UserScope } from '../../core/http/implementRoute';
 import { claimGuardian, findGuardianIdOfUser } from '../../features/families';
 import { findInvitation, redeemInvitation } from '../../features/invitations';
 import { grantMembership } from '../../features/members';
-import { mergeGuardians } from '../familyChanges';
+import { mergeGuardians } from '../guardianMerge';
 import { grantRole } from './roles';
 
 /** The token proves access to the invited mailbox, so the user's own address is never compared. */

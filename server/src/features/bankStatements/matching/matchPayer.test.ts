@@ -6,7 +6,7 @@ import {
   REFERENCE,
 } from '../../../../../test/support/statementScenario';
 import { startTestServer } from '../../../../../test/support/testServer';
-import { mergeGuardians } from '../../../workflows/familyChanges';
+import { mergeGuardians } from '../../../workflows/guardianMerge';
 
 const server = await startTestServer();
 
