@@ -34,7 +34,10 @@ test(
   "marks saved offline appear on the admin's open screen after reconnecting",
   { tag: '@check-7' },
   async ({ demo, openDevice }) => {
-    const [phone, laptop] = await Promise.all([openDevice(demo.teacher, { serviceWorkers: 'allow' }), openDevice(demo.admin, LAPTOP)]);
+    const [phone, laptop] = await Promise.all([
+      openDevice(demo.teacher, { serviceWorkers: 'allow' }),
+      openDevice(demo.admin, LAPTOP),
+    ]);
     await openSection(laptop, 'Timetable');
     await getScreen(laptop).getByRole('button', { name: 'Hip-hop Start' }).first().click();
     await pressButton(laptop, /^Attendance/);

@@ -25,6 +25,8 @@ export function UserQueryProvider({ children }: { children: ReactNode }): ReactE
       key={userId}
       client={stores.queryClient}
       persistOptions={stores.persistOptions}
+      // However recent, stored data misses what changed while the app was closed, such as a payment.
+      onSuccess={() => stores.queryClient.invalidateQueries({ refetchType: 'none' })}
     >
       <UserStoresContext value={stores}>{children}</UserStoresContext>
     </PersistQueryClientProvider>
