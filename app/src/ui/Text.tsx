@@ -7,7 +7,7 @@ import { useTheme } from './theme/useTheme';
 /** Lowers the limit of the system's font scale for all text inside. */
 export const MaxFontScaleContext = createContext(maxFontScale.body);
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: 'center' | 'right';
@@ -52,7 +52,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   strong: { fontFamily: fontFamily.strong },

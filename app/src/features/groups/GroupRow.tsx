@@ -17,9 +17,9 @@ import { useWeeklyTimesText } from './useWeeklyTimesText';
 function OccupancyMeter({ group }: { group: GroupSummary }): ReactElement {
   const t = useGroupsMessages();
   const getOccupancyText = useOccupancyText();
-  const { isWide } = useLayout();
+  const { isWide, isTextLarge } = useLayout();
   return (
-    <Stack gap="xs" style={isWide ? styles.wideMeter : styles.meter}>
+    <Stack gap="xs" style={isWide || isTextLarge ? styles.wideMeter : styles.meter}>
       <Text variant="caption" isStrong align="right" color={group.waitingCount > 0 ? 'warning' : 'text'}>
         {getOccupancyText(group)}
       </Text>
@@ -55,4 +55,4 @@ export function GroupRow({ group, onPress }: { group: GroupSummary; onPress: () 
   );
 }
 
-const styles = StyleSheet.create({ meter: { minWidth: 52, maxWidth: 76 }, wideMeter: { width: 136 } });
+const styles = StyleSheet.create({ meter: { minWidth: 52, maxWidth: 76 }, wideMeter: { width: 152 } });

@@ -27,7 +27,7 @@ function UnreadBell(): ReactElement {
       <Icon source={Bell} color="text" size={22} />
       {unreadCount > 0 && (
         <View style={styles.counter}>
-          <Text variant="tab" color="onFill" align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="tab" color="onFill" align="center">
             {Math.min(unreadCount, MAX_DISPLAYED_COUNT)}
           </Text>
         </View>

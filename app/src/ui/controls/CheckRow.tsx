@@ -6,7 +6,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
 import { RowBody } from '../list/RowBody';
-import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
@@ -51,7 +50,7 @@ export function CheckRow({
         color={isChecked ? 'accent' : 'outline'}
         size={24}
       />
-      <RowBody title={<Text>{label}</Text>} description={description} trailing={trailing}>
+      <RowBody title={label} description={description} trailing={trailing}>
         {children}
       </RowBody>
     </Touchable>

@@ -53,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: size.target,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
   chip: {

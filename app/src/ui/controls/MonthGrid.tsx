@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { capitalizeText, useFormatters } from '../../i18n/useFormatters';
 import { Row } from '../layout/Stack';
 import { Text } from '../Text';
-import { radius, size } from '../theme/tokens';
+import { MAX_FIXED_AREA_FONT_SCALE, radius, size } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 // Six weeks hold any month, so the grid keeps its height.
 const WEEK_COUNT = 6;
-const MAX_FONT_SCALE = 1.4;
 
 interface MonthGridProps {
   /** YYYY-MM. */
@@ -50,7 +49,7 @@ function DayCell({
       <Text
         color={isSelected ? 'onFill' : unselectedColor}
         isStrong={getMonth(date) === month}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
       >
         {Number(date.slice(-2))}
       </Text>

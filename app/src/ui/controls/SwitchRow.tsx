@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowBody } from '../list/RowBody';
-import { Text } from '../Text';
 import { radius, size, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
@@ -20,10 +19,15 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
   const { run } = useAsyncAction(() => onChange(!isOn));
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={run} style={styles.row}>
-      <RowBody title={<Text>{label}</Text>} description={description} />
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <RowBody
+        title={label}
+        description={description}
+        trailing={
+          <View style={[styles.track, isOn && styles.trackOn]}>
+            <View style={styles.thumb} />
+          </View>
+        }
+      />
     </Touchable>
   );
 }
@@ -32,7 +36,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
     minHeight: size.row,
     padding: spacing.lg,
   },

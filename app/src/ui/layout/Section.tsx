@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from '../Text';
-import { useLayout } from '../theme/useLayout';
 import { Row, Stack } from './Stack';
+
+const MIN_HEADING_WIDTH = 120;
 
 interface SectionProps {
   title: string;
@@ -12,11 +13,11 @@ interface SectionProps {
 }
 
 export function Section({ title, description, action, children }: SectionProps): ReactElement {
-  const { isTextLarge } = useLayout();
+  const { fontScale } = useWindowDimensions();
   return (
     <Stack gap="sm">
-      <Row wraps={isTextLarge} justify="space-between" style={styles.header}>
-        <Stack gap="none" style={styles.heading}>
+      <Row wraps style={styles.header}>
+        <Stack gap="none" style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
           <Text isStrong headingLevel={2}>
             {title}
           </Text>
@@ -33,4 +34,4 @@ export function Section({ title, description, action, children }: SectionProps):
   );
 }
 
-const styles = StyleSheet.create({ header: { rowGap: 0 }, heading: { flexShrink: 1 } });
+const styles = StyleSheet.create({ header: { rowGap: 0 }, heading: { flexGrow: 1, flexShrink: 1 } });

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconSource } from '../Icon';
 import { Row } from '../layout/Stack';
-import { Text } from '../Text';
 import { size, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { createThemedStyles } from '../theme/useTheme';
@@ -50,11 +49,8 @@ export function ListRow({
     <>
       {!isTextLarge && decoration}
       <RowBody
-        title={
-          <Text isStrong isStruckThrough={isStruckThrough} color={isStruckThrough ? 'muted' : 'text'}>
-            {title}
-          </Text>
-        }
+        title={title}
+        titleProps={{ isStrong: true, isStruckThrough, color: isStruckThrough ? 'muted' : 'text' }}
         description={subtitle}
         trailing={trailing}
       >

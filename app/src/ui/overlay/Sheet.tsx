@@ -101,9 +101,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     overflow: 'hidden',
   },
-  widePanel: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
+  widePanel: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
   fullHeight: { flex: 1, maxHeight: 760 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
   content: { gap: spacing.lg, paddingBottom: spacing.lg },
-  footer: { padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { padding: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

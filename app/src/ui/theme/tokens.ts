@@ -37,3 +37,6 @@ export const maxFontScale: Record<keyof typeof typography, number> = {
   title: 1.4,
   figure: 1.25,
 };
+
+/** The limit for text in an area that cannot scroll or reflow: a pinned bar, a chart or a grid. */
+export const MAX_FIXED_AREA_FONT_SCALE = 1.3;

@@ -5,9 +5,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
+import { estimateMinTextWidth } from '../../../ui/layout/estimateMinTextWidth';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Text } from '../../../ui/Text';
-import { size, spacing } from '../../../ui/theme/tokens';
+import { size, spacing, typography } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { Touchable } from '../../../ui/Touchable';
 import { STATUS_APPEARANCES } from '../attendanceStatus';
 import type { RosterRow } from '../rosterRows';
@@ -55,10 +57,11 @@ function RowNotes({ row, showsAuthor }: Pick<RosterRowViewProps, 'row' | 'showsA
 }
 
 export function ReadOnlyRosterRow({ row, showsAuthor, onOpenChild }: RosterRowViewProps): ReactElement {
+  const { isTextLarge } = useLayout();
   return (
     <Touchable onPress={() => onOpenChild(row.child.id)}>
       <Row gap="md" style={styles.readOnlyRow}>
-        <Avatar name={row.child.name} />
+        {!isTextLarge && <Avatar name={row.child.name} />}
         <Stack gap="xs" fills>
           <Text isStrong>{row.child.name}</Text>
           <RowNotes row={row} showsAuthor={showsAuthor} />
@@ -77,15 +80,17 @@ export const EditableRosterRow = memo(function EditableRosterRow({
   const t = useRosterMessages();
   const { width, fontScale } = useWindowDimensions();
   const { id, name } = row.child;
+  const variant = width < NARROW_SCREEN_WIDTH ? 'secondary' : 'body';
+  const minNameWidth = Math.max(MIN_NAME_WIDTH, estimateMinTextWidth(name, typography[variant].fontSize));
   return (
     <Stack gap="xs" style={styles.row}>
-      <Row wraps gap="xs">
+      <Row wraps gap="xs" justify="flex-end">
         <Touchable
           aria-label={t('openChild', { name })}
           onPress={() => onOpenChild(id)}
-          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          style={[styles.name, { flexBasis: minNameWidth * fontScale }]}
         >
-          <Text variant={width < NARROW_SCREEN_WIDTH ? 'secondary' : 'body'} isStrong>
+          <Text variant={variant} isStrong>
             {name}
           </Text>
         </Touchable>
@@ -97,7 +102,7 @@ export const EditableRosterRow = memo(function EditableRosterRow({
 });
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.sm, paddingLeft: spacing.lg },
+  row: { paddingVertical: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
   readOnlyRow: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   name: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: size.target },
 });

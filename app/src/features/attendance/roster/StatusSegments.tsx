@@ -6,6 +6,7 @@ import { useServices } from '../../../services';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { radius, size, spacing } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { Touchable } from '../../../ui/Touchable';
 import { STATUS_APPEARANCES } from '../attendanceStatus';
@@ -46,11 +47,12 @@ function StatusSegment({ row, status }: { row: RosterRow; status: MarkStatus }):
 
 export function StatusSegments({ row }: { row: RosterRow }): ReactElement {
   const { colors } = useTheme();
+  const { isTextLarge } = useLayout();
   return (
     <View
       role="radiogroup"
       aria-label={row.child.name}
-      style={[styles.track, { backgroundColor: colors.background }]}
+      style={[styles.track, isTextLarge && styles.fullWidth, { backgroundColor: colors.background }]}
     >
       {MARK_STATUSES.map((status) => (
         <StatusSegment key={status} row={row} status={status} />
@@ -61,7 +63,9 @@ export function StatusSegments({ row }: { row: RosterRow }): ReactElement {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.card },
+  fullWidth: { width: '100%' },
   segment: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 54,

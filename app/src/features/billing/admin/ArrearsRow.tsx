@@ -39,7 +39,8 @@ export function ArrearsRow({ family, today, isSelected, onPress, onRecord }: Arr
       <Touchable onPress={onPress} style={styles.summary}>
         <Row>
           <RowBody
-            title={<Text isStrong>{name}</Text>}
+            title={name}
+            titleProps={{ isStrong: true }}
             description={family.childNames.join(', ')}
             trailing={<AmountText amount={family.amount} />}
           />

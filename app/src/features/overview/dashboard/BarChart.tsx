@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { Card } from '../../../ui/layout/Card';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Text } from '../../../ui/Text';
-import { radius } from '../../../ui/theme/tokens';
+import { MAX_FIXED_AREA_FONT_SCALE, radius } from '../../../ui/theme/tokens';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
 
 const MAX_BAR_HEIGHT = 72;
-const MAX_FONT_SCALE = 1.3;
 
 interface Bar {
   /** A value of 0 or less draws only the baseline. */
@@ -48,7 +47,7 @@ export function BarChart({ title, unit, bars, maxValue }: BarChartProps): ReactE
               isStrong
               isTabular
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
             >
               {valueLabel}
             </Text>
@@ -59,7 +58,12 @@ export function BarChart({ title, unit, bars, maxValue }: BarChartProps): ReactE
                 value > 0 && { height: (MAX_BAR_HEIGHT * value) / maxValue },
               ]}
             />
-            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
+            >
               {axisLabel}
             </Text>
           </Stack>
