@@ -5,6 +5,8 @@ import { beforeAll, expect } from '@jest/globals';
 import { DeviceEventEmitter } from 'react-native';
 import { App } from '../../app/src/App';
 import { setPendingPath } from '../../app/src/navigation/pendingPath';
+// Loaded ahead of its lazy import, so that transforming it does not count against a test's timeout.
+import '../../app/src/navigation/SignedInNavigator';
 import { DISABLED_MONITOR } from '../../app/src/platform/monitor';
 import type { Platform } from '../../app/src/platform/platform';
 import { createServices } from '../../app/src/services';

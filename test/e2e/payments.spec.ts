@@ -41,7 +41,7 @@ for (const operatorName of Object.values(OPERATOR_NAMES)) {
       await expect(screen).toContainText(/Zosia Nowak.*Paid/);
       await expect(screen.getByText(/^(Due \d|Overdue)/)).toHaveCount(0);
       await screen.getByRole('tab', { name: 'Transactions' }).click();
-      await expect(getTransaction(page, operatorName)).toContainText(/Succeeded.*Test payment.*200\.00/);
+      await expect(getTransaction(page, operatorName)).toContainText(/200\.00.*Succeeded.*Test payment/);
     },
   );
 

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
+import { useRemovalConfirmation } from '../../../ui/form/useDiscardConfirmation';
+import { useHasUnsavedChanges } from '../../../ui/form/useHasUnsavedChanges';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { Stack } from '../../../ui/layout/Stack';
 import { Notice } from '../../../ui/Notice';
@@ -20,9 +22,11 @@ export function SurveyForm({ post }: { post: Post }): ReactElement {
     defaultValues: toAnswerValues(questions),
     onSubmit: async (values) => {
       await write('answerSurvey', { postId: post.id, ...values });
+      form.reset(values);
       showToast(common('saved'));
     },
   });
+  useRemovalConfirmation(useHasUnsavedChanges(form));
   return (
     <Stack gap="xl">
       {isSurveyClosed && <Notice tone="neutral" title={t('closed')} />}
