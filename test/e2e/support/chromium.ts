@@ -3,7 +3,7 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium(): string {
+function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
