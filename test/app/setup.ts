@@ -18,7 +18,13 @@ Linking.addEventListener = (eventName, listener) => DeviceEventEmitter.addListen
 TextInput.prototype.compareDocumentPosition = () => 0;
 
 // React Native's WebSocket is a native module. Node's resolver selects the Node build of ws.
-globalThis.WebSocket = createRequire(__filename)('ws');
+globalThis.WebSocket = class extends createRequire(__filename)('ws') {
+  constructor(url: string) {
+    super(url);
+    // Unlike a phone's socket, ws throws an error that has no listener.
+    this.on('error', () => undefined);
+  }
+};
 
 // Cache timers last for weeks and must not keep the process alive.
 timeoutManager.setTimeoutProvider({

@@ -1,5 +1,6 @@
 import { HEADERS, type Role } from '@attendance/contract';
 import { CompiledQuery, sql } from 'kysely';
+import pg from 'pg';
 import { ensurePreviewAudited } from '../audit';
 import type { Database } from '../db/database';
 import { ApiError, requireFound } from '../errors';
@@ -48,11 +49,15 @@ async function beginTransaction(
 ): Promise<ScopeRow> {
   // One message saves a round trip but cannot carry parameters. The literals are a hex digest,
   // a validated UUID and a timestamp.
-  const { rows } = await sql<ScopeRow>`
-    begin ${sql.raw(isReadOnly ? 'read only' : 'read write')};
-    select * from enter_member_scope(
-      ${sql.lit(hashToken(credentials.accessToken))}, ${sql.lit(credentials.membershipId)}, ${sql.lit(now.toISOString())}
-    )`.execute(db);
+  const { accessToken, membershipId } = credentials;
+  const literals = [hashToken(accessToken), membershipId, now.toISOString()].map((value) =>
+    value === null ? 'null' : pg.escapeLiteral(value),
+  );
+  const { rows } = await db.executeQuery<ScopeRow>(
+    CompiledQuery.raw(
+      `begin read ${isReadOnly ? 'only' : 'write'}; select * from enter_member_scope(${literals.join()})`,
+    ),
+  );
   if (!rows[0]) {
     throw createUnauthenticatedError();
   }

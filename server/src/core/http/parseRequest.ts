@@ -19,13 +19,23 @@ function isStorableText(value: string): boolean {
   return !value.includes('\0') && value.isWellFormed();
 }
 
+// Describing a schema is slow, so each list's limits are read once.
+const listLimits = new WeakMap<Schema, { min: number; max: number }>();
+
+function readListLimits(schema: Schema): { min: number; max: number } {
+  const { tests } = schema.describe();
+  return {
+    min: Number(tests.find(({ name }) => name === 'min')?.params?.min ?? 0),
+    max: Number(tests.find(({ name }) => name === 'max')?.params?.max ?? Infinity),
+  };
+}
+
 /** yup casts every item before it checks the length, which takes seconds for the largest body. */
 function assertMaxListSize(schema: Schema, itemCount: number, path: string): void {
-  const { tests } = schema.describe();
-  const min = Number(tests.find(({ name }) => name === 'min')?.params?.min ?? 0);
-  const max = Number(tests.find(({ name }) => name === 'max')?.params?.max ?? Infinity);
-  if (itemCount > max) {
-    throw createValidationError(path, createIssue('listSize', { min, max }));
+  const limits = listLimits.get(schema) ?? readListLimits(schema);
+  listLimits.set(schema, limits);
+  if (itemCount > limits.max) {
+    throw createValidationError(path, createIssue('listSize', limits));
   }
 }
 

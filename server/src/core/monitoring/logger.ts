@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 
 interface ErrorFacts {
   type: string;
@@ -20,5 +20,8 @@ export function describeError(error: unknown): ErrorFacts {
 
 export function createLogger(level: string): FastifyBaseLogger {
   // Fastify's own log lines attach the request, whose URL can hold a token or a search term.
-  return pino({ level, serializers: { err: describeError, req: () => undefined, res: () => undefined } });
+  return pino(
+    { level, serializers: { err: describeError, req: () => undefined, res: () => undefined } },
+    destination({ sync: false }),
+  );
 }

@@ -1,7 +1,8 @@
 import type { Mark, Roster } from '@attendance/contract';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useCommonMessages } from '../../../i18n/commonMessages';
+import type { ClassDraft } from '../../../offline/attendanceDrafts';
 import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
 import { useMembership } from '../../../session/useSession';
 import { Button } from '../../../ui/Button';
@@ -21,18 +22,22 @@ interface RosterFooterProps {
   rows: RosterRow[];
 }
 
-/** Returns the draft marks that change a row, and discards the others. */
-function useChangedMarks(classId: string, rows: RosterRow[]): Mark[] {
+function listChangedMarks(rows: RosterRow[], draft: ClassDraft | undefined): Mark[] {
+  return rows.flatMap((row) => findChange(row, draft) ?? []);
+}
+
+/** Counts the draft marks that change a row, and discards the others. */
+function useChangeCount(classId: string, rows: RosterRow[]): number {
   const { drafts } = useUserStores();
-  const draft = useDraftState((state) => state[classId]);
-  const changedMarks = useMemo(() => rows.flatMap((row) => findChange(row, draft) ?? []), [rows, draft]);
+  const draft = useDeferredValue(useDraftState((state) => state[classId]));
+  const changedMarks = useMemo(() => listChangedMarks(rows, draft), [rows, draft]);
   useEffect(() => {
     const obsoleteMarks = Object.values(draft ?? {}).filter((mark) => !changedMarks.includes(mark));
     if (obsoleteMarks.length > 0) {
       drafts.removeMarks(classId, obsoleteMarks);
     }
   }, [drafts, classId, draft, changedMarks]);
-  return changedMarks;
+  return changedMarks.length;
 }
 
 function SaveStatus({ roster }: { roster: Roster }): ReactElement {
@@ -54,16 +59,23 @@ function SaveStatus({ roster }: { roster: Roster }): ReactElement {
   );
 }
 
-export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement {
+const SaveControls = memo(function SaveControls({
+  roster,
+  rows,
+  changeCount,
+}: RosterFooterProps & { changeCount: number }): ReactElement {
   const t = useRosterMessages();
   const common = useCommonMessages();
   const syncText = useSyncMessages();
   const membership = useMembership();
   const { queue, drafts } = useUserStores();
-  const marks = useChangedMarks(roster.id, rows);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
 
   async function saveMarks(): Promise<void> {
+    const marks = listChangedMarks(rows, drafts.store.getState()[roster.id]);
+    if (marks.length === 0) {
+      return;
+    }
     const childNames = Object.fromEntries(rows.map(({ child }) => [child.id, child.name]));
     try {
       await queue.saveBatch({ membershipId: membership.id, markedClass: roster, marks, childNames });
@@ -78,18 +90,23 @@ export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement 
 
   return (
     <>
-      {hasStorageFailed && marks.length > 0 && (
+      {hasStorageFailed && changeCount > 0 && (
         <Notice tone="negative" title={t('storageFailed')} message={t('storageFailedHint')} />
       )}
       <Columns minColumnWidth={130} gap="sm">
         <SaveStatus roster={roster} />
         <Button
           variant="filled"
-          label={marks.length > 0 ? t('saveCount', { count: marks.length }) : common('save')}
-          isDisabled={marks.length === 0}
+          label={changeCount > 0 ? t('saveCount', { count: changeCount }) : common('save')}
+          isDisabled={changeCount === 0}
           onPress={saveMarks}
         />
       </Columns>
     </>
   );
+});
+
+/** Follows a tap with a deferred render, so that the tapped segment paints first. */
+export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement {
+  return <SaveControls roster={roster} rows={rows} changeCount={useChangeCount(roster.id, rows)} />;
 }

@@ -1,5 +1,5 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
@@ -13,19 +13,23 @@ interface RosterToolbarProps {
   rows: RosterRow[];
 }
 
-function Headcount({ classId, rows }: RosterToolbarProps): ReactElement {
+const HeadcountText = memo(function HeadcountText(counts: { present: number; total: number }): ReactElement {
   const t = useRosterMessages();
-  const presentCount = useDraftState(
-    (state) => rows.filter((row) => getDisplayedStatus(row, state[classId]) === 'present').length,
-  );
   return (
     <Stack gap="none" accessible>
-      <Text variant="heading">{t('presentCount', { present: presentCount, total: rows.length })}</Text>
+      <Text variant="heading">{t('presentCount', counts)}</Text>
       <Text variant="caption" color="muted">
         {t('presentCaption')}
       </Text>
     </Stack>
   );
+});
+
+function Headcount({ classId, rows }: RosterToolbarProps): ReactElement {
+  const presentCount = useDraftState(
+    (state) => rows.filter((row) => getDisplayedStatus(row, state[classId]) === 'present').length,
+  );
+  return <HeadcountText present={useDeferredValue(presentCount)} total={rows.length} />;
 }
 
 export function RosterToolbar({ classId, rows }: RosterToolbarProps): ReactElement {
