@@ -1,18 +1,17 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { createRequire } from 'node:module';
 import { arrangeScreenVisits } from '../support/screenArrangement';
 import { fillPlaceholders, SCREEN_VISITS } from '../support/screenVisits';
 import { waitForScreen } from './support/actions';
 import { expect, LAPTOP, PHONE, test } from './support/fixtures';
 
-const SCREENS_PER_TEST = 12;
+const SCREENS_PER_TEST = 15;
+const AXE_SCRIPT_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
 async function findSeriousViolations(page: Page) {
-  // The legacy mode runs in the page itself instead of opening a second one for each scan.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], iframes: false })
-    .analyze();
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ resultTypes: ['violations'], iframes: false, selectors: false, preload: false }),
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -29,6 +28,7 @@ for (const [audience, allPaths] of Object.entries(SCREEN_VISITS)) {
         test.slow();
         const { emails, pathValues } = await arrangeScreenVisits(demo);
         const page = await openDevice(audience === 'visitor' ? null : { email: emails[audience] });
+        await page.addInitScript({ path: AXE_SCRIPT_PATH });
         const problems: string[] = [];
         page.on(
           'console',
