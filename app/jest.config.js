@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -36,5 +38,7 @@ module.exports = {
   ],
   globalSetup: '<rootDir>/../test/app/globalSetup.cjs',
   globalTeardown: '<rootDir>/../test/app/globalTeardown.cjs',
+  // The default leaves one core idle.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
 };

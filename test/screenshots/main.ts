@@ -1,6 +1,7 @@
 import { chromium, type Page } from '@playwright/test';
 import { seedDemoSchool } from '../../dev/demo/seedDemoSchool';
-import { getScreen, pressButton, signIn, waitForScreen } from '../e2e/support/actions';
+import { pressButton, signIn, waitForScreen } from '../e2e/support/actions';
+import { openTodayClass } from '../e2e/support/attendance';
 import { startBackend } from '../e2e/support/backend';
 import { buildLaunchOptions } from '../e2e/support/chromium';
 
@@ -29,7 +30,7 @@ async function saveScreenshot(
 }
 
 async function markAttendance(page: Page) {
-  await getScreen(page).getByText('Hip-hop Start').first().click();
+  await openTodayClass(page, 'Hip-hop Start');
   await pressButton(page, 'All present');
   await page.getByRole('radio', { name: 'Absent' }).nth(2).click();
 }
