@@ -2,7 +2,6 @@ import { coreErrors } from './core/errors';
 import type { ValidationIssue } from './core/validationIssue';
 import { absencesErrors } from './features/absences';
 import { accountErrors } from './features/account';
-import { attendanceErrors } from './features/attendance';
 import { authErrors } from './features/auth';
 import { bankStatementsErrors } from './features/bankStatements';
 import { billingErrors } from './features/billing';
@@ -22,7 +21,6 @@ import { paymentsErrors } from './features/payments';
 import { postsErrors } from './features/posts';
 import { privacyErrors } from './features/privacy';
 import { schoolsErrors } from './features/schools';
-import { seasonsErrors } from './features/seasons';
 import { spreadsheetsErrors } from './features/spreadsheets';
 import { timetableErrors } from './features/timetable';
 import { trialErrors } from './features/trial';
@@ -32,7 +30,6 @@ export const ERROR_STATUSES = {
   ...coreErrors,
   ...absencesErrors,
   ...accountErrors,
-  ...attendanceErrors,
   ...authErrors,
   ...bankStatementsErrors,
   ...billingErrors,
@@ -52,7 +49,6 @@ export const ERROR_STATUSES = {
   ...postsErrors,
   ...privacyErrors,
   ...schoolsErrors,
-  ...seasonsErrors,
   ...spreadsheetsErrors,
   ...timetableErrors,
   ...trialErrors,

@@ -1,7 +1,6 @@
 import type { ApiErrorCode } from '../api/apiError';
 import { absencesErrorMessages } from '../features/absences/errorMessages';
 import { accountErrorMessages } from '../features/account/errorMessages';
-import { attendanceErrorMessages } from '../features/attendance/errorMessages';
 import { authErrorMessages } from '../features/auth/errorMessages';
 import { bankStatementsErrorMessages } from '../features/bankStatements/errorMessages';
 import { billingErrorMessages } from '../features/billing/errorMessages';
@@ -21,7 +20,6 @@ import { paymentsErrorMessages } from '../features/payments/errorMessages';
 import { postsErrorMessages } from '../features/posts/errorMessages';
 import { privacyErrorMessages } from '../features/privacy/errorMessages';
 import { schoolsErrorMessages } from '../features/schools/errorMessages';
-import { seasonsErrorMessages } from '../features/seasons/errorMessages';
 import { spreadsheetsErrorMessages } from '../features/spreadsheets/errorMessages';
 import { timetableErrorMessages } from '../features/timetable/errorMessages';
 import { trialErrorMessages } from '../features/trial/errorMessages';
@@ -33,7 +31,6 @@ export const errorMessages: Record<ApiErrorCode, Message> = {
   ...coreErrorMessages,
   ...absencesErrorMessages,
   ...accountErrorMessages,
-  ...attendanceErrorMessages,
   ...authErrorMessages,
   ...bankStatementsErrorMessages,
   ...billingErrorMessages,
@@ -53,7 +50,6 @@ export const errorMessages: Record<ApiErrorCode, Message> = {
   ...postsErrorMessages,
   ...privacyErrorMessages,
   ...schoolsErrorMessages,
-  ...seasonsErrorMessages,
   ...spreadsheetsErrorMessages,
   ...timetableErrorMessages,
   ...trialErrorMessages,

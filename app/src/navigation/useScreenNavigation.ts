@@ -24,7 +24,7 @@ export function useScreenNavigation(): ScreenNavigation {
   const navigation = useNavigation();
   const { tabScreenNames } = use(ScreenChromeContext);
   return useMemo(() => {
-    function navigate(name: string, params: object | undefined, isReplacing: boolean): void {
+    function navigateToScreen(name: string, params: object | undefined, isReplacing: boolean): void {
       if (tabScreenNames.includes(name)) {
         navigation.dispatch(CommonActions.navigate(TABS_ROUTE_NAME, { screen: name, params }, { pop: true }));
       } else {
@@ -34,8 +34,8 @@ export function useScreenNavigation(): ScreenNavigation {
       }
     }
     return {
-      openScreen: (...[name, params]) => navigate(name, params, false),
-      replaceScreen: (...[name, params]) => navigate(name, params, true),
+      openScreen: (...[name, params]) => navigateToScreen(name, params, false),
+      replaceScreen: (...[name, params]) => navigateToScreen(name, params, true),
       setParams: (params) => navigation.dispatch(CommonActions.setParams(params)),
       goBack: () => navigation.goBack(),
     };

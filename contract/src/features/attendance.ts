@@ -7,8 +7,6 @@ import { createIssue } from '../core/validationIssue';
 import { makeupShape } from './makeups';
 import { classSummaryFields } from './timetable';
 
-export const attendanceErrors = {} as const;
-
 export const ATTENDANCE_LIMITS = {
   marksPerBatch: 500,
   historyClassCount: 30,

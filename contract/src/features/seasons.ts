@@ -7,8 +7,6 @@ import { clashOverrideInput, MAX_SERIES_DAYS } from './timetable';
 
 export const MAX_COPIED_GROUP_COUNT = 100;
 
-export const seasonsErrors = {} as const;
-
 const groupCopyInput = object({ groupId: field.id, name: field.name, monthlyPrice: field.price });
 
 export const seasonInput = clashOverrideInput

@@ -38,7 +38,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     clearTimeout(timer);
     if (socket) {
       socket.onopen = socket.onmessage = socket.onclose = null;
@@ -49,11 +49,11 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
   }
 
   function scheduleReconnect(): void {
-    disconnect();
+    closeConnection();
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
     failureCount += 1;
     // Jitter spreads the reconnections after a server restart.
-    restartTimer(connect, delayMs * (0.5 + Math.random()));
+    restartTimer(openConnection, delayMs * (0.5 + Math.random()));
   }
 
   function sendMessage(message: ClientSocketMessage): void {
@@ -77,7 +77,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     }
   }
 
-  function connect(): void {
+  function openConnection(): void {
     if (socket || !onlineManager.isOnline()) {
       return;
     }
@@ -105,12 +105,14 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     };
   }
 
-  const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => (isOnline ? connect() : disconnect()));
-  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused && connect());
-  connect();
+  const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) =>
+    isOnline ? openConnection() : closeConnection(),
+  );
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused && openConnection());
+  openConnection();
   return () => {
     unsubscribeFromNetwork();
     unsubscribeFromFocus();
-    disconnect();
+    closeConnection();
   };
 }

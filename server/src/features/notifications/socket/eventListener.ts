@@ -25,7 +25,7 @@ export async function startEventListener(
   let healthCheckTimer: NodeJS.Timeout | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
-  async function disconnect(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     const client = activeClient;
     activeClient = undefined;
     clearInterval(healthCheckTimer);
@@ -33,7 +33,7 @@ export async function startEventListener(
     await client?.end();
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const client = new pg.Client({
       connectionString: resolveDatabaseUrl(settings.databaseUrl),
       application_name: LIVE_EVENT_CHANNEL,
@@ -45,8 +45,8 @@ export async function startEventListener(
     function handleFailure(error: unknown): void {
       if (activeClient === client) {
         logger.warn({ err: error }, 'Live event listener failed; reconnecting');
-        void disconnect();
-        reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
+        void closeConnection();
+        reconnectTimer = setTimeout(openConnection, RECONNECT_DELAY_MS);
       }
     }
 
@@ -71,6 +71,6 @@ export async function startEventListener(
     }
   }
 
-  await connect();
-  return disconnect;
+  await openConnection();
+  return closeConnection;
 }
