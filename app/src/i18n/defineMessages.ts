@@ -39,24 +39,30 @@ export function useLanguage(): Language {
   return usePreferences((preferences) => preferences.language);
 }
 
-/** Registers `messages` under a unique `namespace` and returns the hook that translates them. */
+function createTranslator(
+  namespace: string,
+  messages: Record<string, Message>,
+  language: Language,
+): Translate<string> {
+  const texts = toResources(messages, language);
+  i18n.addResourceBundle(language, namespace, texts, true, true);
+  return (key, values) => {
+    const plainText = values ? undefined : texts[key];
+    const count = values?.count as number | undefined;
+    return plainText ?? i18n.t(key, { lng: language, ns: namespace, count, replace: values });
+  };
+}
+
+/** Returns the hook that translates `messages`. `namespace` must be unique. */
 export function defineMessages<Key extends string>(
   namespace: string,
   messages: Record<Key, Message>,
 ): () => Translate<Key> {
-  const translators = {} as Record<Language, Translate<Key>>;
-  for (const language of LANGUAGES) {
-    i18n.addResourceBundle(language, namespace, toResources(messages, language), true, true);
-    translators[language] = (key, values) => {
-      return i18n.t(key as string, {
-        lng: language,
-        ns: namespace,
-        count: values?.count as number | undefined,
-        replace: values,
-      });
-    };
+  const translators: Partial<Record<Language, Translate<Key>>> = {};
+  function getTranslator(language: Language): Translate<Key> {
+    return (translators[language] ??= createTranslator(namespace, messages, language));
   }
   return function useMessages(): Translate<Key> {
-    return translators[useLanguage()];
+    return getTranslator(useLanguage());
   };
 }

@@ -1,9 +1,15 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../services';
 import { useCaller } from '../session/useSession';
 import { createUserStores } from './createUserStores';
 import { UserStoresContext } from './useAttendanceQueue';
+
+/** Lets the first render show stored data, in place of a spinner and a second render. */
+function RestoredContent({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
+}
 
 /** Gives each user a separate query client, stored cache and attendance queue. */
 export function UserQueryProvider({ children }: { children: ReactNode }): ReactElement {
@@ -28,7 +34,9 @@ export function UserQueryProvider({ children }: { children: ReactNode }): ReactE
       // However recent, stored data misses what changed while the app was closed, such as a payment.
       onSuccess={() => stores.queryClient.invalidateQueries({ refetchType: 'none' })}
     >
-      <UserStoresContext value={stores}>{children}</UserStoresContext>
+      <UserStoresContext value={stores}>
+        <RestoredContent>{children}</RestoredContent>
+      </UserStoresContext>
     </PersistQueryClientProvider>
   );
 }

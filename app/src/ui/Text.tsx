@@ -1,8 +1,9 @@
 import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors';
+import { mapStyles } from './theme/mapStyles';
 import { fontFamily, maxFontScale, typography } from './theme/tokens';
-import { useTheme } from './theme/useTheme';
+import { createThemedStyles } from './theme/useTheme';
 
 /** Lowers the limit of the system's font scale for all text inside. */
 export const MaxFontScaleContext = createContext(maxFontScale.body);
@@ -29,7 +30,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const inheritedMaxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
@@ -43,12 +44,14 @@ export function Text({
         isStrong && styles.strong,
         isTabular && styles.tabular,
         isStruckThrough && styles.struckThrough,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles((colors) => mapStyles(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   ...typography,

@@ -31,6 +31,16 @@ test('a formatted amount parses back to the same grosze in both languages', () =
 });
 
 test.each([
+  ['pl', 'pl-PL', 'zł'],
+  ['en', 'en-GB', 'PLN'],
+] as const)('an amount in "%s" is written as in the locale %s', (language, locale, currency) => {
+  const format = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
+  for (const grosze of [0, 5, 12_820, 99_999, 100_000, 999_999, 1_000_000, 123_456_789_012]) {
+    expect(formatAmount(grosze, language)).toBe(`${format.format(grosze / 100)}\u00a0${currency}`);
+  }
+});
+
+test.each([
   [7, 11, 64],
   [1, 8, 13],
   [0, 5, 0],

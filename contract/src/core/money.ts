@@ -20,15 +20,19 @@ export function parseAmount(text: string): number | null {
   return null;
 }
 
-const AMOUNT_FORMATS: Record<Language, Intl.NumberFormat> = {
-  pl: new Intl.NumberFormat('pl-PL', { minimumFractionDigits: 2 }),
-  en: new Intl.NumberFormat('en-GB', { minimumFractionDigits: 2 }),
+// Written out, because creating the first Intl.NumberFormat would delay every start of the app.
+const AMOUNT_FORMATS = {
+  pl: { currency: 'zł', decimalSeparator: ',', groupSeparator: '\u00a0', minGroupedLength: 5 },
+  en: { currency: 'PLN', decimalSeparator: '.', groupSeparator: ',', minGroupedLength: 4 },
 };
 
 export function formatAmount(grosze: number, language: Language): string {
+  const { currency, decimalSeparator, groupSeparator, minGroupedLength } = AMOUNT_FORMATS[language];
   const sign = grosze < 0 ? '−' : '';
-  const currency = language === 'pl' ? 'zł' : 'PLN';
-  return `${sign}${AMOUNT_FORMATS[language].format(Math.abs(grosze) / 100)}\u00a0${currency}`;
+  const [whole = '', fraction] = (Math.abs(grosze) / 100).toFixed(2).split('.');
+  const groupedWhole =
+    whole.length < minGroupedLength ? whole : whole.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+  return `${sign}${groupedWhole}${decimalSeparator}${fraction}\u00a0${currency}`;
 }
 
 /** Divides non-negative integers and rounds half up. */

@@ -23,14 +23,16 @@ export const useTheme = create<Theme>((setTheme) => {
   return resolveTheme();
 });
 
-/** Builds a style sheet for each theme and returns the hook that selects the current one. */
+/** Returns the hook for the current theme's style sheet, which is built on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightColors));
-  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  const styleSheets: { light?: Styles; dark?: Styles } = {};
+  function getStyleSheet({ isDark, colors }: Theme): Styles {
+    return (styleSheets[isDark ? 'dark' : 'light'] ??= StyleSheet.create(buildStyles(colors)));
+  }
   return function useStyles(): Styles {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyleSheet(useTheme());
   };
 }
 

@@ -1,6 +1,6 @@
 import type { LocalInstant, Schedule, TeacherClass } from '@attendance/contract';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { capitalizeText, useFormatters } from '../../../i18n/useFormatters';
 import { useSectionLabel } from '../../../navigation/sectionLabels';
@@ -26,9 +26,7 @@ interface ClassSectionProps {
 }
 
 function ClassSection({ title, classes, today }: ClassSectionProps): ReactElement | null {
-  // The first paint shows the current class and does not wait for the lists under it.
-  const isShown = useDeferredValue(true, false);
-  if (!isShown || classes.length === 0) {
+  if (classes.length === 0) {
     return null;
   }
   return (
