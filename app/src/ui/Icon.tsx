@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from './theme/colors';
 import { size as sizes } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
@@ -14,11 +14,13 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ source: Source, color = 'muted', size = sizes.icon }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'muted',
+  size = sizes.icon,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Source color={colors[color]} size={size} />
-    </View>
-  );
-}
+  return <Source aria-hidden color={colors[color]} size={size} style={styles.icon} />;
+});
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -13,6 +13,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       disabled={disabled}
       {...props}
       style={({ pressed, hovered }) => [
+        styles.base,
         style,
         hovered && styles.hovered,
         pressed && styles.pressed,
@@ -23,6 +24,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  base: { userSelect: 'none' },
   hovered: { opacity: 0.92 },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },

@@ -23,6 +23,8 @@ interface VirtualListProps<Item> extends RowProps<Item> {
   emptyContent?: ReactElement;
   footer?: ReactElement | null;
   onEndReached?: () => void;
+  /** How many screens of rows stay mounted, the visible one included. */
+  windowSize?: number;
 }
 
 /** A virtualized list. It is its own scroll view, so its Screen or Dialog sets `scrolls={false}`. */
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
   emptyContent,
   footer,
   onEndReached,
+  windowSize = 7,
 }: VirtualListProps<Item>): ReactElement {
   const scrollProps = useScrollProps();
   return (
@@ -51,7 +54,7 @@ export function VirtualList<Item>({
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       initialNumToRender={14}
-      windowSize={7}
+      windowSize={windowSize}
     />
   );
 }

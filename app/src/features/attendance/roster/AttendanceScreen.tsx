@@ -67,6 +67,8 @@ const RosterList = memo(function RosterList({ roster, rows, isEditable }: Roster
     <>
       <VirtualList
         items={rows}
+        // A browser's work for each tap grows with the number of mounted segments.
+        windowSize={3}
         getKey={({ child }) => child.id}
         header={!isEditable && <ReadOnlyNotice roster={roster} />}
         emptyContent={<EmptyState icon={Users} title={t('emptyTitle')} message={t('emptyMessage')} />}

@@ -1,9 +1,9 @@
 import type { Mark, Roster } from '@attendance/contract';
-import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useCommonMessages } from '../../../i18n/commonMessages';
 import type { ClassDraft } from '../../../offline/attendanceDrafts';
-import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
+import { useUserStores } from '../../../offline/useAttendanceQueue';
 import { useMembership } from '../../../session/useSession';
 import { Button } from '../../../ui/Button';
 import { Columns } from '../../../ui/layout/Columns';
@@ -16,6 +16,7 @@ import { useSyncMessages } from '../sync/messages';
 import { SaveStateBadge } from '../sync/SaveStateBadge';
 import { useLocalSaveState } from '../sync/useLocalSaveState';
 import { useRosterMessages } from './messages';
+import { useDeferredDraft } from './useDeferredDraft';
 
 interface RosterFooterProps {
   roster: Roster;
@@ -29,7 +30,7 @@ function listChangedMarks(rows: RosterRow[], draft: ClassDraft | undefined): Mar
 /** Counts the draft marks that change a row, and discards the others. */
 function useChangeCount(classId: string, rows: RosterRow[]): number {
   const { drafts } = useUserStores();
-  const draft = useDeferredValue(useDraftState((state) => state[classId]));
+  const draft = useDeferredDraft(classId);
   const changedMarks = useMemo(() => listChangedMarks(rows, draft), [rows, draft]);
   useEffect(() => {
     const obsoleteMarks = Object.values(draft ?? {}).filter((mark) => !changedMarks.includes(mark));
@@ -106,7 +107,6 @@ const SaveControls = memo(function SaveControls({
   );
 });
 
-/** Follows a tap with a deferred render, so that the tapped segment paints first. */
 export function RosterFooter({ roster, rows }: RosterFooterProps): ReactElement {
   return <SaveControls roster={roster} rows={rows} changeCount={useChangeCount(roster.id, rows)} />;
 }

@@ -1,23 +1,32 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useDraftState, useUserStores } from '../../../offline/useAttendanceQueue';
+import { memo, type ReactElement } from 'react';
+import type { ClassDraft } from '../../../offline/attendanceDrafts';
+import { useUserStores } from '../../../offline/useAttendanceQueue';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/layout/Stack';
 import { Text } from '../../../ui/Text';
 import { createAllPresentMarks, getDisplayedStatus, type RosterRow } from '../rosterRows';
 import { useRosterMessages } from './messages';
+import { useDeferredDraft } from './useDeferredDraft';
 
 interface RosterToolbarProps {
   classId: string;
   rows: RosterRow[];
 }
 
-const HeadcountText = memo(function HeadcountText(counts: { present: number; total: number }): ReactElement {
+const HeadcountText = memo(function HeadcountText({
+  rows,
+  draft,
+}: {
+  rows: RosterRow[];
+  draft?: ClassDraft;
+}): ReactElement {
   const t = useRosterMessages();
+  const presentRows = rows.filter((row) => getDisplayedStatus(row, draft) === 'present');
   return (
     <Stack gap="none" accessible>
-      <Text variant="heading">{t('presentCount', counts)}</Text>
+      <Text variant="heading">{t('presentCount', { present: presentRows.length, total: rows.length })}</Text>
       <Text variant="caption" color="muted">
         {t('presentCaption')}
       </Text>
@@ -26,10 +35,7 @@ const HeadcountText = memo(function HeadcountText(counts: { present: number; tot
 });
 
 function Headcount({ classId, rows }: RosterToolbarProps): ReactElement {
-  const presentCount = useDraftState(
-    (state) => rows.filter((row) => getDisplayedStatus(row, state[classId]) === 'present').length,
-  );
-  return <HeadcountText present={useDeferredValue(presentCount)} total={rows.length} />;
+  return <HeadcountText rows={rows} draft={useDeferredDraft(classId)} />;
 }
 
 export function RosterToolbar({ classId, rows }: RosterToolbarProps): ReactElement {
