@@ -3,7 +3,7 @@ import { parseDateCell, type Cell } from '../../spreadsheets';
 import type { RowReference } from '../ImportReview';
 import { getPersonKey } from '../nameKeys';
 import { parseAmountInRange, readBalance, readDiscount, type RowBalance } from './readMoney';
-import { parseTextCell, readGuardian, readPersonName, type GuardianDetails } from './readPeople';
+import { parseTextCell, readGuardians, readPersonName, type GuardianDetails } from './readPeople';
 import type { FieldResult, RowReader } from './RowReader';
 
 export interface FamilyRow extends RowReference, RowBalance {
@@ -60,9 +60,7 @@ export function readFamilyRow(reader: RowReader, conventions: FileConventions): 
     childNameKey: getPersonKey(childName),
     birthDate: reader.readField('birthDate', (cell) => parseBirthDateCell(reader, cell, conventions)),
     safetyNote: reader.readField('safetyNote', (cell) => parseTextCell(cell, MAX_SAFETY_NOTE_LENGTH)),
-    guardians: (['guardian', 'secondGuardian'] as const)
-      .map((person) => readGuardian(reader, person, childName))
-      .filter((guardian) => guardian !== null),
+    guardians: readGuardians(reader, childName),
     groupCells: (['groupName', 'secondGroupName'] as const)
       .map((field) => reader.readField(field, (cell) => parseTextCell(cell, LIMITS.nameLength)))
       .filter((text) => text !== null),

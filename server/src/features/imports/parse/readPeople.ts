@@ -1,7 +1,7 @@
 import { FAMILY_HEADINGS, field, LIMITS } from '@attendance/contract';
-import { parsePhoneCell, validateText, type Cell } from '../../spreadsheets';
+import { normalizeHeading, parsePhoneCell, validateText, type Cell } from '../../spreadsheets';
 import { getPersonKey } from '../nameKeys';
-import type { Person } from './recognizeColumns';
+import { namesSpecificGuardian, type Person } from './recognizeColumns';
 import type { FieldResult, RowReader } from './RowReader';
 
 export interface GuardianDetails {
@@ -13,6 +13,9 @@ export interface GuardianDetails {
   phone: string | null;
 }
 
+const GUARDIANS = ['guardian', 'secondGuardian'] as const;
+const GUARDIAN_LABELS = GUARDIANS.flatMap((person) => Object.values(FAMILY_HEADINGS[`${person}Name`]));
+const CONTACT_PARSERS = { Email: parseEmailCell, Phone: parsePhoneCell };
 const PLAIN_NAME_PATTERN = /^\p{L}[\p{L} ,.'’-]*$/u;
 const NUMBER_OR_FORMULA_ERROR_PATTERN = /^([\d .,/-]+|#[\p{Lu}/0]+[!?]?)$/u;
 const SURNAME_FIRST_HEADING_PATTERN = /nazwisko.*imi/is;
@@ -74,18 +77,43 @@ function parseEmailCell(cell: Cell): FieldResult<string> {
   return value ? { value } : { value: null, problem: 'invalidEmail' };
 }
 
-export function readGuardian(
+/** Returns each guardian's contact. A column that serves both goes to the only one whom the row names. */
+function readContacts(
   reader: RowReader,
-  person: Exclude<Person, 'child'>,
-  childName: string,
-): GuardianDetails | null {
-  const statedName = readPersonName(reader, person);
-  const email = reader.readField(`${person}Email`, parseEmailCell);
-  const phone = reader.readField(`${person}Phone`, parsePhoneCell);
-  if (!statedName && !email && !phone) {
-    return null;
+  attribute: 'Email' | 'Phone',
+  names: (string | null)[],
+): (string | null)[] {
+  const fields = GUARDIANS.map((person) => `${person}${attribute}` as const);
+  const contacts = fields.map((contactField) => reader.readField(contactField, CONTACT_PARSERS[attribute]));
+  const [heading, otherHeading] = fields
+    .map((contactField) => reader.getHeading(contactField))
+    .filter(Boolean);
+  const isCommonColumn = heading && !otherHeading && !namesSpecificGuardian(normalizeHeading(heading));
+  if (isCommonColumn && names.filter(Boolean).length === 1) {
+    const contact = contacts.find(Boolean) ?? null;
+    return names.map((name) => (name === null ? null : contact));
   }
-  const label = FAMILY_HEADINGS[`${person}Name`][reader.review.options.language ?? 'pl'];
-  const name = statedName ?? `${label} (${childName})`.slice(0, LIMITS.nameLength);
-  return { name, nameKey: getPersonKey(name), isNameGenerated: statedName === null, email, phone };
+  return contacts;
+}
+
+/** True for a name that `readGuardians` gave to a guardian who had none. */
+export function isGeneratedName(name: string): boolean {
+  return GUARDIAN_LABELS.some((label) => name.startsWith(`${label} (`));
+}
+
+export function readGuardians(reader: RowReader, childName: string): GuardianDetails[] {
+  const names = GUARDIANS.map((person) => readPersonName(reader, person));
+  const emails = readContacts(reader, 'Email', names);
+  const phones = readContacts(reader, 'Phone', names);
+  return GUARDIANS.flatMap((person, index) => {
+    const statedName = names[index] ?? null;
+    const email = emails[index] ?? null;
+    const phone = phones[index] ?? null;
+    if (!statedName && !email && !phone) {
+      return [];
+    }
+    const label = FAMILY_HEADINGS[`${person}Name`][reader.review.options.language ?? 'pl'];
+    const name = statedName ?? `${label} (${childName})`.slice(0, LIMITS.nameLength);
+    return { name, nameKey: getPersonKey(name), isNameGenerated: statedName === null, email, phone };
+  });
 }

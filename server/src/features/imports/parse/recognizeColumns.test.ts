@@ -32,6 +32,14 @@ test.each([
     'Imię;Nazwisko;Imię rodzica;Nazwisko;Telefon 1;Telefon 2',
     'childFirstName childLastName guardianFirstName guardianLastName guardianPhone secondGuardianPhone',
   ],
+  [
+    'Dziecko;Mama;Tata;Telefon;E-mail',
+    'childName guardianName secondGuardianName guardianPhone guardianEmail',
+  ],
+  [
+    'Dziecko;Mama;Tata;Telefon;Telefon',
+    'childName guardianName secondGuardianName guardianPhone secondGuardianPhone',
+  ],
   ['Imię;Nazwisko;Imię i nazwisko;Rodzic', 'childFirstName childLastName - guardianName'],
   ['Imię;Drugie imię;Nazwisko;Telefon dziecka', 'childFirstName - childLastName -'],
   [

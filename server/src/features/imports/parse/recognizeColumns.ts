@@ -99,9 +99,28 @@ function findFreeField(
   return isProvided ? null : `${person}${attribute}`;
 }
 
-/** A heading that names no person, such as "Telefon", continues the preceding person if it can. */
-function listCandidatePersons(precedingField: FamilyField | null | undefined): readonly Person[] {
-  return [...PERSONS.filter((person) => precedingField?.startsWith(person)), 'child', 'guardian'];
+/**
+ * A heading that names no person, such as "Telefon", continues the preceding person if it can.
+ * The first contact column is the first guardian's, also when it follows both guardians' names.
+ */
+function listCandidatePersons(precedingFields: (FamilyField | null)[], attribute: Attribute): Person[] {
+  const precedingPersons = PERSONS.filter((person) => precedingFields.at(-1)?.startsWith(person));
+  if (attribute !== 'Email' && attribute !== 'Phone') {
+    return [...precedingPersons, 'child', 'guardian'];
+  }
+  if (precedingPersons.length === 0) {
+    return ['guardian'];
+  }
+  const hasContact = precedingFields.includes('guardianEmail') || precedingFields.includes('guardianPhone');
+  const hasSecondGuardian = precedingFields.some((field) => field?.startsWith('secondGuardian'));
+  const guardians: Person[] = hasSecondGuardian ? ['guardian', 'secondGuardian'] : ['guardian'];
+  return hasContact ? [...precedingPersons, ...guardians] : guardians;
+}
+
+/** True for "telefonmamy" and "telefon2", and false for "telefon" and "telefonrodzica". */
+export function namesSpecificGuardian(heading: string): boolean {
+  const qualifier = findMatchingKey(QUALIFIER_PATTERNS, heading);
+  return qualifier !== undefined && qualifier !== 'guardian';
 }
 
 export function recognizeColumns(headings: string[]): (FamilyField | null)[] {
@@ -117,7 +136,7 @@ export function recognizeColumns(headings: string[]): (FamilyField | null)[] {
     ...columns.filter(({ person }) => !person),
   ];
   for (const { index, attribute, person } of orderedColumns) {
-    const candidates = person ? [person] : listCandidatePersons(fields[index - 1]);
+    const candidates = person ? [person] : listCandidatePersons(fields.slice(0, index), attribute);
     fields[index] =
       candidates.map((candidate) => findFreeField(fields, candidate, attribute)).find(Boolean) ?? null;
   }
