@@ -1,6 +1,7 @@
 import type { FamilyImportOptions } from '@attendance/contract';
+import type { Updateable } from 'kysely';
 import { buildFamilyCsv, type FamilyFileRow } from '../../dev/fixtures/familyFile';
-import type { DB } from '../../server/src/core/db/schema.generated';
+import type { Children, DB } from '../../server/src/core/db/schema.generated';
 import type { TestServer } from './testServer';
 
 export const ZOFIA = {
@@ -29,5 +30,14 @@ export async function createImportScenario(server: TestServer) {
     importFile: (source: FileSource, options: Partial<FamilyImportOptions> = {}) =>
       server.call(school.admin, 'importFamilies', options, toRequestOptions(source)),
     listRows: (table: keyof DB) => school.runInScope(({ db }) => db.selectFrom(table).selectAll().execute()),
+    updateChildren: (values: Updateable<Children>) =>
+      school.runInScope(({ db }) => db.updateTable('children').set(values).execute()),
+    /** Has the effect of an accepted invitation. */
+    attachLogin: async (guardianName: string) => {
+      const { userId } = await school.addMember('guardian');
+      await school.runInScope(({ db }) =>
+        db.updateTable('guardians').set({ userId }).where('name', '=', guardianName).execute(),
+      );
+    },
   };
 }

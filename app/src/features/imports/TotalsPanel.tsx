@@ -13,6 +13,7 @@ const DETAIL_KEYS = [
   'debtAmount',
   'creditAmount',
   'existingChildCount',
+  'safetyNoteCount',
   'skippedRowCount',
 ] as const;
 

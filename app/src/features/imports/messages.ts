@@ -41,6 +41,7 @@ export const useImportsMessages = defineMessages('imports', {
   debtAmount: { en: 'Owed to the school', pl: 'Zaległości rodzin' },
   creditAmount: { en: 'Families’ credit', pl: 'Nadpłaty rodzin' },
   existingChildCount: { en: 'Children already in the app', pl: 'Dzieci dodane wcześniej' },
+  safetyNoteCount: { en: 'Safety notes filled in', pl: 'Uzupełnione ważne informacje' },
   skippedRowCount: { en: 'Rows skipped', pl: 'Pominięte wiersze' },
   skippedRowsHint: {
     en: 'Correct the skipped rows and import the whole file again. Only what is missing will be added.',

@@ -20,6 +20,7 @@ export const IMPORT_ROW_ERRORS = [
   'invalidCapacity',
   'amountOutOfRange',
   'similarChild',
+  'similarRow',
   'addedByGuardian',
   'tooManyChildren',
 ] as const;
@@ -32,6 +33,7 @@ const IMPORT_ROW_WARNINGS = [
   'guardianNotAdded',
   'sharedEmail',
   'archivedChild',
+  'noteAdded',
   'noteNotAdded',
   'repeatedEnrolment',
   'groupUnresolved',
@@ -113,6 +115,8 @@ export const familyImportTotalsShape = shape.object({
   enrolmentCount: shape.integer,
   debtAmount: shape.amount,
   creditAmount: shape.amount,
+  /** The stored children who gain a safety note. */
+  safetyNoteCount: shape.integer,
   existingChildCount: shape.integer,
   skippedRowCount: shape.integer,
 });
@@ -139,7 +143,6 @@ export const familyImportPreviewShape = shape.object({
 export type FamilyImportPreview = Infer<typeof familyImportPreviewShape>;
 
 export function hasImportChanges(totals: FamilyImportTotals): boolean {
-  return [totals.childCount, totals.enrolmentCount, totals.debtAmount, totals.creditAmount].some(
-    (total) => total > 0,
-  );
+  const { childCount, enrolmentCount, debtAmount, creditAmount, safetyNoteCount } = totals;
+  return [childCount, enrolmentCount, debtAmount, creditAmount, safetyNoteCount].some((total) => total > 0);
 }

@@ -72,6 +72,30 @@ test('a group renamed since the last import is not created again', async () => {
   expect(await importFile(BALLET_ROWS)).toMatchObject({ groupCount: 0, enrolmentCount: 0 });
 });
 
+test.each([{ name: 'Balet I' }, { isActive: false }])(
+  'a group changed to %j is not created again for a file with one more child',
+  async (values) => {
+    const { school, importFile, previewFile } = await createImportScenario(server);
+    await importFile(BALLET_ROWS.slice(1));
+    await school.runInScope(({ db }) => db.updateTable('groups').set(values).execute());
+
+    expect(await previewFile(BALLET_ROWS)).toMatchObject({
+      groups: [{ target: null }],
+      totals: { groupCount: 0, enrolmentCount: 0 },
+    });
+  },
+);
+
+test('a group added to an imported file is created, also with a stored child in it', async () => {
+  const { importFile } = await createImportScenario(server);
+  const balletRow = { ...ZOFIA, groupName: 'Balet' };
+  await importFile([balletRow]);
+
+  const totals = await importFile([balletRow, ...[ZOFIA, JAN].map((row) => ({ ...row, groupName: 'Judo' }))]);
+
+  expect(totals).toMatchObject({ groupCount: 1, enrolmentCount: 2 });
+});
+
 test('a child withdrawn since the last import is not enrolled again', async () => {
   const { school, importFile } = await createImportScenario(server);
   await importFile(BALLET_ROWS);

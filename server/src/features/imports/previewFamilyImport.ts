@@ -43,11 +43,7 @@ function describeGroup({ choiceKey, canCreate, name, rows, target }: ResolvedGro
     canCreate,
     name,
     childCount: new Set(rows.map(({ child }) => child)).size,
-    target: target && {
-      ...target,
-      capacity: Math.max(target.capacity, target.enrolledCount),
-      isCapacityRaised: target.enrolledCount > target.capacity,
-    },
+    target,
   };
 }
 

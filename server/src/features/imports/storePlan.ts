@@ -9,7 +9,7 @@ import { createChildren, createGuardians } from '../families';
 import { createGroups, raiseGroupCapacities } from '../groups';
 import type { PlannedBalance } from './plan/planBalances';
 import type { ImportPlan } from './plan/planImport';
-import type { GroupRecord } from './plan/records';
+import type { ChildRecord, GroupRecord } from './plan/records';
 
 function getId(record: { id: string | null }): string {
   return requireFound(record.id, 'Record');
@@ -33,14 +33,21 @@ async function storeFamilies(scope: SchoolScope, { newGuardians, newChildren }: 
   assignIds(newChildren, await createChildren(scope, childDrafts));
 }
 
-function toGroupInput(
-  { name, capacity, enrolledCount, monthlyPrice }: GroupRecord,
-  today: string,
-): GroupInput {
+/** A guardian's edit takes no school lock, so a note written since the plan was made is kept. */
+async function storeSafetyNotes({ db }: SchoolScope, children: ChildRecord[]): Promise<void> {
+  await sql`
+    update children set safety_note = note.text
+    from unnest(
+      ${children.map(getId)}::uuid[], ${children.map(({ safetyNote }) => safetyNote)}::text[]
+    ) as note (child_id, text)
+    where children.id = note.child_id and children.safety_note is null`.execute(db);
+}
+
+function toGroupInput({ name, capacity, monthlyPrice }: GroupRecord, today: string): GroupInput {
   return {
     name,
     category: null,
-    capacity: Math.max(capacity, enrolledCount),
+    capacity,
     monthlyPrice: monthlyPrice ?? 0,
     teacherId: null,
     makeupWindowDays: DEFAULT_MAKEUP_WINDOW_DAYS,
@@ -51,8 +58,8 @@ function toGroupInput(
 
 async function storeGroups(scope: SchoolScope, { newGroups, enrolments }: ImportPlan): Promise<void> {
   const raisedCapacities = [...new Set(enrolments.map(({ group }) => group))]
-    .filter((group) => group.id !== null && group.enrolledCount > group.capacity)
-    .map((group) => ({ id: getId(group), capacity: group.enrolledCount }));
+    .filter((group) => group.id !== null && group.isCapacityRaised)
+    .map((group) => ({ id: getId(group), capacity: group.capacity }));
   await raiseGroupCapacities(scope, raisedCapacities);
   const inputs = newGroups.map((group) => toGroupInput(group, scope.today));
   assignIds(newGroups, await createGroups(scope, inputs));
@@ -83,6 +90,7 @@ export async function storePlan(scope: SchoolScope, plan: ImportPlan): Promise<v
   const storedChildIds = plan.enrolments.map(({ child }) => child.id).filter((id) => id !== null);
   await replanWithIndexes(scope);
   await storeFamilies(scope, plan);
+  await storeSafetyNotes(scope, plan.childrenWithNewNote);
   await storeGroups(scope, plan);
   const enrolmentDrafts = plan.enrolments.map(({ child, group, ...discount }) => ({
     ...discount,

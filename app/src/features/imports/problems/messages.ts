@@ -39,9 +39,13 @@ export const useProblemText = defineMessages<ImportProblem['code']>('importProbl
     en: 'This may be {{value}}, who is already in the app. Make the row match, or add the child by hand.',
     pl: 'W aplikacji jest już podobne dziecko: {{value}}. Wpisz w wierszu te same dane albo dodaj dziecko ręcznie.',
   },
+  similarRow: {
+    en: 'An earlier row has {{value}} with another birth date or guardian. Make the rows match.',
+    pl: 'We wcześniejszym wierszu jest {{value}} z inną datą urodzenia lub innym opiekunem. Wpisz w obu te same dane.',
+  },
   addedByGuardian: {
-    en: '{{value}} already has this child in their account. Check the account before enrolling the child.',
-    pl: '{{value}} ma już to dziecko na swoim koncie. Sprawdź to konto, zanim zapiszesz dziecko.',
+    en: '{{value}} already has this child in their account. Check the account before importing the row.',
+    pl: '{{value}} ma już to dziecko na swoim koncie. Sprawdź to konto, zanim zaimportujesz ten wiersz.',
   },
   tooManyChildren: {
     en: '{{value}} would have more than {{childCount}} children. Check the guardian’s details.',
@@ -71,9 +75,13 @@ export const useProblemText = defineMessages<ImportProblem['code']>('importProbl
     en: 'This child is archived, and stays so.',
     pl: 'To dziecko jest w archiwum i w nim zostaje.',
   },
+  noteAdded: {
+    en: 'This child is already in the app, and gets the safety note “{{value}}”.',
+    pl: 'To dziecko jest już w aplikacji. Dopisujemy mu ważne informacje: „{{value}}”.',
+  },
   noteNotAdded: {
-    en: '“{{value}}” is left out, because an earlier row has another safety note. Write them together.',
-    pl: 'Pomijamy „{{value}}”, bo wcześniejszy wiersz ma inne ważne informacje. Wpisz je razem.',
+    en: '“{{value}}” is left out, because the child has another safety note. You can add it on the child’s page.',
+    pl: 'Pomijamy „{{value}}”, bo dziecko ma już inne ważne informacje. Możesz je uzupełnić w profilu dziecka.',
   },
   repeatedEnrolment: {
     en: 'An earlier row already puts this child in {{value}}. That row’s discount applies.',

@@ -1,7 +1,14 @@
 import type { FamilyRow } from '../parse/readFamilyRow';
 import type { GuardianDetails } from '../parse/readPeople';
 import { CandidateIndex } from './CandidateIndex';
-import { hasConflictingContact, hasSameName, hasSharedContact, listContacts } from './GuardianMatcher';
+import {
+  canBeSameGuardian,
+  hasCompatibleName,
+  hasSameEmail,
+  hasSameName,
+  hasSharedContact,
+  listContacts,
+} from './compareGuardians';
 import type { ChildRecord } from './records';
 
 function listKeys(nameKey: string, birthDate: string | null, guardians: GuardianDetails[]): string[] {
@@ -13,16 +20,24 @@ function listKeys(nameKey: string, birthDate: string | null, guardians: Guardian
   return qualifiers.filter(Boolean).map((qualifier) => `${nameKey}|${qualifier}`);
 }
 
-/** With equal birth dates, a guardian's name is enough, because their contacts may have changed. */
-function hasCommonGuardian(child: ChildRecord, row: FamilyRow): boolean {
+function containsGuardians(guardians: GuardianDetails[], subset: GuardianDetails[]): boolean {
+  return subset.every((details) => guardians.some((guardian) => canBeSameGuardian(guardian, details)));
+}
+
+/**
+ * With equal birth dates, a guardian's name or contact is enough, because the other may have changed.
+ * Otherwise only a guardian's e-mail outweighs a difference in the remaining guardians.
+ */
+function hasSameFamily(child: ChildRecord, row: FamilyRow): boolean {
   const hasSameBirthDate = row.birthDate !== null && row.birthDate === child.birthDate;
-  return child.guardians.some((guardian) =>
-    row.guardians.some(
-      (details) =>
-        hasSharedContact(guardian, details) ||
-        ((hasSameBirthDate || !hasConflictingContact(guardian, details)) && hasSameName(guardian, details)),
+  const hasCommonGuardian = child.guardians.some((guardian) =>
+    row.guardians.some((details) =>
+      hasSameBirthDate
+        ? hasSharedContact(guardian, details) || hasSameName(guardian, details)
+        : hasSameEmail(guardian, details) && (guardian.hasLogin || hasCompatibleName(guardian, details)),
     ),
   );
+  return hasCommonGuardian || containsGuardians(row.guardians, child.guardians);
 }
 
 export class ChildIndex {
@@ -39,7 +54,12 @@ export class ChildIndex {
       .filter((child) => child.birthDate === null || birthDate === null || child.birthDate === birthDate);
   }
 
+  /** Prefers a child who has all the row's guardians. */
   findChild(row: FamilyRow): ChildRecord | undefined {
-    return this.listNamesakes(row).find((child) => hasCommonGuardian(child, row));
+    const namesakes = this.listNamesakes(row);
+    return (
+      namesakes.find(({ guardians }) => containsGuardians(guardians, row.guardians)) ??
+      namesakes.find((child) => hasSameFamily(child, row))
+    );
   }
 }

@@ -5,9 +5,17 @@ import type { ImportReview } from '../ImportReview';
 import type { FamilyRow } from '../parse/readFamilyRow';
 import type { GuardianDetails } from '../parse/readPeople';
 import { ChildIndex } from './ChildIndex';
-import { GuardianMatcher, hasSameName, hasSharedContact } from './GuardianMatcher';
+import { hasSameName, hasSharedContact } from './compareGuardians';
+import { GuardianMatcher } from './GuardianMatcher';
 import type { SchoolFamilies } from './loadRecords';
-import { linkGuardian, type ChildRecord, type GuardianRecord, type MatchedRow } from './records';
+import {
+  linkGuardian,
+  listCurrentChildren,
+  type ChildRecord,
+  type GuardianRecord,
+  type MatchedRow,
+} from './records';
+import { SharedContacts } from './SharedContacts';
 
 const MAX_IMPORTED_GUARDIAN_COUNT = 2;
 
@@ -24,24 +32,25 @@ function findGuardianOfChild(
 /** Matches each row to a stored child, to the child of an earlier row, or to a new child. */
 export class FamilyMatcher {
   private readonly childIndex = new ChildIndex();
+  private readonly sharedContacts = new SharedContacts();
   private readonly guardianMatcher: GuardianMatcher;
   private readonly matchedStoredChildren = new Set<ChildRecord>();
 
   constructor(private readonly review: ImportReview) {
-    this.guardianMatcher = new GuardianMatcher(review);
+    this.guardianMatcher = new GuardianMatcher(review, this.sharedContacts);
   }
 
   async matchRows(rows: FamilyRow[], stored: SchoolFamilies): Promise<MatchedRow[]> {
     await mapInBatches(stored.guardians, (guardian) => this.guardianMatcher.indexGuardian(guardian));
     await mapInBatches(stored.children, (child) => this.childIndex.indexChild(child));
     await mapInBatches([...stored.children, ...rows], ({ guardians }) =>
-      this.guardianMatcher.indexHousehold(guardians),
+      this.sharedContacts.indexHousehold(guardians),
     );
     // Stored children come first: a new child is compared only with those that no row has matched.
     const storedChildren = await mapInBatches(rows, (row) => this.matchStoredChild(row));
     const matchedRows = await mapInBatches(rows, (row, index) => {
       const child = storedChildren[index] ?? this.matchRepeatedChild(row) ?? this.addChild(row);
-      return child && this.confirmSelfAddedChild(row, child) ? { ...row, child } : undefined;
+      return child && this.buildMatchedRow(row, child);
     });
     return matchedRows.filter((row) => row !== undefined);
   }
@@ -67,18 +76,18 @@ export class FamilyMatcher {
     return child;
   }
 
-  /** A stored child who was never enrolled may have been added by a stranger, who must not see their group. */
-  private confirmSelfAddedChild(row: FamilyRow, child: ChildRecord): boolean {
-    const isFirstEnrolment = child.id !== null && child.groupIds.length === 0 && row.groupCells.length > 0;
-    if (isFirstEnrolment && !this.guardianMatcher.canLinkGuardian(row, child.primaryGuardian)) {
-      this.review.addProblem(row, 'addedByGuardian', child.primaryGuardian.name);
-      return false;
-    }
-    return true;
+  private buildMatchedRow(row: FamilyRow, child: ChildRecord): MatchedRow {
+    const hasBalance = row.debt > 0 || row.credit > 0;
+    const relatedGuardians = hasBalance ? this.guardianMatcher.listRelatedGuardians(row, child) : [];
+    return { child, relatedGuardians, ...row };
   }
 
-  private reportSimilarChild(row: FamilyRow, { name, primaryGuardian }: ChildRecord): void {
-    this.review.addProblem(row, 'similarChild', `${name} (${primaryGuardian.name})`);
+  private reportSimilarChild(row: FamilyRow, { id, name, primaryGuardian }: ChildRecord): void {
+    this.review.addProblem(
+      row,
+      id === null ? 'similarRow' : 'similarChild',
+      `${name} (${primaryGuardian.name})`,
+    );
   }
 
   private matchRepeatedChild(row: FamilyRow): ChildRecord | undefined {
@@ -87,10 +96,6 @@ export class FamilyMatcher {
       return undefined;
     }
     child.birthDate ??= row.birthDate;
-    child.safetyNote ??= row.safetyNote;
-    if (row.safetyNote !== null && row.safetyNote !== child.safetyNote) {
-      this.review.addProblem(row, 'noteNotAdded', row.safetyNote);
-    }
     for (const details of row.guardians) {
       const guardian = findGuardianOfChild(child, details);
       if (guardian || child.guardians.length < MAX_IMPORTED_GUARDIAN_COUNT) {
@@ -114,12 +119,17 @@ export class FamilyMatcher {
       guardian: this.guardianMatcher.resolveGuardian(row, details),
     }));
     const guardians = matches.map(({ guardian }) => guardian);
-    const similarChild = this.findSimilarChild(row, guardians);
+    const similarChild = this.findSimilarChild(row, [
+      ...guardians,
+      ...this.guardianMatcher.listPossibleLogins(row),
+    ]);
     if (similarChild) {
       this.reportSimilarChild(row, similarChild);
       return undefined;
     }
-    const fullGuardian = guardians.find(({ children }) => children.length >= MAX_CHILDREN_PER_GUARDIAN);
+    const fullGuardian = guardians.find(
+      (guardian) => listCurrentChildren(guardian).length >= MAX_CHILDREN_PER_GUARDIAN,
+    );
     if (fullGuardian) {
       this.review.addProblem(row, 'tooManyChildren', fullGuardian.name);
       return undefined;
@@ -129,11 +139,12 @@ export class FamilyMatcher {
       name: row.childName,
       nameKey: row.childNameKey,
       birthDate: row.birthDate,
-      safetyNote: row.safetyNote,
+      safetyNote: null,
       isArchived: false,
       primaryGuardian: requireFound(guardians[0], 'Guardian'),
       guardians: [],
       groupIds: [],
+      openingAmount: null,
     };
     for (const { guardian, details } of matches) {
       this.acceptGuardian(row, child, guardian, details);
@@ -154,15 +165,19 @@ export class FamilyMatcher {
     }
   }
 
-  /** Finds a stored child who differs from the row in only one of name, birth date and guardian. */
+  /**
+   * Finds a child who differs from the row in only one of name, birth date and guardian. One who has
+   * a row of their own can be a twin or another family's namesake, but siblings never share a name.
+   */
   private findSimilarChild(row: FamilyRow, guardians: GuardianRecord[]): ChildRecord | undefined {
     const isUnmatched = (child: ChildRecord): boolean =>
       child.id !== null && !this.matchedStoredChildren.has(child);
     const similarSibling = guardians
-      .flatMap(({ children }) => children.filter(isUnmatched))
+      .flatMap(({ children }) => children)
       .find(
-        ({ nameKey, birthDate }) =>
-          (birthDate !== null && birthDate === row.birthDate) || nameKey === row.childNameKey,
+        (child) =>
+          child.nameKey === row.childNameKey ||
+          (isUnmatched(child) && child.birthDate !== null && child.birthDate === row.birthDate),
       );
     return similarSibling ?? this.childIndex.listNamesakes(row).find(isUnmatched);
   }

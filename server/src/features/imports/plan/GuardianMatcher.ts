@@ -2,76 +2,90 @@ import type { ImportReview, RowReference } from '../ImportReview';
 import type { FamilyRow } from '../parse/readFamilyRow';
 import type { GuardianDetails } from '../parse/readPeople';
 import { CandidateIndex } from './CandidateIndex';
-import type { GuardianRecord } from './records';
+import {
+  canBeSameGuardian,
+  hasCompatibleName,
+  hasConflictingContact,
+  hasFullName,
+  hasSameEmail,
+  hasSameName,
+  hasSharedContact,
+  listContacts,
+} from './compareGuardians';
+import { confirmGuardian } from './confirmLogins';
+import { listCurrentChildren, type ChildRecord, type GuardianRecord } from './records';
+import type { SharedContacts } from './SharedContacts';
 
-const CONTACT_FIELDS = ['email', 'phone'] as const;
-
-export function listContacts({ email, phone }: GuardianDetails): string[] {
-  return [email, phone].filter((contact) => contact !== null);
-}
-
-export function hasSameName(first: GuardianDetails, second: GuardianDetails): boolean {
-  return first.nameKey === second.nameKey;
-}
-
-export function hasSharedContact(first: GuardianDetails, second: GuardianDetails): boolean {
-  return CONTACT_FIELDS.some((field) => first[field] !== null && first[field] === second[field]);
-}
-
-export function hasConflictingContact(first: GuardianDetails, second: GuardianDetails): boolean {
-  return CONTACT_FIELDS.some((field) => first[field] && second[field] && first[field] !== second[field]);
-}
-
-function hasCompatibleName(first: GuardianDetails, second: GuardianDetails): boolean {
-  const words = first.nameKey.split(' ');
-  return (
-    first.isNameGenerated ||
-    second.isNameGenerated ||
-    second.nameKey.split(' ').some((word) => words.includes(word))
-  );
-}
-
-function listExactKeys(details: GuardianDetails): string[] {
-  return listContacts(details).map((contact) => `${details.nameKey}|${contact}`);
+function listExactKeys({ nameKey }: GuardianDetails, contacts: string[]): string[] {
+  return contacts.map((contact) => `${nameKey}|${contact}`);
 }
 
 /** Decides which rows mean the same guardian. A wrong match would show a child to a stranger. */
 export class GuardianMatcher {
   private readonly index = new CandidateIndex<GuardianRecord>();
-  /** Contacts that both guardians of one child use, and that therefore do not identify a person. */
-  private readonly householdContacts = new Set<string>();
+  private readonly loginIndex = new CandidateIndex<GuardianRecord>();
 
-  constructor(private readonly review: ImportReview) {}
+  constructor(
+    private readonly review: ImportReview,
+    private readonly sharedContacts: SharedContacts,
+  ) {}
 
   /** `details` can be another spelling of the guardian, or their earlier contacts. */
   indexGuardian(guardian: GuardianRecord, details: GuardianDetails = guardian): void {
     if (!guardian.isArchived) {
-      const keys = [...listExactKeys(details), ...listContacts(details), details.nameKey];
+      const contacts = listContacts(details);
+      const keys = [...listExactKeys(details, contacts), ...contacts, details.nameKey];
       this.index.addCandidate(keys, guardian);
-    }
-  }
-
-  indexHousehold(guardians: GuardianDetails[]): void {
-    const contacts = guardians.flatMap(listContacts);
-    for (const contact of contacts.filter((value, index) => contacts.indexOf(value) !== index)) {
-      this.householdContacts.add(contact);
+      if (guardian.hasLogin) {
+        this.loginIndex.addCandidate(keys, guardian);
+      }
     }
   }
 
   /** Returns the known guardian that `details` describe, or a new record that is not yet indexed. */
   resolveGuardian(row: FamilyRow, details: GuardianDetails): GuardianRecord {
-    const matches = [...this.listContactMatches(details), ...this.listFamilyMatches(row, details)];
+    const matches = this.listMatches(row, details);
     const knownGuardian =
       matches.length > 0
-        ? matches.find((guardian) => this.canLinkGuardian(row, guardian))
+        ? matches.find((guardian) => confirmGuardian(row, guardian, this.review))
         : this.findNamesake(row, details);
-    return knownGuardian ?? { ...details, id: null, isArchived: false, hasLogin: false, children: [] };
+    return (
+      knownGuardian ?? {
+        ...details,
+        id: null,
+        isArchived: false,
+        hasLogin: false,
+        children: [],
+        openingAmount: null,
+      }
+    );
+  }
+
+  /** Lists the logins that the row may describe, whether or not the admin links them. */
+  listPossibleLogins(row: FamilyRow): GuardianRecord[] {
+    const canMatchByName = this.review.options.namesakeGuardians !== 'differentPeople';
+    return row.guardians.flatMap((details) =>
+      this.loginIndex
+        .listCandidates([...listContacts(details), details.nameKey])
+        .filter(
+          (login) =>
+            hasSameEmail(login, details) ||
+            ((canMatchByName || hasSharedContact(login, details)) && canBeSameGuardian(login, details)),
+        ),
+    );
+  }
+
+  /** Lists the guardians who may hold a balance of the row's family, the primary guardian first. */
+  listRelatedGuardians(row: FamilyRow, { primaryGuardian, guardians }: ChildRecord): GuardianRecord[] {
+    const matches = row.guardians.flatMap((details) => this.listMatches(row, details));
+    return [...new Set([primaryGuardian, ...guardians, ...matches, ...this.listPossibleLogins(row)])];
   }
 
   /** Applies the `details` of an accepted row. A stored guardian is never changed. */
   acceptDetails(row: RowReference, guardian: GuardianRecord, details: GuardianDetails): void {
-    if (guardian.isNameGenerated && !details.isNameGenerated) {
+    if (guardian.id === null && guardian.isNameGenerated && !details.isNameGenerated) {
       guardian.name = details.name;
+      guardian.nameKey = details.nameKey;
       guardian.isNameGenerated = false;
     }
     const emailHolders = this.index.listCandidates(details.email ? [details.email] : []);
@@ -91,29 +105,36 @@ export class GuardianMatcher {
   }
 
   private reportSharedEmail(row: RowReference, email: string): void {
-    if (!this.householdContacts.has(email)) {
+    if (!this.sharedContacts.isHouseholdContact(email)) {
       this.review.addProblem(row, 'sharedEmail', email);
     }
   }
 
-  /** Anyone can register with another person's name and address, so the admin must vouch for a login. */
-  canLinkGuardian(row: RowReference, { hasLogin, name }: GuardianRecord): boolean {
-    return !hasLogin || this.review.askQuestion('registeredGuardians', row, name) === 'linkAccounts';
+  private listMatches(row: FamilyRow, details: GuardianDetails): GuardianRecord[] {
+    return [...this.listContactMatches(details), ...this.listFamilyMatches(row, details)];
   }
 
   private listContactMatches(details: GuardianDetails): GuardianRecord[] {
-    const exactMatches = this.index.listCandidates(listExactKeys(details));
+    const contacts = listContacts(details);
+    if (this.index.listCandidates(contacts).length === 0) {
+      return [];
+    }
+    const ownContacts = contacts.filter((contact) => !this.sharedContacts.isPlaceholder(contact));
+    const exactMatches = this.index.listCandidates(listExactKeys(details, ownContacts));
     if (exactMatches.length > 0) {
       return exactMatches;
     }
-    const contacts = listContacts(details).filter(
-      (contact) => details.isNameGenerated || !this.householdContacts.has(contact),
+    const personalContacts = ownContacts.filter(
+      (contact) => details.isNameGenerated || !this.sharedContacts.isHouseholdContact(contact),
     );
-    return this.index
-      .listCandidates(contacts)
-      .filter(
-        (guardian) => !hasConflictingContact(guardian, details) && hasCompatibleName(guardian, details),
-      );
+    // A placeholder counts only together with the same full name.
+    const fullNameKeys = hasFullName(details) ? listExactKeys(details, contacts) : [];
+    return [
+      ...this.index.listCandidates(fullNameKeys),
+      ...this.index
+        .listCandidates(personalContacts)
+        .filter((guardian) => hasCompatibleName(guardian, details)),
+    ].filter((guardian) => !hasConflictingContact(guardian, details));
   }
 
   /** A name is enough among the people who share a child with the row's other guardian. */
@@ -121,7 +142,7 @@ export class GuardianMatcher {
     return row.guardians
       .filter((otherDetails) => otherDetails !== details)
       .flatMap((otherDetails) => this.listContactMatches(otherDetails))
-      .flatMap((guardian) => guardian.children)
+      .flatMap(listCurrentChildren)
       .flatMap((sibling) => sibling.guardians)
       .filter((guardian) => hasSameName(guardian, details));
   }
@@ -134,6 +155,8 @@ export class GuardianMatcher {
       return undefined;
     }
     const isSamePerson = this.review.askQuestion('namesakeGuardians', row, details.name) === 'samePerson';
-    return isSamePerson ? namesakes.find((guardian) => this.canLinkGuardian(row, guardian)) : undefined;
+    return isSamePerson
+      ? namesakes.find((guardian) => confirmGuardian(row, guardian, this.review))
+      : undefined;
   }
 }

@@ -3,6 +3,7 @@ import type { SchoolScope } from '../../../core/access/schoolScope';
 import { selectActiveEnrolments } from '../../../core/db/queryHelpers';
 import { mapInBatches } from '../../spreadsheets';
 import { getPersonKey } from '../nameKeys';
+import { isGeneratedName } from '../parse/readPeople';
 import { linkGuardian, type ChildRecord, type GroupRecord, type GuardianRecord } from './records';
 
 // Each table is read once and joined in memory, so the cost does not depend on planner statistics.
@@ -12,7 +13,21 @@ export interface SchoolFamilies {
   children: ChildRecord[];
 }
 
-async function loadGuardiansById({ db }: SchoolScope): Promise<Map<string, GuardianRecord>> {
+/** Maps each child with a charge, and each guardian with a payment, to their opening balance or 0. */
+async function loadOpeningAmounts({ db }: SchoolScope): Promise<Map<string, number>> {
+  const { rows } = await sql<{ id: string; amount: number }>`
+    select child_id as id, coalesce(sum(amount) filter (where kind = 'opening_balance'), 0) as amount
+    from charges group by child_id
+    union all
+    select guardian_id, coalesce(sum(amount) filter (where method = 'opening_balance'), 0)
+    from payments group by guardian_id`.execute(db);
+  return new Map(rows.map(({ id, amount }) => [id, amount]));
+}
+
+async function loadGuardiansById(
+  { db }: SchoolScope,
+  openingAmounts: Map<string, number>,
+): Promise<Map<string, GuardianRecord>> {
   const rows = await db
     .selectFrom('guardians')
     .select(['id', 'name', 'email', 'phone', sql<boolean>`archived_at is not null`.as('isArchived')])
@@ -23,8 +38,9 @@ async function loadGuardiansById({ db }: SchoolScope): Promise<Map<string, Guard
   const guardians = await mapInBatches(rows, (row) => ({
     ...row,
     nameKey: getPersonKey(row.name),
-    isNameGenerated: false,
+    isNameGenerated: isGeneratedName(row.name),
     children: [],
+    openingAmount: openingAmounts.get(row.id) ?? null,
   }));
   return new Map(guardians.map((guardian) => [guardian.id, guardian]));
 }
@@ -38,7 +54,8 @@ export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> 
     .orderBy('isArchived')
     .orderBy('id')
     .execute();
-  const guardiansById = await loadGuardiansById(scope);
+  const openingAmounts = await loadOpeningAmounts(scope);
+  const guardiansById = await loadGuardiansById(scope, openingAmounts);
   const links = await db.selectFrom('childGuardians').select(['childId', 'guardianId']).execute();
   const enrolments = await db.selectFrom('enrolments').select(['childId', 'groupId']).execute();
 
@@ -52,6 +69,7 @@ export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> 
         primaryGuardian,
         guardians: [],
         groupIds: [],
+        openingAmount: openingAmounts.get(row.id) ?? null,
       });
     }
   });
@@ -68,8 +86,17 @@ export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> 
   return { guardians: [...guardiansById.values()], children: [...childrenById.values()] };
 }
 
+async function loadReservedChildIds({ db }: SchoolScope): Promise<Map<string, (string | null)[]>> {
+  const { rows } = await sql<{ groupId: string; childIds: (string | null)[] }>`
+    select group_id, json_agg(child_id) as child_ids from enrolment_requests
+    where (status = 'waitlist' and offered_at is not null) or (status = 'pending' and is_continuation)
+    group by group_id`.execute(db);
+  return new Map(rows.map(({ groupId, childIds }) => [groupId, childIds]));
+}
+
 /** Loads the groups that take enrolments. */
-export async function loadOpenGroups({ db, today }: SchoolScope): Promise<GroupRecord[]> {
+export async function loadOpenGroups(scope: SchoolScope): Promise<GroupRecord[]> {
+  const { db, today } = scope;
   const groups = await db
     .selectFrom('groups')
     .select(['id', 'name', 'monthlyPrice', 'capacity'])
@@ -82,16 +109,11 @@ export async function loadOpenGroups({ db, today }: SchoolScope): Promise<GroupR
     .groupBy('groupId')
     .execute();
   const countsByGroupId = new Map(counts.map(({ groupId, count }) => [groupId, count]));
-  return groups.map((group) => ({ ...group, enrolledCount: countsByGroupId.get(group.id) ?? 0 }));
-}
-
-/** Maps each child with a charge, and each guardian with a payment, to their opening balance or 0. */
-export async function loadOpeningAmounts({ db }: SchoolScope): Promise<Map<string, number>> {
-  const { rows } = await sql<{ id: string; amount: number }>`
-    select child_id as id, coalesce(sum(amount) filter (where kind = 'opening_balance'), 0) as amount
-    from charges group by child_id
-    union all
-    select guardian_id, coalesce(sum(amount) filter (where method = 'opening_balance'), 0)
-    from payments group by guardian_id`.execute(db);
-  return new Map(rows.map(({ id, amount }) => [id, amount]));
+  const reservedChildIds = await loadReservedChildIds(scope);
+  return groups.map((group) => ({
+    ...group,
+    isCapacityRaised: false,
+    enrolledCount: countsByGroupId.get(group.id) ?? 0,
+    reservedChildIds: reservedChildIds.get(group.id) ?? [],
+  }));
 }

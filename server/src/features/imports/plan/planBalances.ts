@@ -12,23 +12,48 @@ export interface PlannedBalance {
 
 type BalanceOwner = ChildRecord | GuardianRecord;
 
-function getOwner({ kind, row }: PlannedBalance): BalanceOwner {
-  return kind === 'debt' ? row.child : row.child.primaryGuardian;
+function hasOpeningBalance({ openingAmount }: BalanceOwner): boolean {
+  return openingAmount !== null && openingAmount > 0;
 }
 
-/** An equal amount in two rows can be one balance copied down. A "balance" can also be the family's. */
+/** Imported credit stays with its guardian when another one becomes the primary guardian. */
+function getOwner({ kind, row: { child, relatedGuardians } }: PlannedBalance): BalanceOwner {
+  if (kind === 'debt') {
+    return child;
+  }
+  const earlierOwner = child.id === null ? undefined : relatedGuardians.find(hasOpeningBalance);
+  return earlierOwner ?? child.primaryGuardian;
+}
+
+/** Lists whom the amount may stand for. Credit and a "balance" can be the whole family's. */
+function listPossibleOwners({ kind, row }: PlannedBalance, hasBalanceColumn: boolean): BalanceOwner[] {
+  if (kind === 'credit') {
+    return row.relatedGuardians;
+  }
+  return hasBalanceColumn ? row.relatedGuardians.flatMap(({ children }) => children) : [row.child];
+}
+
+/** An amount that equals another row's, or a stored opening balance, can be one balance copied down. */
 function omitRepeatedBalances(
   balances: PlannedBalance[],
   hasBalanceColumn: boolean,
   review: ImportReview,
 ): PlannedBalance[] {
-  const seenKeysByOwner = new Map<BalanceOwner, Set<string>>();
-  return balances.filter((balance) => {
-    const { kind, amount, row } = balance;
-    const owner = hasBalanceColumn ? row.child.primaryGuardian : getOwner(balance);
-    const seenKeys = seenKeysByOwner.get(owner) ?? new Set();
-    const isRepeated = seenKeys.has(kind + amount);
-    seenKeysByOwner.set(owner, seenKeys.add(kind + amount));
+  const seenAmountsByOwner = new Map<BalanceOwner, Set<number>>();
+  // The row that an earlier import counted must count again, wherever it now stands in the file.
+  const orderedBalances = [
+    ...balances.filter((balance) => hasOpeningBalance(getOwner(balance))),
+    ...balances.filter((balance) => !hasOpeningBalance(getOwner(balance))),
+  ];
+  return orderedBalances.filter((balance) => {
+    const { amount, row } = balance;
+    const owner = getOwner(balance);
+    const isRepeated = listPossibleOwners(balance, hasBalanceColumn).some(
+      (other) =>
+        seenAmountsByOwner.get(other)?.has(amount) ||
+        (owner.openingAmount === null && other.openingAmount === amount),
+    );
+    seenAmountsByOwner.set(owner, (seenAmountsByOwner.get(owner) ?? new Set<number>()).add(amount));
     if (!isRepeated) {
       return true;
     }
@@ -40,7 +65,7 @@ function omitRepeatedBalances(
 /** An opening balance starts a ledger, so a child with a charge or a guardian with a payment gets none. */
 export function planBalances(
   rows: MatchedRow[],
-  { hasBalanceColumn, openingAmounts }: { hasBalanceColumn: boolean; openingAmounts: Map<string, number> },
+  hasBalanceColumn: boolean,
   review: ImportReview,
 ): PlannedBalance[] {
   const statedBalances = rows
@@ -56,10 +81,9 @@ export function planBalances(
   }
   return balances.filter((balance) => {
     const owner = getOwner(balance);
-    const recordedAmount = owner.id === null ? undefined : openingAmounts.get(owner.id);
-    if (recordedAmount !== undefined && recordedAmount !== totalsByOwner.get(owner)) {
+    if (owner.openingAmount !== null && owner.openingAmount !== totalsByOwner.get(owner)) {
       review.addProblem(balance.row, 'balanceNotRecorded', owner.name);
     }
-    return recordedAmount === undefined;
+    return owner.openingAmount === null;
   });
 }

@@ -9,14 +9,24 @@ export interface PlannedEnrolment extends DiscountInput {
   group: GroupRecord;
 }
 
-function hasFreePlace(group: GroupRecord, row: MatchedRow, review: ImportReview): boolean {
-  if (group.enrolledCount < group.capacity) {
-    return true;
+/** Counts the child in, and raises the capacity if the admin allows it. Returns false for a full group. */
+function takePlace(group: GroupRecord, row: MatchedRow, review: ImportReview): boolean {
+  const otherChildIds = group.reservedChildIds.filter((id) => id === null || id !== row.child.id);
+  const hasReservation = otherChildIds.length < group.reservedChildIds.length;
+  const requiredCapacity = group.enrolledCount + 1 + (hasReservation ? 0 : otherChildIds.length);
+  if (requiredCapacity > group.capacity) {
+    if (
+      requiredCapacity > LIMITS.capacity ||
+      review.askQuestion('fullGroups', row, group.name) === 'keepCapacity'
+    ) {
+      return false;
+    }
+    group.capacity = requiredCapacity;
+    group.isCapacityRaised = true;
   }
-  return (
-    group.enrolledCount < LIMITS.capacity &&
-    review.askQuestion('fullGroups', row, group.name) !== 'keepCapacity'
-  );
+  group.enrolledCount += 1;
+  group.reservedChildIds = otherChildIds;
+  return true;
 }
 
 /** A file can state either the list price or the price after the discount. */
@@ -27,7 +37,7 @@ function hasOtherPrice(row: MatchedRow, { monthlyPrice }: GroupRecord): boolean 
   return ![monthlyPrice, calculateDiscountedPrice(monthlyPrice, row.discount)].includes(row.monthlyPrice);
 }
 
-/** Adds the enrolments to each target's `enrolledCount`. Above `capacity`, that is its new capacity. */
+/** Updates the counts and the capacity of each target. */
 export async function planEnrolments(
   groups: ResolvedGroup[],
   review: ImportReview,
@@ -40,11 +50,10 @@ export async function planEnrolments(
       review.addProblem(row, 'groupUnresolved', name);
     } else if (enrolments.some(({ group }) => group === target)) {
       review.addProblem(row, 'repeatedEnrolment', target.name);
-    } else if (!hasFreePlace(target, row, review)) {
+    } else if (!takePlace(target, row, review)) {
       review.addProblem(row, 'groupFull', target.name);
     } else {
       enrolmentsByChild.set(row.child, [...enrolments, { child: row.child, group: target, ...row.discount }]);
-      target.enrolledCount += 1;
       if (hasOtherPrice(row, target)) {
         review.addProblem(row, 'priceDiffers', target.name);
       }

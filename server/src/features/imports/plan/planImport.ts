@@ -3,11 +3,13 @@ import type { SchoolScope } from '../../../core/access/schoolScope';
 import { runWithHashJoins } from '../../billing';
 import type { ImportReview } from '../ImportReview';
 import type { FamilyFile } from '../parse/readFamilyFile';
+import { confirmSelfAddedChild } from './confirmLogins';
 import { FamilyMatcher } from './FamilyMatcher';
-import { loadFamilies, loadOpenGroups, loadOpeningAmounts } from './loadRecords';
+import { loadFamilies, loadOpenGroups } from './loadRecords';
 import { planBalances, type PlannedBalance } from './planBalances';
 import { planEnrolments, type PlannedEnrolment } from './planEnrolments';
-import type { ChildRecord, GroupRecord, GuardianRecord } from './records';
+import { planSafetyNotes } from './planSafetyNotes';
+import type { ChildRecord, GroupRecord, GuardianRecord, MatchedRow } from './records';
 import { resolveGroups, type ResolvedGroup } from './resolveGroups';
 
 export interface ImportPlan {
@@ -17,6 +19,8 @@ export interface ImportPlan {
   fileGroups: ResolvedGroup[];
   enrolments: PlannedEnrolment[];
   balances: PlannedBalance[];
+  /** The stored children who gain a safety note. */
+  childrenWithNewNote: ChildRecord[];
   totals: FamilyImportTotals;
 }
 
@@ -28,6 +32,32 @@ function sumBalances(balances: PlannedBalance[], kind: PlannedBalance['kind']): 
   return balances.filter((balance) => balance.kind === kind).reduce((total, { amount }) => total + amount, 0);
 }
 
+function hasGroup({ groupCells }: MatchedRow): boolean {
+  return groupCells.length > 0;
+}
+
+/** A row without a group is confirmed only if it adds something, so that importing it again asks nothing. */
+function planBalancesAndNotes(
+  rows: MatchedRow[],
+  file: FamilyFile,
+  review: ImportReview,
+): Pick<ImportPlan, 'balances' | 'childrenWithNewNote'> {
+  const balances = planBalances(rows, file.hasBalanceColumn, review);
+  const noteRows = planSafetyNotes(rows, review);
+  const addingRows = new Set([...balances.map(({ row }) => row), ...noteRows]);
+  const confirmedRows = new Set(
+    [...addingRows].filter((row) => hasGroup(row) || confirmSelfAddedChild(row, review)),
+  );
+  const confirmedNoteRows = noteRows.filter((row) => confirmedRows.has(row));
+  for (const row of confirmedNoteRows) {
+    review.addProblem(row, 'noteAdded', row.safetyNote ?? '');
+  }
+  return {
+    balances: balances.filter(({ row }) => confirmedRows.has(row)),
+    childrenWithNewNote: confirmedNoteRows.map(({ child }) => child),
+  };
+}
+
 /** Compares the file with the school. The preview and the import share this, so they cannot disagree. */
 export async function planImport(
   scope: SchoolScope,
@@ -36,15 +66,15 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const families = await loadFamilies(scope);
   const storedGroups = await runWithHashJoins(scope, () => loadOpenGroups(scope));
-  const openingAmounts = await loadOpeningAmounts(scope);
 
   const matchedRows = await new FamilyMatcher(review).matchRows(file.rows, families);
-  const rows = matchedRows.filter(({ child }) => !child.isArchived);
+  const acceptedRows = matchedRows.filter((row) => !hasGroup(row) || confirmSelfAddedChild(row, review));
+  const rows = acceptedRows.filter(({ child }) => !child.isArchived);
   const fileGroups = await resolveGroups(rows, storedGroups, review);
   const enrolments = await planEnrolments(fileGroups, review);
-  const balances = planBalances(rows, { hasBalanceColumn: file.hasBalanceColumn, openingAmounts }, review);
+  const { balances, childrenWithNewNote } = planBalancesAndNotes(rows, file, review);
 
-  const children = matchedRows.map(({ child }) => child);
+  const children = acceptedRows.map(({ child }) => child);
   const newChildren = listNewRecords(children);
   const newGuardians = listNewRecords(newChildren.flatMap(({ guardians }) => guardians));
   const newGroups = listNewRecords(enrolments.map(({ group }) => group));
@@ -56,8 +86,18 @@ export async function planImport(
     enrolmentCount: enrolments.length,
     debtAmount: sumBalances(balances, 'debt'),
     creditAmount: sumBalances(balances, 'credit'),
+    safetyNoteCount: childrenWithNewNote.length,
     existingChildCount: new Set(children).size - newChildren.length,
     skippedRowCount: review.countSkippedRows(),
   };
-  return { newGuardians, newChildren, newGroups, fileGroups, enrolments, balances, totals };
+  return {
+    newGuardians,
+    newChildren,
+    newGroups,
+    fileGroups,
+    enrolments,
+    balances,
+    childrenWithNewNote,
+    totals,
+  };
 }

@@ -7,8 +7,10 @@ export interface GuardianRecord extends GuardianDetails {
   id: string | null;
   isArchived: boolean;
   hasLogin: boolean;
-  /** Without the archived ones. */
+  /** Includes the archived ones. */
   children: ChildRecord[];
+  /** The stored opening credit or 0. Null for a guardian without payments. */
+  openingAmount: number | null;
 }
 
 export interface ChildRecord {
@@ -23,6 +25,8 @@ export interface ChildRecord {
   guardians: GuardianRecord[];
   /** The groups of current and past enrolments. */
   groupIds: string[];
+  /** The stored opening debt or 0. Null for a child without charges. */
+  openingAmount: number | null;
 }
 
 export interface GroupRecord {
@@ -30,16 +34,23 @@ export interface GroupRecord {
   name: string;
   monthlyPrice: number | null;
   capacity: number;
+  isCapacityRaised: boolean;
   enrolledCount: number;
+  /** The waiting children with an offer, and the continuing ones. Null is an applicant without a record. */
+  reservedChildIds: (string | null)[];
 }
 
 export interface MatchedRow extends FamilyRow {
   child: ChildRecord;
+  /** The child's guardians, then unlinked records that the row may describe. Empty without a balance. */
+  relatedGuardians: GuardianRecord[];
 }
 
 export function linkGuardian(child: ChildRecord, guardian: GuardianRecord): void {
   child.guardians.push(guardian);
-  if (!child.isArchived) {
-    guardian.children.push(child);
-  }
+  guardian.children.push(child);
+}
+
+export function listCurrentChildren({ children }: GuardianRecord): ChildRecord[] {
+  return children.filter(({ isArchived }) => !isArchived);
 }

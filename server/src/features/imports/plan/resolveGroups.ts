@@ -33,7 +33,9 @@ function buildNewGroup({ name, rows }: FileGroup): GroupRecord {
     monthlyPrice: findMostCommonValue(rows.map((row) => row.monthlyPrice)),
     capacity:
       findMostCommonValue(rows.map((row) => row.groupCapacity)) ?? Math.min(childCount, LIMITS.capacity),
+    isCapacityRaised: false,
     enrolledCount: 0,
+    reservedChildIds: [],
   };
 }
 
@@ -45,12 +47,37 @@ function getChosenTarget(group: FileGroup, choice: GroupChoice, storedGroups: Gr
   return requireFound(storedGroup, 'Group');
 }
 
-function findDefaultTarget(group: FileGroup, namesakes: GroupRecord[]): GroupRecord | null {
+/** Finds the children who are, or once were, in a group that none of their rows names. */
+function findChildrenOfUnlistedGroups(
+  fileGroups: Map<string, FileGroup>,
+  index: CandidateIndex<GroupRecord>,
+): Set<ChildRecord> {
+  const unlistedIdsByChild = new Map<ChildRecord, string[]>();
+  for (const [key, { rows }] of fileGroups) {
+    const listedIds = index.listCandidates([key]).map(({ id }) => id);
+    for (const { child } of rows) {
+      const groupIds = unlistedIdsByChild.get(child) ?? child.groupIds;
+      unlistedIdsByChild.set(
+        child,
+        groupIds.filter((id) => !listedIds.includes(id)),
+      );
+    }
+  }
+  return new Set([...unlistedIdsByChild].filter(([, ids]) => ids.length > 0).map(([child]) => child));
+}
+
+function findDefaultTarget(
+  group: FileGroup,
+  namesakes: GroupRecord[],
+  childrenOfUnlistedGroups: Set<ChildRecord>,
+): GroupRecord | null {
   if (namesakes.length > 1) {
     return null;
   }
-  // After an earlier import, the group may have been renamed or archived. It must not come back.
-  const wasImported = group.rows.every(({ child }) => child.groupIds.length > 0);
+  // An earlier import's group may have been matched to another, renamed or archived. It must not come back.
+  const wasImported =
+    group.rows.every(({ child }) => child.groupIds.length > 0) ||
+    group.rows.some(({ child }) => childrenOfUnlistedGroups.has(child));
   return namesakes[0] ?? (wasImported ? null : buildNewGroup(group));
 }
 
@@ -70,6 +97,7 @@ export async function resolveGroups(
     index.addCandidate([getGroupKey(group.name)], group);
   }
   const fileGroups = await listFileGroups(rows, storedGroups, review);
+  const childrenOfUnlistedGroups = findChildrenOfUnlistedGroups(fileGroups, index);
   return mapInBatches([...fileGroups], ([key, group]) => {
     const choiceKey = createHash('sha256').update(key).digest('hex').slice(0, CHOICE_KEY_LENGTH);
     const choice = choices.get(choiceKey);
@@ -78,7 +106,7 @@ export async function resolveGroups(
     const isChoiceApplicable = choice && ('groupId' in choice || namesakes.length === 0);
     const target = isChoiceApplicable
       ? getChosenTarget(group, choice, storedGroups)
-      : findDefaultTarget(group, namesakes);
+      : findDefaultTarget(group, namesakes, childrenOfUnlistedGroups);
     const pendingRows = group.rows.filter(({ child }) => !wasEnrolled(child, target ? [target] : namesakes));
     return { name: group.name, rows: pendingRows, choiceKey, canCreate: namesakes.length === 0, target };
   });
