@@ -7,6 +7,7 @@ import { findHeader, type TableSchema } from '../columns';
 import { iterateChunks } from '../iterateChunks';
 import { createRowLimitError, MAX_SHEET_ROW_COUNT } from '../limits';
 import { toTableRow, type TableRow } from '../rows';
+import { unescapeFormulas } from './formulaEscaping';
 
 // In order of priority: commas also occur inside Polish amounts.
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -26,7 +27,7 @@ const PARSER_OPTIONS: Options = {
 
 /** Removes the wrappers that keep a value as text in a spreadsheet: '=name and ="0123". */
 function unwrapText(value: string): string {
-  return value.replace(/^="(.*)"$/, '$1').replace(/^'(?=[=+\-@\t\r＝＋－＠])/, '');
+  return unescapeFormulas(value.replace(/^="(.*)"$/, '$1'));
 }
 
 /** A spreadsheet program can append a million formatted but empty rows. This drops most of them. */

@@ -1,4 +1,5 @@
 import { stringify, type Options } from 'csv-stringify/sync';
+import { escapeFormulas } from '../csv/formulaEscaping';
 import { mapInBatches } from '../mapInBatches';
 import type { ColumnType, OutputSheet } from './outputSheet';
 
@@ -15,8 +16,7 @@ export async function writeCsv({ columns, rows }: OutputSheet): Promise<Buffer> 
     delimiter: ';',
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
-    escape_formulas: true,
-    cast: { number: (value, { index }) => formatNumber(value, columns[index]?.type) },
+    cast: { string: escapeFormulas, number: (value, { index }) => formatNumber(value, columns[index]?.type) },
   };
   const header = stringify([columns.map(({ heading }) => heading)], { ...options, bom: true });
   const lines = await mapInBatches(rows, (row) => stringify([row], options));

@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { afterEach, expect, test, vi } from 'vitest';
+import { parseCsv } from '../csv/parseCsv';
 import { writeTable, type OutputTable } from './writeTable';
 
 function buildTable(format: 'csv' | 'xlsx', names: string[]): OutputTable<string> {
@@ -36,11 +37,29 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the name %s stays text in a CSV fil
 
 test.each([
   ['Ala;=1+1', '"Ala;=1+1"'],
-  ['Ala\n=1+1', '"Ala\n=1+1"'],
+  ['Ala\nOla', '"Ala\nOla"'],
   ['Ala "Iskra"', '"Ala ""Iskra"""'],
 ])('the name %j stays in one CSV cell', async (name, expectedCell) => {
   expect(await writeCsvText(name)).toContain(`\r\n${expectedCell};`);
 });
+
+test.each([
+  ['Ala,=1+1,', "Ala,'=1+1,"],
+  ['Ala\t@A1', "Ala\t'@A1"],
+  ['Ala\n=1+1', `"Ala\n'=1+1"`],
+  ['Ala,"=1+1', `"Ala,'""=1+1"`],
+])('the name %j stays text in a CSV file that is split on another delimiter', async (name, expectedCell) => {
+  expect(await writeCsvText(name)).toContain(`\r\n${expectedCell};`);
+});
+
+test.each(['Ala,=1+1,', "Ala,'=1+1", "'=1+1", '"=1+1"', "O'Neil,'Ala'"])(
+  'the name %j is read back from a CSV file unchanged',
+  async (name) => {
+    const rows = await parseCsv(await writeCsvText(name), { fields: [], recognizeColumns: () => [] });
+
+    expect(rows[1]!.cells[0]).toBe(name);
+  },
+);
 
 test('a workbook stores dates as dates and amounts as numbers', async () => {
   expect(await readSheet(await writeWorkbookBytes(['Żaneta <&>']))).toEqual([
