@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addUser, FIXTURE_PASSWORD as password } from '../../../../dev/fixtures/userFixture';
 import { findValuesInDump } from '../../../../test/support/databaseDump';
@@ -36,6 +37,33 @@ test('a guardian without children or payments leaves no record behind', async ()
   await server.call(guardian, 'deleteAccount', { password });
 
   expect(await findValuesInDump(server, Object.values(person))).toEqual([]);
+});
+
+test('a payment retried after a member named "id" deleted their account is recorded once', async () => {
+  const { school, admin, mother } = await createFamilyScenario(server);
+  const member = await school.addGuardian({ displayName: 'id' });
+  const payment = { guardianId: mother.guardianId, amount: 5000, date: school.today, chargeIds: [] };
+  const options = { headers: { 'idempotency-key': randomUUID() } };
+  const recordPayment = () => server.call(admin, 'recordPayment', { ...payment, method: 'cash' }, options);
+  const { id } = await recordPayment();
+
+  await server.call(member, 'deleteAccount', { password });
+
+  expect(await recordPayment()).toEqual({ id });
+});
+
+test("another member's stored response loses only the deleted name", async () => {
+  const school = await server.createSchool();
+  const name = 'Anna "Ania" Żak';
+  const member = await school.addGuardian({ displayName: name });
+  await storeResponse(server, school.admin.userId, { names: [name, 'Ewa Lis'], count: 2 });
+
+  await server.call(member, 'deleteAccount', { password });
+
+  const query = server.db.selectFrom('idempotencyKeys').where('userId', '=', school.admin.userId);
+  expect(await query.select('responseJson').execute()).toEqual([
+    { responseJson: '{"names":["","Ewa Lis"],"count":2}' },
+  ]);
 });
 
 test('the school keeps its record of a guardian with children', async () => {
