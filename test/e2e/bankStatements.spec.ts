@@ -10,7 +10,7 @@ import { buildFamilyWorkbook, generateFamilyRows } from '../../dev/fixtures/fami
 import type { SchoolFixture } from '../../dev/fixtures/SchoolFixture';
 import { toInstant } from '../../server/src/core/timeZone';
 import { recordPayments } from '../../server/src/features/billing';
-import { getDialog, getScreen, openSection, pressButton } from './support/actions';
+import { fillFields, getDialog, getScreen, openSection, pressButton } from './support/actions';
 import { chooseFile } from './support/chooseFile';
 import { expect, LAPTOP, test } from './support/fixtures';
 import { importFamilies } from './support/importFamilies';
@@ -179,4 +179,28 @@ test("an admin assigns another bank's columns and links a transfer to the paymen
   expect(await school.runInScope(({ db }) => db.selectFrom('payments').select('id').execute())).toHaveLength(
     1,
   );
+});
+
+test('recording a transfer that a statement has booked asks first', async ({ school, openDevice }) => {
+  const { id: guardianId, transferReference: title } = await school.addGuardianRecord();
+  const sender = { senderName: 'EWA KOWALSKA', senderAccount: generateAccountNumber(1) };
+  const page = await openDevice(school.admin);
+  const question = page.getByRole('dialog', { name: 'Is this a different payment?' });
+  await page.goto('/billing/import');
+  await chooseStatement(
+    page,
+    buildMbankStatementFile([{ date: school.today, amount: 20_000, title, ...sender }]),
+  );
+  await pressButton(page, 'Book 1 transfer');
+  await expect(getScreen(page).getByText('Statement imported')).toBeVisible();
+
+  await page.goto(`/billing/statements/${guardianId}`);
+  await pressButton(page, 'Record payment');
+  await fillFields(getDialog(page), { Amount: '200' });
+  await getDialog(page).getByText('Transfer', { exact: true }).click();
+  await pressButton(getDialog(page), /^Save 200.00/);
+  await expect(question).toContainText(sender.senderName);
+  await pressButton(question, 'Yes, record it');
+
+  await expect(getScreen(page)).toContainText('400.00 PLN');
 });

@@ -9,7 +9,11 @@ import { DATE_ORDERS, MAX_TABLE_BYTES, tableLayoutShape, tableOptionsInput } fro
 export const bankStatementsErrors = {
   statement_columns_missing: 422,
   transfer_already_assigned: 409,
+  transfer_already_booked: 409,
 } as const;
+
+/** The `details` of a `transfer_already_booked` error. */
+export type BookedTransfer = { date: string; amount: number; senderName: string; title: string };
 
 export const STATEMENT_LIMITS = {
   previewRowCount: 2000,

@@ -10,4 +10,8 @@ export const bankStatementsErrorMessages: Record<keyof typeof bankStatementsErro
     en: 'This transfer has already been assigned.',
     pl: 'Ten przelew został już przypisany.',
   },
+  transfer_already_booked: {
+    en: 'A transfer of this amount has already been booked from a bank statement.',
+    pl: 'Przelew na tę kwotę został już zaksięgowany z wyciągu.',
+  },
 };

@@ -61,6 +61,8 @@ export const refundInput = object({
 export const manualPaymentInput = refundInput.shape({
   /** The charges to cover first. */
   chargeIds: field.list(field.id, 0, BILLING_LIMITS.chargeCount).default([]),
+  /** Without it, a transfer that a statement may have booked is refused with `transfer_already_booked`. */
+  isDifferentPayment: field.optional(field.boolean),
 });
 
 export const voidPaymentInput = object({ reason: field.line(BILLING_LIMITS.noteLength) });

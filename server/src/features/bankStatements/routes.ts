@@ -1,11 +1,12 @@
 import { routes } from '@attendance/contract';
-import { allowRole } from '../../core/access/objectRules';
+import { allowRole, authorizeGuardian } from '../../core/access/objectRules';
 import { implementMemberRoute } from '../../core/http/implementRoute';
 import { authorizeAndLockTransfer, lockTransfers } from './access';
 import { acceptSuggestions, assignTransfer, ignoreTransfer, reopenTransfer } from './assignTransfers';
 import { importStatement } from './importStatement';
 import { getTransferSummary, listTransfers } from './listTransfers';
 import { previewImport } from './previewImport';
+import { recordCheckedPayment } from './recordCheckedPayment';
 
 export const bankStatementsRoutes = [
   implementMemberRoute(routes.previewStatementImport, {
@@ -47,5 +48,10 @@ export const bankStatementsRoutes = [
   implementMemberRoute(routes.reopenTransfer, {
     authorize: authorizeAndLockTransfer,
     handle: reopenTransfer,
+  }),
+
+  implementMemberRoute(routes.recordPayment, {
+    authorize: authorizeGuardian,
+    handle: (context, guardian) => recordCheckedPayment(context, guardian.id, context.input),
   }),
 ];

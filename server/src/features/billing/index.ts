@@ -23,6 +23,7 @@ export {
 } from './ledger/recordPayments';
 export { runWithHashJoins } from './ledger/runWithHashJoins';
 export { voidPayments } from './ledger/voidPayments';
+export { recordManualPayment } from './manualPayments';
 export { selectFamilyArrears } from './reports/arrears';
 export { selectCharges } from './reports/chargeLists';
 export { selectPayments } from './reports/paymentLists';

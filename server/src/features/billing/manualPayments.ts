@@ -26,7 +26,7 @@ function resolvePaymentTime({ now, today, school }: SchoolScope, date: string): 
 export async function recordManualPayment(
   scope: SchoolScope,
   guardianId: string,
-  { date, ...payment }: Infer<typeof manualPaymentInput>,
+  { date, ...payment }: Omit<Infer<typeof manualPaymentInput>, 'isDifferentPayment'>,
 ): Promise<{ id: string }> {
   await assertGuardianCharges(scope, guardianId, payment.chargeIds);
   const id = await recordPayment(scope, { ...payment, guardianId, paidAt: resolvePaymentTime(scope, date) });

@@ -5,12 +5,7 @@ import { implementMemberRoute } from '../../core/http/implementRoute';
 import { loadCharge, loadPayment } from './access';
 import { getBillingSettings, updateBillingSettings } from './billingSettings';
 import { cancelCharge, createSingleCharges, loadChargeTarget } from './manualCharges';
-import {
-  recordManualPayment,
-  recordManualRefund,
-  resolvePaymentFlag,
-  voidManualPayment,
-} from './manualPayments';
+import { recordManualRefund, resolvePaymentFlag, voidManualPayment } from './manualPayments';
 import { sendReminders } from './reminders/sendReminders';
 import { listArrears } from './reports/arrears';
 import { listCharges, listGuardianCharges } from './reports/chargeLists';
@@ -41,11 +36,6 @@ export const billingRoutes = [
   implementMemberRoute(routes.listStatementEntries, {
     authorize: authorizeGuardian,
     handle: (context, guardian) => listStatementEntries(context, guardian.id, context.input.offset),
-  }),
-
-  implementMemberRoute(routes.recordPayment, {
-    authorize: authorizeGuardian,
-    handle: (context, guardian) => recordManualPayment(context, guardian.id, context.input),
   }),
 
   implementMemberRoute(routes.recordRefund, {

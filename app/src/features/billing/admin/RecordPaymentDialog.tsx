@@ -2,7 +2,6 @@ import { manualPaymentInput, sumUnpaidAmounts, type Charge } from '@attendance/c
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { useApiWrite } from '../../../api/useApiWrite';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { toggleItem } from '../../../ui/controls/toggleItem';
@@ -15,6 +14,7 @@ import { ChargeChecklist } from '../ChargeChecklist';
 import { useBillingMessages } from '../messages';
 import { useAdminBillingMessages } from './messages';
 import { PaymentFields } from './PaymentFields';
+import { useRecordPayment } from './useRecordPayment';
 
 interface RecordPaymentDialogProps {
   guardianId: string;
@@ -31,15 +31,16 @@ export function RecordPaymentDialog({
   const billingText = useBillingMessages();
   const { formatAmount } = useFormatters();
   const { date } = useSchoolTime();
-  const write = useApiWrite();
+  const recordPayment = useRecordPayment();
   const query = useApiQuery('getGuardianBilling', { guardianId });
   const form = useSchemaForm({
     schema: manualPaymentInput,
     defaultValues: { amount: defaultAmount, method: 'cash', date, chargeIds: [] },
     onSubmit: async (values) => {
-      await write('recordPayment', { guardianId, ...values });
-      onClose();
-      showToast(t('paymentRecorded', { amount: formatAmount(values.amount) }));
+      if (await recordPayment({ guardianId, ...values })) {
+        onClose();
+        showToast(t('paymentRecorded', { amount: formatAmount(values.amount) }));
+      }
     },
   });
   const [amount, chargeIds] = useWatch({ control: form.control, name: ['amount', 'chargeIds'] });

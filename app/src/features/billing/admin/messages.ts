@@ -126,6 +126,12 @@ export const useAdminBillingMessages = defineMessages('adminBilling', {
   },
   saveAmount: { en: 'Save {{amount}}', pl: 'Zapisz {{amount}}' },
   surplusHint: { en: '{{amount}} will become credit.', pl: '{{amount}} zostanie jako nadpłata.' },
+  bookedTransferTitle: { en: 'Is this a different payment?', pl: 'Czy to inna wpłata?' },
+  bookedTransferMessage: {
+    en: 'The family’s balance already includes this transfer from a bank statement:',
+    pl: 'Saldo rodziny uwzględnia już ten przelew z wyciągu:',
+  },
+  recordAnother: { en: 'Yes, record it', pl: 'Tak, zapisz' },
   paymentRecorded: { en: 'Payment of {{amount}} recorded', pl: 'Zapisano wpłatę {{amount}}' },
   refund: { en: 'Refund', pl: 'Zwrot' },
   recordRefund: { en: 'Record refund', pl: 'Zapisz zwrot' },
