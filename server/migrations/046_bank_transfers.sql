@@ -14,6 +14,9 @@ create table bank_transfers (
   sender_name text not null,
   sender_account text,
   title text not null,
+  -- Keyed hashes, set when the sender and title are erased, by which an import recognizes the transfer.
+  erased_text_hash text,
+  erased_account_hash text,
   -- These two tell identical transfers apart, where the bank provides them.
   transaction_id text,
   balance bigint,

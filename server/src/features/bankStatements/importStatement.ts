@@ -5,6 +5,7 @@ import { recordAuditEvent } from '../../core/audit';
 import { lockSchool } from '../../core/db/lockSchool';
 import { ApiError } from '../../core/errors';
 import { bookTransfers, linkTransfers } from './bookTransfers';
+import { eraseTransfers } from './personalData';
 import { planImport, sumAmounts, type PlannedTransfer } from './planImport';
 import { readStatement } from './reading/readStatement';
 
@@ -63,6 +64,10 @@ export async function importStatement(
 
   if (plan.length > 0) {
     await insertTransfers(scope, plan, statement.columns);
+    await eraseTransfers(
+      scope,
+      plan.filter(({ hasErasedSender }) => hasErasedSender),
+    );
     await linkTransfers(scope, links);
     await bookTransfers(scope, bookings);
     await recordAuditEvent(scope, {

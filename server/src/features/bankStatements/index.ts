@@ -1,6 +1,7 @@
 import type { Feature } from '../../core/feature';
 import { bankStatementsRoutes } from './routes';
 
-export { anonymiseTransfers, listGuardianTransfers } from './personalData';
+export { createNameMatcher } from './matching/textKeys';
+export { anonymiseMatchingTransfers, anonymiseTransfers, listGuardianTransfers } from './personalData';
 
 export const bankStatementsFeature: Feature = { routes: bankStatementsRoutes };

@@ -9,7 +9,7 @@ import { findRecordedEntries, type RecordedEntry } from './matching/recordedPaym
 import type { StatementTransfer } from './reading/readRow';
 import type { Statement } from './reading/readStatement';
 
-type MatchedTransfer = StatementTransfer & PayerMatch;
+type MatchedTransfer = StatementTransfer & PayerMatch & { hasErasedSender: boolean };
 
 export interface PlannedTransfer extends MatchedTransfer {
   id: string;
@@ -44,6 +44,7 @@ export function planImport(scope: SchoolScope, statement: Statement): Promise<Pl
         ...transfer,
         ...payerMatch,
         warning: verdicts.has(transfer) ? 'possibleDuplicate' : payerMatch.warning,
+        hasErasedSender: verdicts.get(transfer) === 'possibleErasedDuplicate',
       };
     });
     const recordedEntries = await findRecordedEntries(scope, transfers);

@@ -1,37 +1,24 @@
 import { addDays } from '@attendance/contract';
-import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { mapInBatches } from '../../spreadsheets';
 import type { StatementTransfer } from '../reading/readRow';
 import type { Statement } from '../reading/readStatement';
+import { createFingerprint, loadStoredFingerprints, type Fingerprint } from './fingerprints';
 import { MultiMap } from './MultiMap';
 
-type Verdict = 'duplicate' | 'possibleDuplicate';
-
-/** `senderName` and `title` are reduced to ASCII letters and digits, which survive a wrong encoding. */
-type Fingerprint = Omit<StatementTransfer, 'rowNumber'> & { layout: string };
+/** 'possibleErasedDuplicate' is a possible duplicate that has the sender of an erased transfer. */
+type Verdict = 'duplicate' | 'possibleDuplicate' | 'possibleErasedDuplicate';
 
 interface ComparisonPass {
   verdict: Verdict;
   /** Only transfers with the same amount and key are compared. */
   getKey?: (transfer: Fingerprint) => string;
   dayOffsets?: number[];
-  isMatch: (first: Fingerprint, second: Fingerprint) => boolean;
+  isMatch: (transfer: Fingerprint, stored: Fingerprint) => boolean;
 }
 
 // One layout gives the transaction date and another the booking date, which a long weekend delays.
 const NEARBY_DAY_OFFSETS = [-1, 1, -2, 2, -3, 3, -4, 4];
-
-function createFingerprint(transfer: Omit<StatementTransfer, 'rowNumber'>, layout: string): Fingerprint {
-  const reduceText = (text: string): string => text.replace(/[^a-z0-9]/gi, '').toLowerCase();
-  return {
-    ...transfer,
-    senderName: reduceText(transfer.senderName),
-    title: reduceText(transfer.title),
-    // The number of PKO BP's trailing unnamed columns varies between files.
-    layout: layout.replace(/(,-)+$/, ''),
-  };
-}
 
 function areInConflict<Value>(first: Value | null, second: Value | null): boolean {
   return first !== null && second !== null && first !== second;
@@ -79,8 +66,12 @@ const COMPARISON_PASSES: ComparisonPass[] = [
   },
   {
     verdict: 'duplicate',
-    isMatch: (first, second) =>
-      first.layout !== second.layout && areIndistinguishable(first, second) && haveSameSender(first, second),
+    // An erased title cannot be compared with another layout's wording.
+    isMatch: (transfer, stored) =>
+      transfer.layout !== stored.layout &&
+      !stored.isErased &&
+      areIndistinguishable(transfer, stored) &&
+      haveSameSender(transfer, stored),
   },
   { verdict: 'possibleDuplicate', isMatch: areSimilar },
   {
@@ -90,19 +81,10 @@ const COMPARISON_PASSES: ComparisonPass[] = [
   },
 ];
 
-async function loadStoredFingerprints(
-  { db }: SchoolScope,
-  transfers: StatementTransfer[],
-): Promise<Fingerprint[]> {
+function listComparedDates(transfers: StatementTransfer[]): string[] {
   const dates = [...new Set(transfers.map(({ date }) => date))];
   const nearbyDates = dates.flatMap((date) => NEARBY_DAY_OFFSETS.map((offset) => addDays(date, offset)));
-  const rows = await db
-    .selectFrom('bankTransfers')
-    .select(['date', 'amount', 'senderName', 'senderAccount', 'title', 'transactionId', 'balance', 'layout'])
-    .where(sql<boolean>`date = any(${[...new Set([...dates, ...nearbyDates])]}::date[])`)
-    .orderBy('sequenceNumber')
-    .execute();
-  return mapInBatches(rows, (row) => createFingerprint(row, row.layout));
+  return [...new Set([...dates, ...nearbyDates])];
 }
 
 /**
@@ -113,7 +95,9 @@ export async function findDuplicates(
   scope: SchoolScope,
   { transfers, columns }: Statement,
 ): Promise<Map<StatementTransfer, Verdict>> {
-  const unmatchedStored = new Set(await loadStoredFingerprints(scope, transfers));
+  const unmatchedStored = new Set(
+    await loadStoredFingerprints(scope, listComparedDates(transfers), transfers),
+  );
   const verdicts = new Map<StatementTransfer, Verdict>();
 
   for (const { verdict, getKey, dayOffsets = [0], isMatch } of COMPARISON_PASSES) {
@@ -136,7 +120,11 @@ export async function findDuplicates(
         .find((stored) => stored !== undefined);
       if (counterpart) {
         unmatchedStored.delete(counterpart);
-        verdicts.set(transfer, verdict);
+        const hasErasedSender = counterpart.isErased && haveSameSender(fingerprint, counterpart);
+        verdicts.set(
+          transfer,
+          verdict === 'possibleDuplicate' && hasErasedSender ? 'possibleErasedDuplicate' : verdict,
+        );
       }
     });
   }

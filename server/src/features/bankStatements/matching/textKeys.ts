@@ -55,3 +55,13 @@ export function listWordPairKeys(text: string): string[] {
   );
   return [...new Set(keys)];
 }
+
+/** Returns a test for a text that holds one of `names`, or a word of theirs that none of `otherNames` has. */
+export function createNameMatcher(names: string[], otherNames: string[]): (text: string) => boolean {
+  const nameKeys = names.flatMap(listNameKeys);
+  const otherStems = otherNames.flatMap(listStems);
+  const distinctStems = names.flatMap(listStems).filter((stem) => !otherStems.includes(stem));
+  return (text) =>
+    listWordPairKeys(text).some((key) => nameKeys.includes(key)) ||
+    listStems(text).some((stem) => distinctStems.includes(stem));
+}
