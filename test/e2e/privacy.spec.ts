@@ -64,3 +64,21 @@ test('an admin exports and anonymises a family, and the audit log shows both', a
     /Anonymised a family.*Downloaded a family’s data.*Dane usunięte/,
   );
 });
+
+test("an admin deletes a visitor's rejected request", async ({ school, openDevice }) => {
+  await school.insertRow('enrolmentRequests', {
+    groupId: (await school.addGroup()).id,
+    childName: 'Maja Lis',
+    guardianName: 'Ewa Lis',
+    status: 'rejected',
+    createdAt: school.now,
+  });
+  const page = await openDevice(school.admin);
+  await page.goto('/requests?filter=closed');
+
+  await pressButton(page, /^Maja Lis/);
+  await pressButton(getDialog(page), 'Delete request');
+  await pressButton(page.getByRole('dialog', { name: 'Delete this request?' }), 'Delete');
+
+  await expect(getScreen(page).getByText('No requests')).toBeVisible();
+});

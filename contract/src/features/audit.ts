@@ -39,6 +39,7 @@ export const AUDIT_ACTION_KINDS = {
   data_exported: 'data',
   family_exported: 'data',
   family_anonymised: 'data',
+  enrolment_request_deleted: 'data',
 } as const satisfies Record<string, AuditKind>;
 export type AuditAction = keyof typeof AUDIT_ACTION_KINDS;
 export const AUDIT_ACTIONS = Object.keys(AUDIT_ACTION_KINDS) as AuditAction[];

@@ -20,7 +20,10 @@ const anonymisationPreviewShape = shape.object({
   childNames: shape.array(shape.string),
   /** The children whose enrolment or open request prevents anonymising. */
   enrolledChildNames: shape.array(shape.string),
-  balance: shape.amount,
+  /** One for each guardian with a debt, credit or pending online payment. */
+  unsettledBalances: shape.array(
+    shape.object({ guardianName: shape.string, balance: shape.amount, pendingAmount: shape.amount }),
+  ),
 });
 export type AnonymisationPreview = Infer<typeof anonymisationPreviewShape>;
 
@@ -76,6 +79,13 @@ export const privacyRoutes = {
     summary: "Erase a family's personal data; charges, payments and attendance stay without names",
     access: ['admin'],
     input: erasureConfirmationInput,
+    isAllowedAfterTrial: true,
+  }),
+  deleteVisitorRequest: defineRoute({
+    method: 'POST',
+    path: '/api/enrolment-requests/:requestId/deletion',
+    summary: "Delete a visitor's rejected or cancelled request, with the child's details and the contacts",
+    access: ['admin'],
     isAllowedAfterTrial: true,
   }),
 };

@@ -23,4 +23,17 @@ export const privacyCases: RouteCases<typeof privacyRoutes> = {
       return { guardianId: guardian.guardianId, isConfirmed: true };
     },
   },
+  deleteVisitorRequest: {
+    target: 'object',
+    buildArgs: async ({ school, group }) => {
+      const request = await school.insertRow('enrolmentRequests', {
+        groupId: group.id,
+        childName: 'Maja Lis',
+        status: 'rejected',
+        createdAt: school.now,
+        decidedAt: school.now,
+      });
+      return { requestId: request.id };
+    },
+  },
 };

@@ -77,4 +77,5 @@ export const useActionText = defineMessages<AuditAction>('auditActions', {
   data_exported: { en: 'Exported data', pl: 'Wyeksportowano dane' },
   family_exported: { en: 'Downloaded a family’s data', pl: 'Pobrano dane rodziny' },
   family_anonymised: { en: 'Anonymised a family', pl: 'Zanonimizowano rodzinę' },
+  enrolment_request_deleted: { en: 'Deleted a request', pl: 'Usunięto zgłoszenie' },
 });

@@ -2,7 +2,7 @@ import { erasureConfirmationInput, type AnonymisationPreview } from '@attendance
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../api/useApiWrite';
 import { useCommonMessages } from '../../i18n/commonMessages';
-import { useFormatters } from '../../i18n/useFormatters';
+import { joinDetails, joinLines, useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../../ui/Badge';
 import { CheckboxField } from '../../ui/form/ChoiceFields';
 import { FormDialog } from '../../ui/form/FormDialog';
@@ -29,7 +29,7 @@ export function AnonymiseFamilyDialog({
   const common = useCommonMessages();
   const { formatAmount } = useFormatters();
   const write = useApiWrite();
-  const { guardianNames, childNames, enrolledChildNames, balance } = preview;
+  const { guardianNames, childNames, enrolledChildNames, unsettledBalances } = preview;
   const form = useSchemaForm({
     schema: erasureConfirmationInput,
     onSubmit: async (values) => {
@@ -53,6 +53,12 @@ export function AnonymiseFamilyDialog({
     ...guardianNames.map((name) => ({ name, label: common('guardian') })),
     ...childNames.map((name) => ({ name, label: common('child') })),
   ];
+  const balanceLines = unsettledBalances.map(({ guardianName, balance, pendingAmount }) =>
+    joinDetails(
+      t('guardianBalance', { name: guardianName, amount: formatAmount(balance) }),
+      pendingAmount > 0 && t('pendingPayment', { amount: formatAmount(pendingAmount) }),
+    ),
+  );
   return (
     <FormDialog
       title={t('anonymiseFamily')}
@@ -67,11 +73,11 @@ export function AnonymiseFamilyDialog({
         ))}
       </List>
       <Text variant="secondary">{t('anonymiseMessage')}</Text>
-      {balance !== 0 && (
+      {balanceLines.length > 0 && (
         <Notice
           tone="warning"
-          title={t('balanceTitle', { amount: formatAmount(balance) })}
-          message={t('balanceMessage')}
+          title={t('balanceTitle')}
+          message={joinLines(...balanceLines, t('balanceMessage'))}
         />
       )}
       <CheckboxField form={form} name="isConfirmed" label={t('irreversibleConfirmation')} />

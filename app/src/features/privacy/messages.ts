@@ -73,10 +73,15 @@ export const usePrivacyMessages = defineMessages('privacy', {
     en: 'First withdraw them from their groups and close their requests. Then you can anonymise the family.',
     pl: 'Najpierw wypisz dzieci z grup i zamknij ich zgłoszenia. Potem możesz zanonimizować rodzinę.',
   },
-  balanceTitle: { en: 'The balance is {{amount}}', pl: 'Saldo wynosi {{amount}}' },
+  balanceTitle: { en: 'The family’s account is not settled', pl: 'Rodzina nie jest rozliczona' },
+  guardianBalance: { en: '{{name}}: balance {{amount}}', pl: '{{name}}: saldo {{amount}}' },
+  pendingPayment: {
+    en: 'online payment of {{amount}} in progress',
+    pl: 'trwa płatność online na {{amount}}',
+  },
   balanceMessage: {
-    en: 'It stays in the books, but you will no longer see whose it is.',
-    pl: 'Zostanie w rozliczeniach, ale nie sprawdzisz już, czyje jest.',
+    en: 'The amounts stay in the books, but you will no longer see whose they are.',
+    pl: 'Kwoty zostaną w rozliczeniach, ale nie sprawdzisz już, czyje są.',
   },
   anonymised: { en: 'This family has been anonymised', pl: 'Ta rodzina została zanonimizowana' },
 });

@@ -5,6 +5,7 @@ import type { UserScope } from '../../core/http/implementRoute';
 import { findGuardianIdOfUser } from '../families';
 import { listSchoolIdsOfUser } from '../members';
 import { buildExportFile } from './buildExportFile';
+import { collectFormerGuardianRecords } from './collectGuardianRecords';
 import { collectIdPhoto } from './collectIdPhoto';
 import { collectNotifications, collectSurveyAnswers } from './collectMessages';
 import { collectFamily } from './exportFamily';
@@ -32,6 +33,7 @@ async function exportSchoolData(scope: SchoolScope, userId: string): Promise<obj
     name: school.name,
     memberships,
     family: guardianId && (await collectFamily(scope, guardianId)),
+    formerGuardianRecords: await collectFormerGuardianRecords(scope, userId),
     staffNotifications: await collectNotifications(scope, 'membershipId', currentMembershipIds),
     surveyAnswers: await collectSurveyAnswers(scope, 'userId', userId),
     auditedActions,

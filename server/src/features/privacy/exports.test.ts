@@ -1,5 +1,6 @@
 import type { FileContent } from '@attendance/contract';
 import { expect, test } from 'vitest';
+import { addJoinCode } from '../../../../dev/fixtures/joinCodeFixture';
 import { FIXTURE_PASSWORD as password } from '../../../../dev/fixtures/userFixture';
 import { createEnrolmentScenario } from '../../../../test/support/enrolment';
 import { createFamilyScenario } from '../../../../test/support/familyScenario';
@@ -77,6 +78,44 @@ test('a guardian whose access has ended downloads nothing about the children', a
   await server.call(admin, 'removeMember', { userId: father.userId });
 
   expect(JSON.parse(await downloadOwnData(father)).schools).toMatchObject([{ family: null }]);
+});
+
+/** The father paid 50 PLN before his access ended, and 70 PLN was booked to his record afterwards. */
+async function createFormerGuardian() {
+  const { school, admin, father, recordCashPayment } = await createFamilyScenario(server);
+  await recordCashPayment(father.guardianId, 5000);
+  await server.call(admin, 'removeMember', { userId: father.userId });
+  server.clock.setWarsawTime('2027-01-08');
+  await recordCashPayment(father.guardianId, 7000);
+  return { school, admin, father };
+}
+
+test('a former guardian downloads their record and the payments made before their access ended', async () => {
+  const { father } = await createFormerGuardian();
+
+  expect(JSON.parse(await downloadOwnData(father)).schools[0].formerGuardianRecords).toMatchObject([
+    {
+      guardian: { name: father.name, email: father.email, phone: father.phone },
+      payments: [{ amount: 5000 }],
+    },
+  ]);
+});
+
+test('a former guardian who has rejoined downloads the same payments', async () => {
+  const { school, father } = await createFormerGuardian();
+  await server.call(father, 'joinSchool', { code: (await addJoinCode(school)).code });
+
+  expect(JSON.parse(await downloadOwnData(father)).schools[0].formerGuardianRecords).toMatchObject([
+    { payments: [{ amount: 5000 }] },
+  ]);
+});
+
+test('a former guardian downloads nothing of a record whose address the office has corrected', async () => {
+  const { admin, father } = await createFormerGuardian();
+  const { guardianId, name } = father;
+  await server.call(admin, 'updateGuardian', { guardianId, name, email: 'piotr@example.org', phone: null });
+
+  expect(JSON.parse(await downloadOwnData(father)).schools[0].formerGuardianRecords).toEqual([]);
 });
 
 test("an admin's own download holds nothing about the school's families", async () => {

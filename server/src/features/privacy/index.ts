@@ -1,4 +1,6 @@
 import type { Feature } from '../../core/feature';
 import { privacyRoutes } from './routes';
 
+export { isFromVerifiedAddress } from './verifiedAddresses';
+
 export const privacyFeature: Feature = { routes: privacyRoutes };

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { createBillingScenario } from '../../../../test/support/billingScenario';
 import { findValuesInDump } from '../../../../test/support/databaseDump';
-import { buildPublicRequest } from '../../../../test/support/enrolment';
+import { buildPublicRequest, createEnrolmentScenario } from '../../../../test/support/enrolment';
 import { createFamilyScenario } from '../../../../test/support/familyScenario';
 import { createFormerFamily, runJobsDuringMailOutage } from '../../../../test/support/privacyScenario';
 import { hashSchoolData } from '../../../../test/support/schoolData';
@@ -133,8 +134,33 @@ test('the preview names everyone who would be erased', async () => {
     guardianNames: ['Anna Żółkiewska', 'Piotr Nowak'],
     childNames: ['Lena Łęcka', 'Zosia Nowak'],
     enrolledChildNames: [],
-    balance: 0,
+    unsettledBalances: [],
   });
+});
+
+test("the preview shows a second guardian's credit", async () => {
+  const { admin, mother, father, recordCashPayment } = await createFamilyScenario(server);
+  await recordCashPayment(father.guardianId, 5000);
+
+  const preview = await server.call(admin, 'previewAnonymisation', { guardianId: mother.guardianId });
+
+  expect(preview.unsettledBalances).toEqual([
+    { guardianName: 'Piotr Nowak', balance: 5000, pendingAmount: 0 },
+  ]);
+});
+
+test('the preview shows a pending online payment', async () => {
+  const { admin, guardian, issueCharge, cancelCharge, startOnlinePayment } =
+    await createBillingScenario(server);
+  const chargeId = await issueCharge(20_000);
+  await startOnlinePayment();
+  await cancelCharge(chargeId);
+
+  const preview = await server.call(admin, 'previewAnonymisation', { guardianId: guardian.guardianId });
+
+  expect(preview.unsettledBalances).toEqual([
+    { guardianName: 'Anna Nowak', balance: 0, pendingAmount: 20_000 },
+  ]);
 });
 
 test('a family with an enrolled child cannot be anonymised', async () => {
@@ -148,13 +174,11 @@ test('a family with an enrolled child cannot be anonymised', async () => {
 });
 
 test('a family with an open request on the public form cannot be anonymised', async () => {
-  const { school, admin, mother } = await createFamilyScenario(server);
-  const group = await school.addGroup();
-  await server.call(null, 'sendPublicRequest', buildPublicRequest(school, group.id, { email: mother.email }));
+  const { school, admin, applyAsVisitor } = await createEnrolmentScenario(server);
+  const { email } = await applyAsVisitor();
+  const guardian = await school.addGuardianRecord({ email });
 
-  await expect(anonymiseFamily(admin, mother.guardianId)).rejects.toMatchObject({
-    code: 'child_is_enrolled',
-  });
+  await expect(anonymiseFamily(admin, guardian.id)).rejects.toMatchObject({ code: 'child_is_enrolled' });
 });
 
 test('of a concurrent placement and anonymisation, exactly one succeeds', async () => {

@@ -24,6 +24,18 @@ async function listEnrolledChildNames({ db, today }: SchoolScope, family: Family
   return rows.map(({ name }) => name);
 }
 
+async function listUnsettledBalances(
+  scope: SchoolScope,
+  { guardians }: FamilyMembers,
+): Promise<AnonymisationPreview['unsettledBalances']> {
+  const balances = [];
+  for (const { id, name } of guardians) {
+    const { balance, pendingAmount } = await getGuardianBalance(scope, id);
+    balances.push({ guardianName: name, balance, pendingAmount });
+  }
+  return balances.filter(({ balance, pendingAmount }) => balance !== 0 || pendingAmount !== 0);
+}
+
 export async function previewAnonymisation(
   scope: SchoolScope,
   guardianId: string,
@@ -33,18 +45,13 @@ export async function previewAnonymisation(
     guardianNames: [...new Set(family.guardians.map(({ name }) => name))],
     childNames: family.children.map(({ name }) => name),
     enrolledChildNames: await listEnrolledChildNames(scope, family),
-    balance: (await getGuardianBalance(scope, guardianId)).balance,
+    unsettledBalances: await listUnsettledBalances(scope, family),
   };
 }
 
-async function endFamilyAccess(scope: SchoolScope, { guardians, children }: FamilyMembers): Promise<void> {
+async function endFamilyAccess(scope: SchoolScope, { guardians }: FamilyMembers): Promise<void> {
   const { db, school } = scope;
   await revokeGuardianLogins(scope, getIds(guardians));
-  await db
-    .deleteFrom('childGuardians')
-    .where(isAnyId('guardianId', getIds(guardians)))
-    .where((eb) => eb.not(isAnyId('childId', getIds(children))))
-    .execute();
   const userIds = guardians.flatMap(({ userId, formerUserId }) => userId ?? formerUserId ?? []);
   await enqueueJobs(
     db,

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { getIds, isAnyId } from '../../core/db/queryHelpers';
-import { anonymiseTransfers } from '../../features/bankStatements';
 import { deleteTemporaryCopies } from './deleteTemporaryCopies';
+import { eraseLedgerText } from './eraseLedgerText';
 import { isFamilyRequest, isSentByGuardians, type FamilyMembers } from './findFamilyMembers';
-import { erasedName, erasedText } from './placeholders';
+import { erasedName } from './placeholders';
 
 async function listPersonalValues({ db }: SchoolScope, family: FamilyMembers): Promise<(string | null)[]> {
   const requests = await db
@@ -47,30 +47,13 @@ async function deleteMessages({ db }: SchoolScope, { guardians, children }: Fami
   }
 }
 
-/** Changes no amount, date or status. A payment by a remaining guardian can name an erased child too. */
-async function eraseLedgerText(scope: SchoolScope, { guardians, children }: FamilyMembers): Promise<void> {
-  const { db } = scope;
-  const isFamilyCharge = isAnyId('charges.childId', getIds(children));
-  await db
-    .updateTable('charges')
-    .set({ description: erasedText })
-    .where(isFamilyCharge)
-    .where('kind', '=', 'single')
-    .execute();
-  const payments = await db
-    .updateTable('payments')
-    .set({ note: null, voidReason: null })
-    .where(
-      sql<boolean>`${isAnyId('guardianId', getIds(guardians))} or id in (
-        select payment_id from allocations join charges on charges.id = charge_id where ${isFamilyCharge})`,
-    )
-    .returning('id')
-    .execute();
-  await anonymiseTransfers(scope, getIds(guardians), getIds(payments));
-}
-
 async function eraseRecords({ db, now }: SchoolScope, { guardians, children }: FamilyMembers): Promise<void> {
   const archivedAt = sql<Date>`coalesce(archived_at, ${now})`;
+  await db
+    .deleteFrom('childGuardians')
+    .where(isAnyId('guardianId', getIds(guardians)))
+    .where((eb) => eb.not(isAnyId('childId', getIds(children))))
+    .execute();
   await db
     .updateTable('children')
     .set({ name: erasedName, birthDate: null, safetyNote: null, archivedAt })

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { getIds, isAnyId } from '../../core/db/queryHelpers';
+import { isFromVerifiedAddress } from '../../features/privacy';
 
 interface ErasedGuardian {
   id: string;
@@ -47,10 +48,12 @@ export async function findFamilyMembers({ db }: SchoolScope, guardianId: string)
 
 /** Matches the public form's requests that carry the contacts of the family's guardians. */
 export function isSentByGuardians({ guardians }: FamilyMembers): RawBuilder<boolean> {
-  return sql`exists (
-    select from guardians g where ${isAnyId('g.id', getIds(guardians))} and (
-      g.email = enrolment_requests.email
-      or (g.phone = enrolment_requests.phone and g.name = enrolment_requests.guardian_name)))`;
+  const guardianIds = getIds(guardians);
+  return sql`(${isFromVerifiedAddress(guardianIds)} or exists (
+    select from guardians g where ${isAnyId('g.id', guardianIds)} and (
+      (g.phone = enrolment_requests.phone and g.name = enrolment_requests.guardian_name)
+      or (g.email = enrolment_requests.email
+        and enrolment_requests.child_id in (select child_id from child_guardians where guardian_id = g.id)))))`;
 }
 
 /** Matches the requests for the family's children, including those never linked to a child record. */

@@ -10,6 +10,7 @@ import { Notice } from '../../../ui/Notice';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { showToast } from '../../../ui/overlay/overlayStore';
 import { EnrolmentTermsDialog } from '../terms/EnrolmentTermsDialog';
+import { DeleteRequestButton } from './DeleteRequestButton';
 import { useRequestsMessages } from './messages';
 import { RequestActions } from './RequestActions';
 import { RequestSummary } from './RequestSummary';
@@ -86,11 +87,14 @@ export function RequestDialog({ request, onClose }: RequestDialogProps): ReactEl
   if (isOpen && request.freeCount > 0) {
     return <ApprovalDialog request={request} onClose={onClose} />;
   }
+  const deleteButton = request.childId === null && (
+    <DeleteRequestButton requestId={request.id} onDeleted={onClose} />
+  );
   return (
     <Dialog
       title={childText}
       onClose={onClose}
-      footer={isOpen && <RequestActions request={request} onDone={onClose} />}
+      footer={isOpen ? <RequestActions request={request} onDone={onClose} /> : deleteButton}
     >
       <RequestSummary request={request} />
       {isOpen && <Notice tone="warning" title={t('groupFull')} message={t('groupFullHint')} />}

@@ -78,6 +78,13 @@ export const useRequestsMessages = defineMessages('enrolmentRequests', {
     en: 'It goes with the notice of your decision.',
     pl: 'Dołączymy ją do powiadomienia o decyzji.',
   },
+  deleteRequest: { en: 'Delete request', pl: 'Usuń zgłoszenie' },
+  deleteTitle: { en: 'Delete this request?', pl: 'Usunąć to zgłoszenie?' },
+  deleteMessage: {
+    en: 'The child’s details and the contacts in this request are erased. This cannot be undone.',
+    pl: 'Usuniemy dane dziecka i dane kontaktowe z tego zgłoszenia. Tego nie można cofnąć.',
+  },
+  deleted: { en: 'Request deleted', pl: 'Usunięto zgłoszenie' },
 
   select: { en: 'Select', pl: 'Zaznacz' },
   selectedCount: { en: 'Selected: {{count}}', pl: 'Zaznaczono: {{count}}' },
