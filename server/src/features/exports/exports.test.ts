@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { createBillingScenario } from '../../../../test/support/billingScenario';
 import { ENGLISH_CSV, JANUARY_CSV, splitLines } from '../../../../test/support/exportedLines';
 import { buildAnswers, publishTestPost, SURVEY_VALUES } from '../../../../test/support/posts';
+import type { TestCaller } from '../../../../test/support/testClient';
 import { startTestServer } from '../../../../test/support/testServer';
 
 const server = await startTestServer();
@@ -79,14 +80,47 @@ test('the families export has a row per group, with the debt on the first', asyn
   ]);
 });
 
+async function exportCredits(admin: TestCaller) {
+  const { lines } = splitLines(await server.call(admin, 'exportFamilies', ENGLISH_CSV));
+  return lines.map((line) => line.split(';').at(-2));
+}
+
 test("the families export gives a family's credit once", async () => {
   const { school, admin, guardian, recordPayment } = await createBillingScenario(server);
   await school.addChild(guardian.guardianId, { name: 'Jan Nowak' });
   await recordPayment(5000);
 
-  const { lines } = splitLines(await server.call(admin, 'exportFamilies', ENGLISH_CSV));
+  expect(await exportCredits(admin)).toEqual(['50,00', '']);
+});
 
-  expect(lines.map((line) => line.split(';').at(-2))).toEqual(['50,00', '']);
+test("the families export adds a second guardian's credit to the family's, once", async () => {
+  const { school, admin, guardian, child, addCoGuardian, recordPayment } =
+    await createBillingScenario(server);
+  const sibling = await school.addChild(guardian.guardianId, { name: 'Jan Nowak' });
+  const { guardianId } = await addCoGuardian([child.id, sibling.id]);
+  await recordPayment(5000);
+  await recordPayment(3000, { guardianId });
+
+  expect(await exportCredits(admin)).toEqual(['80,00', '']);
+});
+
+test('the families export gives the credit of a guardian in two families to their own', async () => {
+  const { school, admin, addCoGuardian, recordPayment } = await createBillingScenario(server);
+  const { guardianId } = await addCoGuardian();
+  await school.addChild(guardianId, { name: 'Żaneta Nowak' });
+  await recordPayment(3000, { guardianId });
+
+  expect(await exportCredits(admin)).toEqual(['', '30,00']);
+});
+
+test("importing the families export into its own school does not repeat a second guardian's credit", async () => {
+  const { admin, addCoGuardian, recordPayment } = await createBillingScenario(server);
+  await recordPayment(3000, { guardianId: (await addCoGuardian()).guardianId });
+  const { bytes } = await server.call(admin, 'exportFamilies', ENGLISH_CSV);
+
+  await server.call(admin, 'importFamilies', {}, { upload: bytes });
+
+  expect(await exportCredits(admin)).toEqual(['30,00']);
 });
 
 test("the attendance export holds the marks of one group's held classes in the period", async () => {

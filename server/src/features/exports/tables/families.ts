@@ -23,12 +23,23 @@ const SECOND_GUARDIANS = sql<{ childId: string; name: string; email: string | nu
 const DEBTS = sql<{ childId: string; amount: number }>`(
   select child_id, sum(amount - paid_amount) as amount from charges where status = 'open' group by child_id)`;
 
+// Each guardian's credit counts in one family: their own, or else that of their first child.
+const CREDITS = sql<{ primaryGuardianId: string; amount: number }>`(
+  select primary_guardian_id, sum(amount)::bigint as amount from (
+    select distinct on (guardian_id) c.primary_guardian_id, amount
+    from guardian_credits
+    join child_guardians using (guardian_id)
+    join children c on c.id = child_id and c.archived_at is null
+    order by guardian_id, c.primary_guardian_id <> guardian_id, c.name, c.id
+  ) assigned_credits
+  group by primary_guardian_id)`;
+
 // A balance stands on one row only, so that its column can be summed.
 const ROW_ORDER = sql`children.name, children.id, groups.name, groups.id`;
 const DEBT = sql<number | null>`
   case when row_number() over (partition by children.id order by ${ROW_ORDER}) = 1 then debts.amount end`;
 const CREDIT = sql<number | null>`
-  case when row_number() over (partition by guardians.id order by ${ROW_ORDER}) = 1 then guardian_credits.amount end`;
+  case when row_number() over (partition by guardians.id order by ${ROW_ORDER}) = 1 then credits.amount end`;
 
 function formatDiscount(row: {
   discountPercent: number | null;
@@ -49,7 +60,7 @@ export async function loadFamiliesTable(scope: SchoolScope): Promise<ExportedTab
     .leftJoin(selectActiveEnrolments(scope.today).as('enrolments'), 'enrolments.childId', 'children.id')
     .leftJoin('groups', 'groups.id', 'enrolments.groupId')
     .leftJoin(DEBTS.as('debts'), 'debts.childId', 'children.id')
-    .leftJoin('guardianCredits', 'guardianCredits.guardianId', 'guardians.id')
+    .leftJoin(CREDITS.as('credits'), 'credits.primaryGuardianId', 'guardians.id')
     .select([
       'children.name as childName',
       'children.birthDate',
