@@ -7,9 +7,6 @@ create table users (
   is_post_mail_enabled boolean not null default true,
   -- Incremented by each password change or reset, which revokes the ID codes that devices hold.
   password_revision integer not null default 1,
-  search_text text not null generated always as (
-    normalize_search_text(display_name || ' ' || email || ' ' || coalesce(phone, ''))
-  ) stored,
   created_at timestamptz not null,
   deleted_at timestamptz
 );

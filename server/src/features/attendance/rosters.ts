@@ -25,9 +25,7 @@ function selectEntries(scope: MemberScope): RawBuilder<RosterEntry[]> {
       left join attendance a on a.class_id = classes.id and a.child_id = r.child_id
       where r.class_id = classes.id
     ), authors as materialized (
-      select marked_by,
-        (select u.display_name from memberships m join users u on u.id = m.user_id where m.id = marked_by)
-          as marked_by_name
+      select marked_by, (select user_name from memberships where id = marked_by) as marked_by_name
       from entries group by marked_by
     )
     select child_id, is_guest, reported_at is not null as is_reported, entries.status, marked_by_name,

@@ -46,10 +46,7 @@ export function selectGroupSummaries({
     'groups.lastDate',
     'groups.isActive',
     'groups.teacherId',
-    sql<string | null>`(
-      select users.display_name from memberships join users on users.id = memberships.user_id
-      where memberships.id = groups.teacher_id
-    )`.as('teacherName'),
+    sql<string | null>`(select user_name from memberships where id = groups.teacher_id)`.as('teacherName'),
     selectWeeklyTimes(today).as('weeklyTimes'),
     selectEnrolledCount(today).as('enrolledCount'),
     sql<number>`(

@@ -1,7 +1,8 @@
 import type { Page, Role, SchoolMember } from '@attendance/contract';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SchoolScope } from '../../core/access/schoolScope';
-import { fetchPageByIds, matchesSearch } from '../../core/db/queryHelpers';
+import { FETCHED_ROW_COUNT, matchesSearch, toPage } from '../../core/db/queryHelpers';
 
 interface MemberFilter {
   search: string | null;
@@ -9,25 +10,34 @@ interface MemberFilter {
   offset: number;
 }
 
+// The condition on the lowest role keeps the hashed rows to the staff.
+const IS_HIGHEST_ROLE = sql<boolean>`not exists (
+  select from memberships other
+  where other.user_id = memberships.user_id and other.role > memberships.role
+    and other.role > 'guardian' and other.ended_at is null)`;
+
 /** Lists admins first, then teachers, then guardians, each by name. */
-export function listMembers(
+export async function listMembers(
   { db }: SchoolScope,
   { search, role, offset }: MemberFilter,
 ): Promise<Page<SchoolMember>> {
-  const memberQuery = db
+  const pageQuery = db
     .selectFrom('memberships')
-    .select((eb) => ['userId', eb.fn.max('role').as('highestRole')])
+    .select(['userId', 'userName', 'role'])
     .where('endedAt', 'is', null)
-    .$if(role !== null, (query) => query.where('role', '=', role))
-    .groupBy('userId')
-    // Looking the users up in index order is faster.
-    .orderBy('userId');
-  const query = db
-    .selectFrom(memberQuery.as('members'))
+    .where((eb) => (role ? eb('role', '=', role) : IS_HIGHEST_ROLE))
+    .where((eb) => (search ? matchesSearch('userSearchText', search) : eb.lit(true)))
+    .orderBy('role', 'desc')
+    .orderBy('userName')
+    .orderBy('userId')
+    .limit(FETCHED_ROW_COUNT)
+    .offset(offset);
+  const members = await db
+    .selectFrom(pageQuery.as('members'))
     .innerJoin('users', 'users.id', 'members.userId')
     .select((eb) => [
       'members.userId',
-      'displayName as name',
+      'members.userName as name',
       'email',
       'phone',
       eb
@@ -44,23 +54,19 @@ export function listMembers(
           .orderBy('role', 'desc'),
       ).as('memberships'),
     ])
-    .orderBy('highestRole', 'desc')
-    .orderBy('displayName')
-    .orderBy('users.id');
-  return fetchPageByIds(
-    search ? query.where(matchesSearch('users.searchText', search)) : query,
-    'users.id',
-    offset,
-  );
+    .orderBy('members.role', 'desc')
+    .orderBy('members.userName')
+    .orderBy('members.userId')
+    .execute();
+  return toPage(members, offset);
 }
 
 export function listTeachers({ db }: SchoolScope): Promise<{ id: string; name: string }[]> {
   return db
     .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['memberships.id', 'displayName as name'])
+    .select(['id', 'userName as name'])
     .where('role', '=', 'teacher')
     .where('endedAt', 'is', null)
-    .orderBy('displayName')
+    .orderBy('userName')
     .execute();
 }

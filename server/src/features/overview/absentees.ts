@@ -15,22 +15,25 @@ export function selectAbsentees({
 }: SchoolScope): RawBuilder<Pick<Absentee, 'childId' | 'missedCount' | 'firstMissedDate'>> {
   // IS TRUE makes the planner hash the candidates, however few rows it expects.
   return sql`(
-    with candidates as (
-      select child_id, array_agg(date) as missed_dates
-      from (select date, unnest(missed_child_ids) as child_id from recent_attendance) absences
-      group by child_id having count(*) >= ${MIN_MISSED_COUNT}
-    ), last_presences as materialized (
-      select child_id, max(date) as last_attended_date
-      from (select date, unnest(attended_child_ids) as child_id from recent_attendance) presences
+    with absences as (
+      select unnest(missed_child_ids) as child_id, date from recent_attendance
+    ), candidates as (
+      select child_id from absences group by child_id having count(*) >= ${MIN_MISSED_COUNT}
+    ), candidate_records as (
+      select child_id, date, max(date) filter (where is_attended) over (partition by child_id) as last_attended_date
+      from (
+        select child_id, date, false as is_attended from absences
+        union all
+        select unnest(attended_child_ids), date, true from recent_attendance
+      ) records
       where (child_id in (select child_id from candidates)) is true
-      group by child_id
     )
-    select child_id, count(*) as missed_count, min(missed_date) as first_missed_date
-    from candidates left join last_presences using (child_id), unnest(missed_dates) as missed_date
-    where missed_date > coalesce(last_attended_date, '-infinity')
+    select child_id, count(*) as missed_count, min(date) as first_missed_date
+    from candidate_records
+    where date > coalesce(last_attended_date, '-infinity')
     group by child_id
     having count(*) >= ${MIN_MISSED_COUNT}
-      and (select count(*) from active_enrolments(${today}) where child_id = candidates.child_id) > 0
+      and (select count(*) from active_enrolments(${today}) where child_id = candidate_records.child_id) > 0
   )`;
 }
 

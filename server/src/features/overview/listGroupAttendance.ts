@@ -2,15 +2,14 @@ import type { GroupAttendance, Page } from '@attendance/contract';
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { fetchPage } from '../../core/db/queryHelpers';
-import { getFigureFirstDate } from './recentAttendance';
+import { ATTENDANCE_COUNTS, getFigureFirstDate } from './recentAttendance';
 
 export function listGroupAttendance(
   { db, now, today }: SchoolScope,
   offset: number,
 ): Promise<Page<GroupAttendance>> {
   const counts = sql<Omit<GroupAttendance, 'groupName'>>`(
-    select group_id, count(*) filter (where is_attended) as attended_count, count(*) as marked_count
-    from counted_attendance(${now})
+    select group_id, ${ATTENDANCE_COUNTS} from counted_class_attendance(${now})
     where date between ${getFigureFirstDate(today)} and ${today}
     group by group_id
   )`;
@@ -19,6 +18,7 @@ export function listGroupAttendance(
     .innerJoin('groups', 'groups.id', 'counts.groupId')
     .selectAll('counts')
     .select('groups.name as groupName')
+    .where('markedCount', '>', 0)
     .orderBy(sql`attended_count::real / marked_count`)
     .orderBy('groups.name')
     .orderBy('groups.id');

@@ -6,7 +6,7 @@ import type { DB } from '../../core/db/schema.generated';
 const FIGURE_DAY_COUNT = 30;
 const CHART_WEEK_COUNT = 6;
 
-interface RecentDay {
+interface RecentClass {
   date: string;
   attendedChildIds: string[];
   missedChildIds: string[];
@@ -27,30 +27,28 @@ function getChartFirstDate(today: string): string {
   return addDays(getWeekStart(today), -7 * (CHART_WEEK_COUNT - 1));
 }
 
-/** Defines `recent_attendance`, the counted records of the chart's weeks by date, so that they are read once. */
+/** Defines `recent_attendance`, the classes of the chart's weeks, so that they are read once. */
 export function withRecentAttendance({
   db,
   now,
   today,
-}: SchoolScope): QueryCreator<DB & { recentAttendance: RecentDay }> {
+}: SchoolScope): QueryCreator<DB & { recentAttendance: RecentClass }> {
   return db.with(
     'recentAttendance',
-    () => sql<RecentDay>`(
-      select date,
-        coalesce(array_agg(child_id) filter (where is_attended), '{}') as attended_child_ids,
-        coalesce(array_agg(child_id) filter (where not is_attended), '{}') as missed_child_ids
-      from counted_attendance(${now})
+    () => sql<RecentClass>`(
+      select date, attended_child_ids, missed_child_ids from counted_class_attendance(${now})
       where date between ${getChartFirstDate(today)} and ${today}
-      group by date
     )`,
   );
 }
 
+/** Aggregates over rows of `counted_class_attendance`. */
+export const ATTENDANCE_COUNTS = sql`sum(cardinality(attended_child_ids)) as attended_count,
+  sum(cardinality(attended_child_ids) + cardinality(missed_child_ids)) as marked_count`;
+
 /** Requires `withRecentAttendance`. */
 export const dailyAttendance: RawBuilder<DailyAttendance> = sql`(
-  select date, cardinality(attended_child_ids) as attended_count,
-    cardinality(attended_child_ids) + cardinality(missed_child_ids) as marked_count
-  from recent_attendance
+  select date, ${ATTENDANCE_COUNTS} from recent_attendance group by date
 )`;
 
 function calculateTotalPercent(days: DailyAttendance[]): number | null {

@@ -29,7 +29,7 @@ export async function assertNoClashes(
         join lateral (
           select 'room' as kind, name from rooms where id = c.room_id and id = other.room_id
           union all
-          select 'teacher', users.display_name from memberships m join users on users.id = m.user_id
+          select 'teacher', user_name from memberships m
           where m.id = coalesce(c.substitute_teacher_id, g.teacher_id)
             and m.id = coalesce(other.substitute_teacher_id, other_group.teacher_id)
         ) resource on true

@@ -68,8 +68,7 @@ export function selectClassSummaries({ db }: SchoolScope): ClassQuery<ClassSumma
       CLASS_TEACHER_ID.as('teacherId'),
       eb
         .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.userId')
-        .select('users.displayName')
+        .select('userName')
         .where('memberships.id', '=', CLASS_TEACHER_ID)
         .as('teacherName'),
       sql<boolean>`classes.substitute_teacher_id is not null`.as('hasSubstitute'),

@@ -35,9 +35,8 @@ export async function loadTeacherHoursTable(
   const query = scope.db
     .selectFrom(monthClasses.as('monthClasses'))
     .leftJoin('memberships', 'memberships.id', 'monthClasses.teacherId')
-    .leftJoin('users', 'users.id', 'memberships.userId')
     .select([
-      'users.displayName as teacherName',
+      'userName as teacherName',
       sql<string>`string_agg(distinct group_name, ', ' order by group_name)`.as('groupNames'),
       sql<number>`count(*) filter (where ${isHeld})`.as('heldCount'),
       sumHours(isHeld).as('heldHours'),
@@ -45,8 +44,8 @@ export async function loadTeacherHoursTable(
       sumHours(sql`status <> 'cancelled' and starts_at > ${scope.now}`).as('plannedHours'),
       sql<number>`count(*) filter (where status = 'cancelled')`.as('cancelledCount'),
     ])
-    .groupBy('users.id')
-    .orderBy(sql`users.display_name collate polish`);
+    .groupBy('memberships.id')
+    .orderBy('userName');
   return defineTable({
     name: { en: 'Teacher hours', pl: 'Godziny nauczycieli' },
     fileNameSuffix: month,
