@@ -9,9 +9,8 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 export function isValidDate(value: string): boolean {
-  return (
-    /^(19|20)\d\d-\d\d-\d\d$/.test(value) && !Number.isNaN(Date.parse(value)) && addDays(value, 0) === value
-  );
+  // An impossible day either fails to parse or rolls over into the next month.
+  return /^(19|20)\d\d-\d\d-\d\d$/.test(value) && new Date(value).getUTCDate() === Number(value.slice(8));
 }
 
 export function countDaysBetween(firstDate: string, secondDate: string): number {

@@ -48,29 +48,21 @@ const markShape = shape.object({
 });
 export type Mark = Infer<typeof markShape>;
 
-function findInvalidProperty({
-  classId,
-  childId,
-  status,
-  markedAt,
-  isAllPresent,
-}: Partial<Mark>): string | undefined {
-  const validity: Record<keyof Mark, boolean> = {
-    classId: UUID_PATTERN.test(classId ?? ''),
-    childId: UUID_PATTERN.test(childId ?? ''),
-    status: MARK_STATUSES.some((markStatus) => markStatus === status),
-    markedAt: isValidInstant(markedAt ?? ''),
-    isAllPresent: typeof isAllPresent === 'boolean',
-  };
-  return Object.entries(validity).find(([, isValid]) => !isValid)?.[0];
-}
+const MARK_VALIDATORS: Record<keyof Mark, (mark: Partial<Mark>) => boolean> = {
+  classId: ({ classId }) => UUID_PATTERN.test(classId ?? ''),
+  childId: ({ childId }) => UUID_PATTERN.test(childId ?? ''),
+  status: ({ status }) => MARK_STATUSES.some((markStatus) => markStatus === status),
+  markedAt: ({ markedAt }) => isValidInstant(markedAt ?? ''),
+  isAllPresent: ({ isAllPresent }) => typeof isAllPresent === 'boolean',
+};
 
 function validateMarks(
   marks: (Partial<Mark> | null)[],
   { path, createError }: TestContext,
 ): true | ValidationError {
+  const validators = Object.entries(MARK_VALIDATORS);
   for (const [index, mark] of marks.entries()) {
-    const property = findInvalidProperty(mark ?? {});
+    const property = validators.find(([, isValid]) => !isValid(mark ?? {}))?.[0];
     if (property) {
       return createError({ path: `${path}[${index}].${property}`, message: createIssue('invalid') });
     }

@@ -1,21 +1,26 @@
-import type { LocalInstant, Membership } from '@attendance/contract';
+import { MINUTE_MS, type LocalInstant, type Membership } from '@attendance/contract';
 import { Temporal } from 'temporal-polyfill';
 
 const NANOSECONDS_PER_MINUTE = 60e9;
 /** Swedish dates are written as YYYY-MM-DD. */
 const ISO_DATE_LOCALE = 'sv-SE';
 
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const latestConversions = new Map<string, { format: Intl.DateTimeFormat; minute: number; date: string }>();
 
 function toZonedDateTime(instant: Date, timeZone: string): Temporal.ZonedDateTime {
   return Temporal.Instant.fromEpochMilliseconds(instant.getTime()).toZonedDateTimeISO(timeZone);
 }
 
-/** Every request calls this, and a cached Intl format is 25 times faster than the Temporal polyfill. */
+/** Every request calls this, so it avoids the slow Temporal polyfill and caches the latest minute. */
 export function toLocalDate(instant: Date, timeZone: string): string {
-  const dateFormat = dateFormats.get(timeZone) ?? new Intl.DateTimeFormat(ISO_DATE_LOCALE, { timeZone });
-  dateFormats.set(timeZone, dateFormat);
-  return dateFormat.format(instant);
+  const minute = Math.floor(instant.getTime() / MINUTE_MS);
+  let conversion = latestConversions.get(timeZone);
+  if (conversion?.minute !== minute) {
+    const format = conversion?.format ?? new Intl.DateTimeFormat(ISO_DATE_LOCALE, { timeZone });
+    conversion = { format, minute, date: format.format(instant) };
+    latestConversions.set(timeZone, conversion);
+  }
+  return conversion.date;
 }
 
 export function toLocalInstant(instant: Date, timeZone: string): LocalInstant {

@@ -27,7 +27,8 @@ export function withPreparedStatements(pool: Pool): PostgresPool {
           throw new Error('The connection cannot run a statement after a rollback');
         }
         isRolledBack = text === 'rollback';
-        const result = await client.query({ name: getStatementName(text, values.length), text, values });
+        const name = getStatementName(text, values.length);
+        const result = await (name ? client.query({ name, text }, values) : client.query(text, values));
         // pg returns one result per statement of a multi-statement message; Kysely expects one.
         return Array.isArray(result) ? result.at(-1) : result;
       };

@@ -8,10 +8,8 @@ import type { Settings } from '../settings/settings';
 import type { ParsedRequest } from './parseRequest';
 
 interface IdempotentCall extends Pick<ParsedRequest<RouteDefinition>, 'request' | 'upload'> {
-  route: RouteDefinition;
   input: unknown;
   db: Database;
-  userId: string;
   now: Date;
   settings: Settings;
 }
@@ -28,10 +26,12 @@ function hashRequest({ request, input, upload, settings }: IdempotentCall): stri
 
 /** Runs `action` once per Idempotency-Key. A repeat waits for the first call and gets its result. */
 export async function runIdempotently<Result>(
+  route: RouteDefinition,
+  userId: string,
   call: IdempotentCall,
   action: () => Promise<Result>,
 ): Promise<Result> {
-  const { route, request, db, userId, now } = call;
+  const { request, db, now } = call;
   const key = request.headers[HEADERS.idempotencyKey];
   if (route.method !== 'POST' || route.isRepeatable || route.output === 'file' || key === undefined) {
     return action();

@@ -87,8 +87,8 @@ function executeMemberRoute<Route extends MemberRoute, Subject, Result>(
   return retryOnDeadlock(() =>
     runAsMember(services, readCredentials(request), { isReadOnly: route.method === 'GET' }, (scope) => {
       assertRouteAllowed(route, scope);
-      const context = { ...scope, ...parseRequest(route, request, reply) };
-      return runIdempotently({ ...context, route, userId: scope.member.userId }, async () =>
+      const context = Object.assign(parseRequest(route, request, reply), scope);
+      return runIdempotently(route, scope.member.userId, context, async () =>
         handle(context, await authorize(context)),
       );
     }),
@@ -145,7 +145,7 @@ export function implementUserRoute<Route extends RouteDefinition & { access: 'us
       return retryOnDeadlock(() =>
         unscopedDb.transaction().execute((transaction) => {
           const context = { ...parsedRequest, unscopedDb: transaction, user, now, settings };
-          return runIdempotently<unknown>({ ...context, route, db: transaction, userId: user.id }, () =>
+          return runIdempotently<unknown>(route, user.id, { ...context, db: transaction }, () =>
             handle(context),
           );
         }),

@@ -28,7 +28,7 @@ interface HistoryRow extends Counts {
 }
 
 function addPercent<Item extends Counts>(item: Item): Item & { percent: number | null } {
-  return { ...item, percent: calculatePercent(item.attendedCount, item.markedCount) };
+  return { percent: calculatePercent(item.attendedCount, item.markedCount), ...item };
 }
 
 const COUNTS = sql`count(*) filter (where is_attended) as attended_count, count(is_attended) as marked_count`;
@@ -90,9 +90,14 @@ export async function getGroupHistory(
     percent: addPercent(history).percent,
     hasEarlierClasses: history.heldClassCount > offset + classCount,
     classes: history.classes.map(addPercent),
-    participants: history.participants.map(({ columnNumbers, statuses, ...participant }) => ({
-      ...addPercent(participant),
-      statuses: history.classes.map((_class, index) => statuses[columnNumbers.indexOf(index + 1)] ?? null),
-    })),
+    participants: history.participants.map(
+      ({ childId, name, isGuest, attendedCount, markedCount, columnNumbers, statuses }) => ({
+        childId,
+        name,
+        isGuest,
+        percent: calculatePercent(attendedCount, markedCount),
+        statuses: history.classes.map((_class, index) => statuses[columnNumbers.indexOf(index + 1)] ?? null),
+      }),
+    ),
   };
 }
