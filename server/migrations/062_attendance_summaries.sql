@@ -11,26 +11,26 @@ create table attendance_summaries (
 );
 call enable_school_isolation('attendance_summaries');
 
-create view computed_attendance_summaries with (security_invoker) as
-  select c.school_id, c.id as class_id, child_ids.*
-  from classes c, lateral (
-    select coalesce(array_agg(child_id) filter (where is_attended), '{}') as attended_child_ids,
-      coalesce(array_agg(child_id) filter (where not is_attended and source = 'teacher'), '{}') as absent_child_ids,
-      coalesce(array_agg(child_id) filter (where source = 'guardian'), '{}') as reported_child_ids
-    from attendance, lateral (select status in ('present', 'makeup') as is_attended) record
-    where class_id = c.id
-  ) child_ids;
-grant select on computed_attendance_summaries to pg_database_owner;
+create function summarize_attendance(summarized_class_id uuid)
+returns table (attended_child_ids uuid[], absent_child_ids uuid[], reported_child_ids uuid[])
+language sql stable as $$
+  select coalesce(array_agg(child_id) filter (where is_attended), '{}'),
+    coalesce(array_agg(child_id) filter (where not is_attended and source = 'teacher'), '{}'),
+    coalesce(array_agg(child_id) filter (where not is_attended and source = 'guardian'), '{}')
+  from attendance, lateral (select status in ('present', 'makeup') as is_attended) record
+  where class_id = summarized_class_id
+$$;
 
 create function refresh_attendance_summaries() returns trigger
 language plpgsql as $$
-declare changed_class_id uuid;
+declare class record;
 begin
-  for changed_class_id in select distinct class_id from changed_records order by class_id loop
-    -- With the lock, the next statement sees the records of every earlier writer.
-    perform from classes where id = changed_class_id for no key update;
-    continue when not found;
-    insert into attendance_summaries select * from computed_attendance_summaries where class_id = changed_class_id
+  -- With the lock, the statement in the loop sees the records of every earlier writer.
+  for class in
+    select school_id, id from classes where id = any(array(select class_id from changed_records))
+    order by id for no key update
+  loop
+    insert into attendance_summaries select class.school_id, class.id, * from summarize_attendance(class.id)
     on conflict (class_id) do update set attended_child_ids = excluded.attended_child_ids,
       absent_child_ids = excluded.absent_child_ids, reported_child_ids = excluded.reported_child_ids;
   end loop;

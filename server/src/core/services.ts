@@ -3,6 +3,8 @@ import type { Pool } from 'pg';
 import type { Clock } from './clock';
 import { createDatabase, type Database } from './db/database';
 import { createPool } from './db/pool';
+import { createSignalBuffer } from './db/signalBuffer';
+import type { WriteBuffer } from './db/WriteBuffer';
 import { createMailer, type Mailer } from './mail/mailer';
 import { createErrorReporter, type ErrorReporter } from './monitoring/errorReporter';
 import { createLogger } from './monitoring/logger';
@@ -18,6 +20,7 @@ export interface Services {
   unscopedDb: Database;
   /** For libraries that take a pool. */
   pool: Pool;
+  signalBuffer: WriteBuffer;
 }
 
 export function createServices(settings: Settings, clock: Clock): Services {
@@ -25,18 +28,21 @@ export function createServices(settings: Settings, clock: Clock): Services {
   const pool = createPool(settings.databaseUrl, settings.databasePoolSize, (error) => {
     logger.warn({ err: error }, 'Database connection failed');
   });
+  const unscopedDb = createDatabase(pool);
   return {
     settings,
     clock,
     logger,
     pool,
-    unscopedDb: createDatabase(pool),
+    unscopedDb,
+    signalBuffer: createSignalBuffer(unscopedDb, logger),
     mailer: createMailer(settings),
     errorReporter: createErrorReporter(logger, settings.sentryDsn),
   };
 }
 
-export async function closeServices({ mailer, pool, errorReporter }: Services): Promise<void> {
+export async function closeServices({ mailer, pool, signalBuffer, errorReporter }: Services): Promise<void> {
   mailer.close();
+  await signalBuffer.flush();
   await Promise.all([pool.end(), errorReporter.close()]);
 }

@@ -78,13 +78,14 @@ async function resolvePreviewMember(db: Database, member: Member, guardianId: st
 
 /** Authenticates `credentials` and runs `action` in a transaction scoped to the member's school. */
 export function runAsMember<Result>(
-  { unscopedDb, clock, settings }: Services,
+  { unscopedDb, clock, settings, signalBuffer }: Services,
   credentials: Credentials,
   { isReadOnly }: { isReadOnly: boolean },
   action: (scope: MemberScope) => Promise<Result>,
 ): Promise<Result> {
   const { membershipId, previewGuardianId } = credentials;
   const now = clock.now();
+  const pendingSignals: string[] = [];
   return unscopedDb.connection().execute(async (db) => {
     try {
       const row = await beginTransaction(db, credentials, isReadOnly || previewGuardianId !== null, now);
@@ -115,8 +116,10 @@ export function runAsMember<Result>(
         now,
         today: toLocalDate(now, school.timeZone),
         settings,
+        pendingSignals,
       });
       await db.executeQuery(COMMIT);
+      signalBuffer.add(pendingSignals);
       if (previewGuardianId) {
         await ensurePreviewAudited(
           db,

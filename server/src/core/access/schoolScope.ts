@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { retryOnDeadlock } from '../db/retryOnDeadlock';
+import { runInTransaction, type UnscopedTransaction } from '../db/runInTransaction';
 import { requireFound } from '../errors';
 import type { Services } from '../services';
-import type { Settings } from '../settings/settings';
 import { toLocalDate } from '../timeZone';
 
 interface School {
@@ -14,28 +13,19 @@ interface School {
 }
 
 /** A transaction in which row-level security exposes one school. Inserts default `schoolId` to it. */
-export interface SchoolScope {
+export interface SchoolScope extends Omit<UnscopedTransaction, 'unscopedDb'> {
   db: Database;
   school: School;
-  now: Date;
   /** The date of `now` in the school's time zone. */
   today: string;
-  settings: Settings;
-}
-
-interface UnscopedTransaction {
-  unscopedDb: Database;
-  now: Date;
-  settings: Settings;
-  user?: { id: string };
 }
 
 /** Restricts an open transaction to one school until it ends. */
 export async function enterSchoolScope(
-  transaction: UnscopedTransaction,
+  transaction: UnscopedTransaction & { user?: { id: string } },
   schoolId: string,
 ): Promise<SchoolScope> {
-  const { unscopedDb: db, now, settings, user } = transaction;
+  const { unscopedDb: db, now, settings, pendingSignals, user } = transaction;
   await sql`select set_config('app.user_id', ${user?.id ?? ''}, true), enter_school_scope(${schoolId})`.execute(
     db,
   );
@@ -44,20 +34,16 @@ export async function enterSchoolScope(
     .select(['id', 'name', 'timeZone', sql<boolean>`is_trial_expired(schools, ${now})`.as('isTrialExpired')])
     .executeTakeFirst();
   const school = requireFound(row, 'School');
-  return { db, school, now, today: toLocalDate(now, school.timeZone), settings };
+  return { db, school, now, today: toLocalDate(now, school.timeZone), settings, pendingSignals };
 }
 
 /** Runs `action` in a new scoped transaction. For public routes, jobs and sweeps. */
 export function runInSchool<Result>(
-  { unscopedDb, clock, settings }: Services,
+  services: Services,
   schoolId: string,
   action: (scope: SchoolScope) => Promise<Result>,
 ): Promise<Result> {
-  return retryOnDeadlock(() =>
-    unscopedDb.transaction().execute(async (transaction) => {
-      return action(
-        await enterSchoolScope({ unscopedDb: transaction, now: clock.now(), settings }, schoolId),
-      );
-    }),
+  return runInTransaction(services, async (transaction) =>
+    action(await enterSchoolScope(transaction, schoolId)),
   );
 }

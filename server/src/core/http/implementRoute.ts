@@ -2,11 +2,10 @@ import type { FileContent, Role, RouteDefinition, RouteOutput } from '@attendanc
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { authenticateUser, readCredentials, type AuthenticatedUser } from '../access/credentials';
 import { runAsMember, type MemberScope } from '../access/memberScope';
-import type { Database } from '../db/database';
 import { retryOnDeadlock } from '../db/retryOnDeadlock';
+import { runInTransaction, type UnscopedTransaction } from '../db/runInTransaction';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
-import type { Settings } from '../settings/settings';
 import { runIdempotently } from './idempotency';
 import { parseRequest, type ParsedRequest } from './parseRequest';
 
@@ -34,12 +33,8 @@ type MemberContext<Route extends RouteDefinition> = MemberScope & ParsedRequest<
 type UserContext<Route extends RouteDefinition> = UserScope &
   ParsedRequest<Route> & { user: AuthenticatedUser };
 
-export interface UserScope {
-  /** An open transaction that bypasses row-level security. `enterSchoolScope` restricts it. */
-  unscopedDb: Database;
+export interface UserScope extends UnscopedTransaction {
   user: { id: string };
-  now: Date;
-  settings: Settings;
 }
 
 interface MemberHandlers<Route extends RouteDefinition, Subject, Result> {
@@ -136,20 +131,17 @@ export function implementUserRoute<Route extends RouteDefinition & { access: 'us
 ): RouteImplementation {
   return {
     route,
-    execute: async ({ unscopedDb, clock, settings }, request, reply) => {
-      const now = clock.now();
+    execute: async (services, request, reply) => {
       const { accessToken, previewGuardianId } = readCredentials(request);
-      const user = await authenticateUser(unscopedDb, accessToken, now);
+      const user = await authenticateUser(services.unscopedDb, accessToken, services.clock.now());
       assertPreviewIsReadOnly(route, previewGuardianId !== null);
       const parsedRequest = parseRequest(route, request, reply);
-      return retryOnDeadlock(() =>
-        unscopedDb.transaction().execute((transaction) => {
-          const context = { ...parsedRequest, unscopedDb: transaction, user, now, settings };
-          return runIdempotently<unknown>(route, user.id, { ...context, db: transaction }, () =>
-            handle(context),
-          );
-        }),
-      );
+      return runInTransaction(services, (transaction) => {
+        const context = { ...parsedRequest, ...transaction, user };
+        return runIdempotently<unknown>(route, user.id, { ...context, db: transaction.unscopedDb }, () =>
+          handle(context),
+        );
+      });
     },
   };
 }

@@ -57,10 +57,10 @@ function copyDeclaredValue(schema: Schema, value: unknown, path: string, isQuery
   }
   if (schema instanceof ObjectSchema) {
     const copy: Record<string, unknown> = {};
-    for (const [key, propertySchema] of Object.entries(schema.fields)) {
+    for (const key in schema.fields) {
       const property = (value as Record<string, unknown>)[key];
       copy[key] = copyDeclaredValue(
-        propertySchema as Schema,
+        schema.fields[key] as Schema,
         property,
         path ? `${path}.${key}` : key,
         isQuery,

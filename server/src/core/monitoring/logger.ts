@@ -22,6 +22,6 @@ export function createLogger(level: string): FastifyBaseLogger {
   // Fastify's own log lines attach the request, whose URL can hold a token or a search term.
   return pino(
     { level, serializers: { err: describeError, req: () => undefined, res: () => undefined } },
-    destination({ sync: false }),
+    destination({ sync: false, minLength: 4096, periodicFlush: 100 }),
   );
 }

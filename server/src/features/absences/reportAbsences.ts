@@ -50,7 +50,7 @@ async function reportClasses(
     childId,
     reportedIds.filter((id) => timelyIds.includes(id)),
   );
-  await publishChange(scope, 'attendance', { classIds, childIds: [childId] });
+  publishChange(scope, 'attendance', { classIds, childIds: [childId] });
   return { classCount: classes.length, makeupCount };
 }
 
@@ -98,7 +98,7 @@ export async function undoAbsence(scope: MemberScope, participation: Participati
     throw new ApiError('absence_seat_taken', `Make-up guests have filled class ${classId}`);
   }
   const bookedClassId = await cancelEarnedMakeup(scope, childId, classId);
-  await publishChange(scope, 'attendance', {
+  publishChange(scope, 'attendance', {
     classIds: bookedClassId ? [classId, bookedClassId] : [classId],
   });
 }

@@ -6,7 +6,7 @@ import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
 import { requireFound } from '../../core/errors';
 import { defineSweep } from '../../core/jobs/job';
 import { applyMarksToMakeups, type StoredMark } from '../makeups';
-import { buildNotifyCall, publishChange, serializeChange } from '../notifications';
+import { publishChange } from '../notifications';
 
 const BATCH_RETENTION_MS = 180 * DAY_MS;
 
@@ -41,15 +41,9 @@ export async function lockMarkedClasses(scope: MemberScope, marks: Mark[]): Prom
   return classes.map(({ id }) => id);
 }
 
-/** Checks, stores and announces a batch in one statement. Returns no row when `batchId` is already stored. */
+/** Checks and stores a batch in one statement. Returns no row when `batchId` is already stored. */
 const insertBatch = definePrecompiledQuery(
-  (
-    { db, member, now, today },
-    batchId: string,
-    marksJson: string,
-    classIds: string[],
-    changePayload: string,
-  ) =>
+  ({ db, member, now, today }, batchId: string, marksJson: string, classIds: string[]) =>
     sql<InsertedBatch>`
     with roster as materialized (
       select * from class_rosters where ${isAnyClassId('classId', classIds)}
@@ -89,7 +83,7 @@ const insertBatch = definePrecompiledQuery(
         where excluded.marked_at >= attendance.marked_at
       returning class_id, child_id, status, reported_at
     )
-    select outcomes, ${buildNotifyCall(changePayload)}, (
+    select to_json(outcomes) as outcomes, (
       select json_agg(s) from stored_marks s
       where (class_id, child_id) in (select class_id, child_id from roster where is_guest)
         or reported_at is not null and (status = 'present' or (
@@ -115,16 +109,13 @@ export async function saveMarks(
   { batchId, marks }: Batch,
   classIds: string[],
 ): Promise<MarkOutcome[]> {
-  const changePayload = serializeChange(scope, 'attendance', { classIds });
-  const [insertedBatch] = await insertBatch(scope, batchId, JSON.stringify(marks), classIds, changePayload);
+  const [insertedBatch] = await insertBatch(scope, batchId, JSON.stringify(marks), classIds);
   if (!insertedBatch) {
     return getStoredOutcomes(scope, batchId);
   }
   const { outcomes, makeupMarks } = insertedBatch;
   const unbookedClassIds = makeupMarks ? await applyMarksToMakeups(scope, makeupMarks) : [];
-  if (unbookedClassIds.length > 0) {
-    await publishChange(scope, 'attendance', { classIds: unbookedClassIds });
-  }
+  publishChange(scope, 'attendance', { classIds: [...classIds, ...unbookedClassIds] });
   return outcomes;
 }
 

@@ -29,8 +29,8 @@ async function suggestForSameAccount(
     .execute();
 }
 
-function notifyAdmins(scope: SchoolScope): Promise<void> {
-  return publishChange(scope, 'billing', { guardianIds: [] });
+function notifyAdmins(scope: SchoolScope): void {
+  publishChange(scope, 'billing', { guardianIds: [] });
 }
 
 export async function assignTransfer(
@@ -51,7 +51,7 @@ export async function assignTransfer(
     await recordAuditEvent(scope, { action: 'payment_recorded', guardianId, amount: transfer.amount });
   } else if (recordedPayment) {
     await linkTransfers(scope, [{ transferId: transfer.id, paymentIds: recordedPayment.paymentIds }]);
-    await notifyAdmins(scope);
+    notifyAdmins(scope);
   } else {
     throw new ApiError(
       'conflict',
@@ -96,7 +96,7 @@ export async function ignoreTransfer(scope: SchoolScope, transfer: TransferRecor
     .set({ status: 'ignored' })
     .where('id', '=', transfer.id)
     .execute();
-  await notifyAdmins(scope);
+  notifyAdmins(scope);
 }
 
 /** A booked transfer is reopened by voiding its payment instead. */
@@ -108,5 +108,5 @@ export async function reopenTransfer(scope: SchoolScope, transfer: TransferRecor
     .set({ status: 'unassigned' })
     .where('id', '=', transfer.id)
     .execute();
-  await notifyAdmins(scope);
+  notifyAdmins(scope);
 }

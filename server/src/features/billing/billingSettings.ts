@@ -13,5 +13,5 @@ export function getBillingSettings({ db }: SchoolScope): Promise<BillingSettings
 export async function updateBillingSettings(scope: SchoolScope, settings: BillingSettings): Promise<void> {
   await scope.db.updateTable('schools').set(settings).where('id', '=', scope.school.id).execute();
   await recordAuditEvent(scope, { action: 'payment_settings_changed' });
-  await publishChange(scope, 'billing');
+  publishChange(scope, 'billing');
 }

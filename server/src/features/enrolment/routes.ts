@@ -79,7 +79,7 @@ export const enrolmentRoutes = [
     handle: async (context, { id, childId, groupId }) => {
       await context.db.updateTable('enrolments').set(context.input).where('id', '=', id).execute();
       await recordAuditEvent(context, { action: 'discount_changed', childId, groupId });
-      await publishChange(context, 'enrolment', { childIds: [childId] });
+      publishChange(context, 'enrolment', { childIds: [childId] });
     },
   }),
 ];

@@ -35,9 +35,9 @@ function assertChangeable({ now }: MemberScope, makeup: Makeup): void {
   }
 }
 
-function publishMakeupChange(scope: MemberScope, makeup: Makeup, newClassId?: string): Promise<void> {
+function publishMakeupChange(scope: MemberScope, makeup: Makeup, newClassId?: string): void {
   const classIds = [makeup.targetClass?.id, newClassId].filter((classId) => classId !== undefined);
-  return publishChange(scope, 'attendance', { classIds, childIds: [makeup.childId] });
+  publishChange(scope, 'attendance', { classIds, childIds: [makeup.childId] });
 }
 
 export async function bookMakeup(scope: MemberScope, unlockedMakeup: Makeup, classId: string): Promise<void> {
@@ -54,7 +54,7 @@ export async function bookMakeup(scope: MemberScope, unlockedMakeup: Makeup, cla
     .set({ status: 'booked', targetClassId: classId })
     .where('id', '=', makeup.id)
     .execute();
-  await publishMakeupChange(scope, makeup, classId);
+  publishMakeupChange(scope, makeup, classId);
 }
 
 export async function cancelMakeupBooking(scope: MemberScope, unlockedMakeup: Makeup): Promise<void> {
@@ -68,12 +68,12 @@ export async function cancelMakeupBooking(scope: MemberScope, unlockedMakeup: Ma
     .set({ status: 'available', targetClassId: null })
     .where('id', '=', makeup.id)
     .execute();
-  await publishMakeupChange(scope, makeup);
+  publishMakeupChange(scope, makeup);
 }
 
 export async function revokeMakeup(scope: MemberScope, unlockedMakeup: Makeup): Promise<void> {
   const makeup = await lockMakeup(scope, unlockedMakeup);
   assertUnused(makeup);
   await cancelMakeup(scope, makeup.id);
-  await publishMakeupChange(scope, makeup);
+  publishMakeupChange(scope, makeup);
 }

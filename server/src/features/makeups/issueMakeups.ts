@@ -76,6 +76,6 @@ export async function grantMakeups(
     lastDate,
     isGranted: true,
   });
-  await publishChange(scope, 'attendance', { classIds: [classId] });
+  publishChange(scope, 'attendance', { classIds: [classId] });
   return grantedCount;
 }

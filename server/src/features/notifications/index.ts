@@ -6,7 +6,7 @@ import { registerSocketEndpoint } from './socket/socketEndpoint';
 
 export { transferNotifications } from './guardianNotifications';
 export { selectUnseenTargetIds } from './inbox';
-export { buildNotifyCall, publishChange, serializeChange } from './liveEvents';
+export { publishChange } from './liveEvents';
 export type { NotificationDraft } from './notificationDraft';
 export { deleteNotifications, reviseNotifications } from './reviseNotifications';
 export { sendNotifications } from './sendNotifications';

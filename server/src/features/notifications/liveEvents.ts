@@ -1,9 +1,8 @@
 import type { ChangeTopic } from '@attendance/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import type { Database } from '../../core/db/database';
-
-export const LIVE_EVENT_CHANNEL = 'live_events';
+import { LIVE_EVENT_CHANNEL } from '../../core/db/signalBuffer';
 
 // A NOTIFY payload is limited to 8,000 bytes.
 const MAX_AUDIENCE_ID_COUNT = 180;
@@ -33,40 +32,27 @@ export type LiveEvent =
   /** Sent by database triggers. `id` is a session id or a membership id. */
   | { type: 'accessEnded'; id: string };
 
-/** Selecting this expression in another statement saves a round trip. */
-export function buildNotifyCall(payload: string): RawBuilder<void> {
-  return sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${payload})`;
-}
-
-/** Sends `event` to every server process when the transaction of `db` commits. */
+/** Sends `event` to every server process as part of the commit of `db`, so that a crash cannot lose it. */
 export async function publishLiveEvent(db: Database, event: LiveEvent): Promise<void> {
-  await sql`select ${buildNotifyCall(JSON.stringify(event))}`.execute(db);
-}
-
-/** The payload that `publishChange` sends. */
-export function serializeChange(
-  { school, today }: SchoolScope,
-  topic: ChangeTopic,
-  audience?: ChangeAudience,
-): string {
-  const idCount = Object.values(audience ?? {}).flat().length;
-  return JSON.stringify({
-    type: 'change',
-    schoolId: school.id,
-    today,
-    topic,
-    audience: idCount <= MAX_AUDIENCE_ID_COUNT ? audience : undefined,
-  } satisfies ChangeEvent);
+  await sql`select pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(db);
 }
 
 /**
  * Makes open screens refetch after the commit. The signal carries only `topic`. Without `audience`,
  * or with one too large to list, it goes to every member whose role can read that topic.
  */
-export async function publishChange(
-  scope: SchoolScope,
+export function publishChange(
+  { school, today, pendingSignals }: SchoolScope,
   topic: ChangeTopic,
   audience?: ChangeAudience,
-): Promise<void> {
-  await sql`select ${buildNotifyCall(serializeChange(scope, topic, audience))}`.execute(scope.db);
+): void {
+  const idCount = Object.values(audience ?? {}).reduce((count, ids) => count + (ids?.length ?? 0), 0);
+  const event: ChangeEvent = {
+    type: 'change',
+    schoolId: school.id,
+    today,
+    topic,
+    audience: idCount <= MAX_AUDIENCE_ID_COUNT ? audience : undefined,
+  };
+  pendingSignals.push(JSON.stringify(event));
 }

@@ -62,7 +62,7 @@ export async function saveSurveyAnswers(
     .insertInto('surveyAnswers')
     .values(answers.map((answer) => ({ ...answer, ...respondent, answeredAt: now })))
     .execute();
-  await publishChange(scope, 'posts', {});
+  publishChange(scope, 'posts', {});
 }
 
 /** Moves answers between guardian records before a merge deletes the source. The target's answers win. */

@@ -25,8 +25,8 @@ async function saveGroups({ db }: SchoolScope, postId: string, groupIds: string[
   }
 }
 
-function publishPostChange(scope: SchoolScope, { audience, groupIds }: AudienceTarget): Promise<void> {
-  return publishChange(scope, 'posts', audience === 'groups' ? { groupIds } : undefined);
+function publishPostChange(scope: SchoolScope, { audience, groupIds }: AudienceTarget): void {
+  publishChange(scope, 'posts', audience === 'groups' ? { groupIds } : undefined);
 }
 
 export async function publishPost(scope: SchoolScope, input: PostInput): Promise<{ id: string }> {
@@ -46,7 +46,7 @@ export async function publishPost(scope: SchoolScope, input: PostInput): Promise
   }
   await sendNotifications(scope, [buildPostDraft(post.id, input, await listAudienceMembers(scope, input))]);
   // The notification makes the audience refetch, so only admins need the signal.
-  await publishChange(scope, 'posts', {});
+  publishChange(scope, 'posts', {});
   return post;
 }
 
@@ -95,12 +95,12 @@ export async function updatePost(scope: SchoolScope, post: PostRecord, input: Po
     await saveQuestions(scope, post.id, input.questions);
   }
   await notifyOfEdit(scope, post, input);
-  await publishPostChange(scope, post);
+  publishPostChange(scope, post);
 }
 
 export async function withdrawPost(scope: SchoolScope, post: PostRecord): Promise<void> {
   const withdrawnAt = post.withdrawnAt ?? scope.now;
   await scope.db.updateTable('posts').set({ withdrawnAt }).where('id', '=', post.id).execute();
   await deleteNotifications(scope, post.id);
-  await publishPostChange(scope, post);
+  publishPostChange(scope, post);
 }

@@ -81,7 +81,7 @@ export async function copySeason(
 
   const requestCount = includesChildren ? await requestContinuation(scope, copies) : 0;
   await recordAuditEvent(scope, { action: 'season_copied', itemCount: groupIds.length });
-  await publishChange(scope, 'classes', { groupIds });
+  publishChange(scope, 'classes', { groupIds });
   return {
     groupCount: groupIds.length,
     classCount: classIds.length,

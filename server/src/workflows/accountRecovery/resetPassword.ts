@@ -1,18 +1,14 @@
 import type { RouteInput, routes } from '@attendance/contract';
-import type { Database } from '../../core/db/database';
+import { runInTransaction, type UnscopedTransaction } from '../../core/db/runInTransaction';
 import { ApiError } from '../../core/errors';
 import type { Services } from '../../core/services';
 import { redeemPasswordReset, registerUser, replacePassword, resetUnusedProfile } from '../../features/auth';
 import { revokeCalendarFeeds } from '../../features/calendarFeed';
 import { deleteAccount } from '../erasure';
 
-async function deleteReplacedAccount(
-  { clock, settings }: Services,
-  transaction: Database,
-  userId: string,
-): Promise<void> {
+async function deleteReplacedAccount(transaction: UnscopedTransaction, userId: string): Promise<void> {
   try {
-    await deleteAccount({ unscopedDb: transaction, user: { id: userId }, now: clock.now(), settings });
+    await deleteAccount({ ...transaction, user: { id: userId } });
   } catch (error) {
     if (error instanceof ApiError && error.code === 'last_admin') {
       throw new ApiError('account_not_replaceable', `User ${userId} is the only admin of a school`);
@@ -29,13 +25,14 @@ export async function resetPassword(
   services: Services,
   { token, newPassword, isAccountReplaced, displayName, language }: RouteInput<typeof routes.resetPassword>,
 ): Promise<{ email: string }> {
-  const email = await services.unscopedDb.transaction().execute(async (transaction) => {
-    const { userId, email: userEmail } = await redeemPasswordReset(transaction, token, services.clock.now());
-    await replacePassword(transaction, { userId, newPassword });
-    await revokeCalendarFeeds(transaction, userId);
-    await resetUnusedProfile(transaction, userId);
+  const email = await runInTransaction(services, async (transaction) => {
+    const { unscopedDb, now } = transaction;
+    const { userId, email: userEmail } = await redeemPasswordReset(unscopedDb, token, now);
+    await replacePassword(unscopedDb, { userId, newPassword });
+    await revokeCalendarFeeds(unscopedDb, userId);
+    await resetUnusedProfile(unscopedDb, userId);
     if (isAccountReplaced) {
-      await deleteReplacedAccount(services, transaction, userId);
+      await deleteReplacedAccount(transaction, userId);
     }
     return userEmail;
   });

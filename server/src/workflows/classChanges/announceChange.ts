@@ -30,5 +30,5 @@ export async function announceChange(
   await sendNotifications(scope, drafts);
 
   const groupIds = [...new Set(summaries.map(({ groupId }) => groupId))];
-  await publishChange(scope, 'classes', { groupIds, classIds });
+  publishChange(scope, 'classes', { groupIds, classIds });
 }

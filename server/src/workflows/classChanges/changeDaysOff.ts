@@ -16,7 +16,7 @@ export async function createDaysOff(
   const cancelledIds = await insertDaysOff(scope, daysOff);
   await announceChange(scope, cancelledIds, DAYS_OFF_ADDED);
   await returnMakeupsOfCancelledClasses(scope, cancelledIds);
-  await publishChange(scope, 'classes');
+  publishChange(scope, 'classes');
   return { classCount: cancelledIds.length };
 }
 
@@ -26,5 +26,5 @@ export async function deleteDayOff(
   override: ClashOverride,
 ): Promise<void> {
   await completeRestoration(scope, await removeDayOff(scope, dayOff), DAY_OFF_REMOVED, override);
-  await publishChange(scope, 'classes');
+  publishChange(scope, 'classes');
 }

@@ -72,5 +72,5 @@ export async function anonymiseFamily(scope: SchoolScope, guardianId: string): P
   await endFamilyAccess(scope, family);
   await eraseFamilyData(scope, family);
   await recordAuditEvent(scope, { action: 'family_anonymised', guardianId });
-  await publishChange(scope, 'enrolment', { childIds: getIds(family.children) });
+  publishChange(scope, 'enrolment', { childIds: getIds(family.children) });
 }

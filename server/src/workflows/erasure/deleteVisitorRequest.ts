@@ -22,5 +22,5 @@ export async function deleteVisitorRequest(scope: SchoolScope, requestId: string
     .where(sql<boolean>`strpos(subject, ${request.childName}) > 0`)
     .execute();
   await recordAuditEvent(scope, { action: 'enrolment_request_deleted', groupId: request.groupId });
-  await publishChange(scope, 'enrolment', { childIds: [] });
+  publishChange(scope, 'enrolment', { childIds: [] });
 }

@@ -16,10 +16,10 @@ export async function linkGuardian(
   if (sendsInvitation && guardian.id === null) {
     await inviteGuardians(scope, [guardianId]);
   }
-  await publishChange(scope, 'enrolment', { guardianIds: [guardianId] });
+  publishChange(scope, 'enrolment', { guardianIds: [guardianId] });
 }
 
 export async function unlinkGuardian(scope: SchoolScope, childId: string, guardianId: string): Promise<void> {
   await removeGuardianLink(scope, childId, guardianId);
-  await publishChange(scope, 'enrolment', { guardianIds: [guardianId] });
+  publishChange(scope, 'enrolment', { guardianIds: [guardianId] });
 }

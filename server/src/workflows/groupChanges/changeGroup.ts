@@ -17,7 +17,7 @@ export async function changeGroup(scope: SchoolScope, groupId: string, input: Gr
   if (input.capacity !== previous.capacity) {
     await rebalanceWaitingList(scope, groupId, input.capacity - previous.capacity);
   }
-  await publishChange(scope, 'classes', { groupIds: [groupId] });
+  publishChange(scope, 'classes', { groupIds: [groupId] });
 }
 
 export async function archiveGroup(scope: SchoolScope, groupId: string): Promise<void> {

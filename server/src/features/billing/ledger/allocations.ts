@@ -45,7 +45,7 @@ async function changeAllocations(scope: SchoolScope, writes: RawBuilder<unknown>
     )
     select array(select distinct child_id from updated_charges) as child_ids,
       array(select distinct guardian_id from updated_payments) as guardian_ids`.execute(scope.db);
-  await publishChange(scope, 'billing', rows[0]);
+  publishChange(scope, 'billing', rows[0]);
 }
 
 function addAllocations(scope: SchoolScope, allocations: Allocation[]): Promise<void> {

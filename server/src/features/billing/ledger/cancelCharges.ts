@@ -32,7 +32,7 @@ async function cancelMatchingCharges(
   const chargeIds = charges.map(({ id }) => id);
   await releaseAllocations(scope, 'chargeId', chargeIds);
   await applyCredit(scope);
-  await publishChange(scope, 'billing', { childIds: charges.map(({ childId }) => childId) });
+  publishChange(scope, 'billing', { childIds: charges.map(({ childId }) => childId) });
   return sumCharges(charges);
 }
 

@@ -53,7 +53,7 @@ export async function issueCharges(
       where kind = 'monthly' and not is_cancelled_by_withdrawal do nothing
     returning child_id, amount`.execute(scope.db);
   await applyCredit(scope);
-  await publishChange(scope, 'billing', { childIds: rows.map(({ childId }) => childId) });
+  publishChange(scope, 'billing', { childIds: rows.map(({ childId }) => childId) });
   return sumCharges(rows);
 }
 

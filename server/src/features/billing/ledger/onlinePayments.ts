@@ -103,7 +103,7 @@ export async function settlePayment(scope: SchoolScope, settlement: Settlement):
   if (status === 'pending' || status === payment.status) {
     return payment.status;
   }
-  await publishChange(scope, 'billing', { guardianIds: [payment.guardianId] });
+  publishChange(scope, 'billing', { guardianIds: [payment.guardianId] });
   if (status === 'failed') {
     await update.set({ status, flag: null }).execute();
     return status;

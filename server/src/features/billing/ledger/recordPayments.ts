@@ -44,7 +44,7 @@ export async function recordPayments(scope: SchoolScope, drafts: readonly Paymen
       id uuid, "guardianId" uuid, amount integer, method payment_method,
       "chargeIds" uuid[], note text, "isSandbox" boolean, "paidAt" timestamptz)`.execute(scope.db);
   await applyCredit(scope, paymentIds);
-  await publishChange(scope, 'billing', { guardianIds: drafts.map(({ guardianId }) => guardianId) });
+  publishChange(scope, 'billing', { guardianIds: drafts.map(({ guardianId }) => guardianId) });
   return paymentIds;
 }
 

@@ -23,6 +23,6 @@ export async function voidPayments(
   await releaseRefunds(scope, paymentIds);
   await assertNotRefunded(scope, paymentIds);
   await applyCredit(scope);
-  await publishChange(scope, 'billing', { guardianIds: payments.map(({ guardianId }) => guardianId) });
+  publishChange(scope, 'billing', { guardianIds: payments.map(({ guardianId }) => guardianId) });
   return payments.length;
 }

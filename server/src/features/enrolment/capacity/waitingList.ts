@@ -60,7 +60,7 @@ async function rebalanceGroups(
   const groups = [...(await loadOccupancies(scope, groupIds)).values()];
   await notifyApplicants(scope, await waitlistSurplusRequests(scope, groups), buildWaitlistedText);
   await notifyApplicants(scope, await offerFreedPlaces(scope, groups, countFreedPlaces), buildOfferText);
-  await publishChange(scope, 'enrolment', { groupIds: groups.map(({ id }) => id) });
+  publishChange(scope, 'enrolment', { groupIds: groups.map(({ id }) => id) });
 }
 
 /** Call it after the group's free places changed by `freeCountChange`, as they do with its capacity. */

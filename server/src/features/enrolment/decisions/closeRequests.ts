@@ -22,7 +22,7 @@ async function closeRequests(
     .where(isOpenRequest)
     .returning(['id', 'groupId', 'childId'])
     .execute();
-  await publishChange(scope, 'enrolment', { childIds: requests.flatMap(({ childId }) => childId ?? []) });
+  publishChange(scope, 'enrolment', { childIds: requests.flatMap(({ childId }) => childId ?? []) });
   return requests;
 }
 

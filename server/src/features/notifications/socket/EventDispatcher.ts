@@ -1,8 +1,9 @@
 import { SOCKET_CLOSE_CODES, type LiveNotification } from '@attendance/contract';
+import type { WriteBuffer } from '../../../core/db/WriteBuffer';
 import { ApiError } from '../../../core/errors';
 import type { Services } from '../../../core/services';
 import type { ChangeEvent, LiveEvent } from '../liveEvents';
-import { AcknowledgementBuffer } from './AcknowledgementBuffer';
+import { createAcknowledgementBuffer } from './acknowledgementBuffer';
 import { filterChangeAudience } from './changeAudience';
 import { listBatchDeliveries, listMissedDeliveries, toLiveNotification, type Delivery } from './deliveries';
 import { listCurrentAccessIds } from './socketAccess';
@@ -13,11 +14,11 @@ const MAX_SOCKETS_PER_USER = 20;
 
 /** Routes live events to this process's sockets, with at most one query per event. */
 export class EventDispatcher {
-  readonly acknowledgements: AcknowledgementBuffer;
+  readonly acknowledgements: WriteBuffer;
   private readonly subscribers = new SubscriberIndex();
 
   constructor(private readonly services: Services) {
-    this.acknowledgements = new AcknowledgementBuffer(services);
+    this.acknowledgements = createAcknowledgementBuffer(services);
   }
 
   async addSubscriber(subscriber: Subscriber): Promise<void> {

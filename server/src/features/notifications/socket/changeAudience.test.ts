@@ -20,7 +20,7 @@ const members = {
 /** Publishes a change and returns the names of the members whose sockets got it. */
 async function listReceivers(topic: ChangeTopic, audience?: ChangeAudience) {
   const clients = await Promise.all(Object.values(members).map((member) => openMemberSocket(server, member)));
-  await school.runInScope((scope) => publishChange(scope, topic, audience));
+  await school.runInScope(async (scope) => publishChange(scope, topic, audience));
   await clients[0]!.waitForMessage('change');
   // The closing handshake arrives after every message sent before it.
   clients.forEach(({ socket }) => socket.close());

@@ -1,7 +1,8 @@
 import pg from 'pg';
 import { resolveDatabaseUrl } from '../../../core/db/pool';
+import { LIVE_EVENT_CHANNEL } from '../../../core/db/signalBuffer';
 import type { Services } from '../../../core/services';
-import { LIVE_EVENT_CHANNEL, type LiveEvent } from '../liveEvents';
+import type { LiveEvent } from '../liveEvents';
 
 const RECONNECT_DELAY_MS = 500;
 const HEALTH_CHECK_INTERVAL_MS = 15_000;

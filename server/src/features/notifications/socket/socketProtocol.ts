@@ -61,7 +61,7 @@ export function handleSocket(socket: WebSocket, services: Services, dispatcher: 
     try {
       const { notificationId } = parseMessage(socketAcknowledgementInput, text);
       if (subscriber.hasReceived(notificationId)) {
-        dispatcher.acknowledgements.add(notificationId);
+        dispatcher.acknowledgements.add([notificationId]);
       }
     } catch (error) {
       closeWithError(error);
