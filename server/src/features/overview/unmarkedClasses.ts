@@ -8,13 +8,17 @@ const LOOKBACK_DAY_COUNT = 14;
 
 /** Matches a recent class that ended without a staff mark, although a child was expected. */
 export function isUnmarkedClass({ now, today }: SchoolScope): RawBuilder<boolean> {
+  const dateRange = sql`${addDays(today, -LOOKBACK_DAY_COUNT)} and ${today}`;
   // CASE makes the roster check run only for the few classes without a mark.
   return sql`(
-    classes.date between ${addDays(today, -LOOKBACK_DAY_COUNT)} and ${today}
+    classes.date between ${dateRange}
     and classes.ends_at <= ${now}
     and classes.status <> 'cancelled'
     and case
-      when (select true from attendance where class_id = classes.id and source = 'teacher' limit 1) then false
+      when classes.id in (
+        select class_id from attendance_summaries
+        where date between ${dateRange} and cardinality(attended_child_ids) + cardinality(absent_child_ids) > 0
+      ) then false
       else (
         select count(*) > 0 from class_rosters
         where class_id = classes.id and child_id not in (select child_id from attendance where class_id = classes.id)

@@ -1,6 +1,6 @@
 import { addMonths, BILLING_MONTH_RANGE, calculateDiscountedPrice, getMonth } from '@attendance/contract';
 import type { ChargeTotals, MonthlyBillingInput, MonthlyBillingPreview } from '@attendance/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SchoolScope } from '../../core/access/schoolScope';
 import { recordAuditEvent } from '../../core/audit';
@@ -78,6 +78,17 @@ function sumPlannedCharges(prices: PriceCount[]): ChargeTotals {
   return totals;
 }
 
+/** The groups of `billable` that the page at `offset` touches, so that only their children are sorted. */
+function selectPageGroups(offset: number): RawBuilder<{ groupId: string; firstIndex: number }> {
+  return sql`(
+    select group_id, first_index from (
+      select group_id, count(*) as row_count,
+        (sum(count(*)) over (order by group_name, group_id))::integer - count(*) as first_index
+      from billable group by group_id, group_name
+    ) ranges
+    where first_index + row_count > ${offset} and first_index < ${offset}::integer + ${FETCHED_ROW_COUNT})`;
+}
+
 export async function previewMonthlyBilling(
   scope: SchoolScope,
   input: MonthlyBillingInput & { offset: number },
@@ -85,18 +96,20 @@ export async function previewMonthlyBilling(
   const { month, groupId, offset } = input;
   const query = scope.db
     .with('billable', () => selectBillableEnrolments(scope, input))
+    .with('pageGroups', () => selectPageGroups(offset))
     .selectNoFrom((eb) => [
       jsonArrayFrom(
         eb
           .selectFrom('billable')
-          .innerJoin('children', 'children.id', 'billable.childId')
-          .selectAll('billable')
-          .select('children.name as childName')
+          .selectAll()
+          .select(sql<string>`(select name from children where id = child_id)`.as('childName'))
+          .where('groupId', 'in', eb.selectFrom('pageGroups').select('groupId'))
           .orderBy('groupName')
+          .orderBy('groupId')
           .orderBy('childName')
           .orderBy('enrolmentId')
           .limit(FETCHED_ROW_COUNT)
-          .offset(offset),
+          .offset(sql<number>`(select ${offset} - min(first_index) from page_groups)`),
       ).as('rows'),
       jsonArrayFrom(
         eb

@@ -31,16 +31,17 @@ function listAllocationCandidates({ db }: SchoolScope): Promise<AllocationCandid
 
 /** `writes` is a list of common table expressions; `changes` holds the signed changes of allocations. */
 async function changeAllocations(scope: SchoolScope, writes: RawBuilder<unknown>): Promise<void> {
+  // The arrays keep a hash join from reading the school's whole ledger.
   const { rows } = await sql<{ childIds: string[]; guardianIds: string[] }>`
     with ${writes}, updated_charges as (
       update charges set paid_amount = paid_amount + total.amount
       from (select charge_id, sum(amount) as amount from changes group by charge_id) total
-      where charges.id = total.charge_id
+      where charges.id = total.charge_id and charges.id = any(array(select charge_id from changes))
       returning child_id
     ), updated_payments as (
       update payments set allocated_amount = allocated_amount + total.amount
       from (select payment_id, sum(amount) as amount from changes group by payment_id) total
-      where payments.id = total.payment_id
+      where payments.id = total.payment_id and payments.id = any(array(select payment_id from changes))
       returning guardian_id
     )
     select array(select distinct child_id from updated_charges) as child_ids,
