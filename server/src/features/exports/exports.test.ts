@@ -123,6 +123,17 @@ test("importing the families export into its own school does not repeat a second
   expect(await exportCredits(admin)).toEqual(['30,00']);
 });
 
+test("importing the families export into its own school does not repeat the credit of a sibling's guardian", async () => {
+  const { school, admin, guardian, addCoGuardian, recordPayment } = await createBillingScenario(server);
+  await school.addChild(guardian.guardianId, { name: 'Adam Nowak' });
+  await recordPayment(3000, { guardianId: (await addCoGuardian()).guardianId });
+  const { bytes } = await server.call(admin, 'exportFamilies', ENGLISH_CSV);
+
+  const totals = await server.call(admin, 'importFamilies', {}, { upload: bytes });
+
+  expect(totals.creditAmount).toBe(0);
+});
+
 test("the attendance export holds the marks of one group's held classes in the period", async () => {
   const { school, admin, child } = await createBillingScenario(server);
   const group = await school.addGroup();

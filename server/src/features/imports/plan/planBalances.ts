@@ -16,13 +16,17 @@ function hasOpeningBalance({ openingAmount }: BalanceOwner): boolean {
   return openingAmount !== null && openingAmount > 0;
 }
 
-/** Imported credit stays with its guardian when another one becomes the primary guardian. */
+/** The credit in a stored child's row may be held by any guardian of the family, also a sibling's. */
 function getOwner({ kind, row: { child, relatedGuardians } }: PlannedBalance): BalanceOwner {
   if (kind === 'debt') {
     return child;
   }
-  const earlierOwner = child.id === null ? undefined : relatedGuardians.find(hasOpeningBalance);
-  return earlierOwner ?? child.primaryGuardian;
+  if (child.id === null) {
+    return child.primaryGuardian;
+  }
+  const coGuardians = child.primaryGuardian.children.flatMap(({ guardians }) => guardians);
+  const payers = [...relatedGuardians, ...coGuardians].filter(({ openingAmount }) => openingAmount !== null);
+  return payers.find(hasOpeningBalance) ?? payers[0] ?? child.primaryGuardian;
 }
 
 /** Lists whom the amount may stand for. Credit and a "balance" can be the whole family's. */
