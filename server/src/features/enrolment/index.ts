@@ -10,6 +10,7 @@ export { enrolChildren } from './enrolments/enrolChildren';
 export { cancelScheduledMove, moveEnrolment } from './enrolments/moveEnrolment';
 export { placeChild } from './enrolments/placeChild';
 export { withdrawEnrolment } from './enrolments/withdrawEnrolment';
+export { isOffered, isPendingContinuation } from './requests/expressions';
 export { requestContinuation } from './requests/requestContinuation';
 export { selectChildRequests } from './requests/selectChildRequests';
 

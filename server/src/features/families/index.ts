@@ -9,6 +9,7 @@ export { addGuardianLink, removeGuardianLink } from './guardianLinks';
 export { countUninvitedFamilies } from './selectGuardians';
 export { selectCurrentChildren } from './listChildren';
 export { createChildren, createGuardians } from './createRecords';
+export { storeSafetyNotes } from './storeSafetyNotes';
 export {
   claimGuardian,
   detachGuardianLogins,

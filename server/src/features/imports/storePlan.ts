@@ -5,11 +5,11 @@ import { requireFound } from '../../core/errors';
 import { reconcileChildAttendance } from '../attendance';
 import { recordOpeningBalances } from '../billing';
 import { enrolChildren } from '../enrolment';
-import { createChildren, createGuardians } from '../families';
+import { createChildren, createGuardians, storeSafetyNotes } from '../families';
 import { createGroups, raiseGroupCapacities } from '../groups';
 import type { PlannedBalance } from './plan/planBalances';
 import type { ImportPlan } from './plan/planImport';
-import type { ChildRecord, GroupRecord } from './plan/records';
+import type { GroupRecord } from './plan/records';
 
 function getId(record: { id: string | null }): string {
   return requireFound(record.id, 'Record');
@@ -31,16 +31,6 @@ async function storeFamilies(scope: SchoolScope, { newGuardians, newChildren }: 
     otherGuardianIds: guardians.filter((guardian) => guardian !== primaryGuardian).map(getId),
   }));
   assignIds(newChildren, await createChildren(scope, childDrafts));
-}
-
-/** A guardian's edit takes no school lock, so a note written since the plan was made is kept. */
-async function storeSafetyNotes({ db }: SchoolScope, children: ChildRecord[]): Promise<void> {
-  await sql`
-    update children set safety_note = note.text
-    from unnest(
-      ${children.map(getId)}::uuid[], ${children.map(({ safetyNote }) => safetyNote)}::text[]
-    ) as note (child_id, text)
-    where children.id = note.child_id and children.safety_note is null`.execute(db);
 }
 
 function toGroupInput({ name, capacity, monthlyPrice }: GroupRecord, today: string): GroupInput {
@@ -90,7 +80,8 @@ export async function storePlan(scope: SchoolScope, plan: ImportPlan): Promise<v
   const storedChildIds = plan.enrolments.map(({ child }) => child.id).filter((id) => id !== null);
   await replanWithIndexes(scope);
   await storeFamilies(scope, plan);
-  await storeSafetyNotes(scope, plan.childrenWithNewNote);
+  const notes = plan.childrenWithNewNote.map((child) => ({ childId: getId(child), text: child.safetyNote }));
+  await storeSafetyNotes(scope, notes);
   await storeGroups(scope, plan);
   const enrolmentDrafts = plan.enrolments.map(({ child, group, ...discount }) => ({
     ...discount,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { selectActiveEnrolments } from '../../../core/db/queryHelpers';
+import { isOffered, isPendingContinuation } from '../../enrolment';
 import { mapInBatches } from '../../spreadsheets';
 import { getPersonKey } from '../nameKeys';
 import { isGeneratedName } from '../parse/readPeople';
@@ -89,7 +90,7 @@ export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> 
 async function loadReservedChildIds({ db }: SchoolScope): Promise<Map<string, (string | null)[]>> {
   const { rows } = await sql<{ groupId: string; childIds: (string | null)[] }>`
     select group_id, json_agg(child_id) as child_ids from enrolment_requests
-    where (status = 'waitlist' and offered_at is not null) or (status = 'pending' and is_continuation)
+    where ${isOffered} or ${isPendingContinuation}
     group by group_id`.execute(db);
   return new Map(rows.map(({ groupId, childIds }) => [groupId, childIds]));
 }
