@@ -21,6 +21,8 @@ export const IMPORT_ROW_ERRORS = [
   'amountOutOfRange',
   'similarChild',
   'similarRow',
+  'ambiguousChild',
+  'conflictingDetails',
   'addedByGuardian',
   'tooManyChildren',
 ] as const;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { SchoolScope } from '../../core/access/schoolScope';
+import { requireFound } from '../../core/errors';
 import { generateCode } from '../../core/secrets';
 
 interface NewGuardian {
@@ -22,12 +23,17 @@ interface GuardianLink {
   guardianId: string;
 }
 
+/** Ascending, so that ordering by `created_at, id` keeps the order within one insert. */
+function generateIds(count: number): string[] {
+  return Array.from({ length: count }, () => randomUUID()).sort();
+}
+
 /** Creates guardians without a login. Returns the new ids in the order of `guardians`. */
 export async function createGuardians(
   { db, now }: SchoolScope,
   guardians: readonly NewGuardian[],
 ): Promise<string[]> {
-  const ids = guardians.map(() => randomUUID());
+  const ids = generateIds(guardians.length);
   await sql`
     insert into guardians (id, name, email, phone, transfer_reference, created_at)
     select *, ${now} from unnest(
@@ -59,8 +65,8 @@ export async function createChildren(
   scope: SchoolScope,
   newChildren: readonly NewChild[],
 ): Promise<string[]> {
-  const children = newChildren.map((child) => ({ ...child, id: randomUUID() }));
-  const ids = children.map((child) => child.id);
+  const ids = generateIds(newChildren.length);
+  const children = newChildren.map((child, index) => ({ id: requireFound(ids[index], 'Id'), ...child }));
   await sql`
     insert into children (id, primary_guardian_id, name, birth_date, safety_note, created_at)
     select *, ${scope.now} from unnest(

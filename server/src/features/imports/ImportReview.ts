@@ -20,15 +20,22 @@ function truncateText(text: string): string {
 export class ImportReview {
   readonly problems: ImportProblem[] = [];
   readonly questions: ImportQuestion[] = [];
+  private readonly problemKeys = new Set<string>();
 
   constructor(readonly options: FamilyImportOptions) {}
 
+  /** Ignores a problem that is already recorded, since matching can visit a row several times. */
   addProblem(
     row: RowReference,
     code: ImportProblem['code'],
     value = '',
     field: FamilyField | null = null,
   ): void {
+    const key = [row.rowNumber, code, field, value].join('|');
+    if (this.problemKeys.has(key)) {
+      return;
+    }
+    this.problemKeys.add(key);
     this.problems.push({
       rowNumber: row.rowNumber,
       childName: truncateText(row.childName),

@@ -40,8 +40,16 @@ export const useProblemText = defineMessages<ImportProblem['code']>('importProbl
     pl: 'W aplikacji jest już podobne dziecko: {{value}}. Wpisz w wierszu te same dane albo dodaj dziecko ręcznie.',
   },
   similarRow: {
-    en: 'An earlier row has {{value}} with another birth date or guardian. Make the rows match.',
-    pl: 'We wcześniejszym wierszu jest {{value}} z inną datą urodzenia lub innym opiekunem. Wpisz w obu te same dane.',
+    en: 'Another row has {{value}} with another birth date or guardian. Make the rows match.',
+    pl: 'W innym wierszu jest {{value}} z inną datą urodzenia lub innym opiekunem. Wpisz w obu te same dane.',
+  },
+  ambiguousChild: {
+    en: 'The row fits several children of this name. Give the birth date and the guardians’ contacts of one of them.',
+    pl: 'Wiersz pasuje do kilkorga dzieci o tym imieniu i nazwisku. Wpisz datę urodzenia i dane kontaktowe opiekunów jednego z nich.',
+  },
+  conflictingDetails: {
+    en: 'This child or their guardian has other details in another row or in the app. Make them match.',
+    pl: 'To dziecko lub jego opiekun ma odmienne dane w innym wierszu albo w aplikacji. Wpisz wszędzie te same dane.',
   },
   addedByGuardian: {
     en: '{{value}} already has this child in their account. Check the account before importing the row.',

@@ -7,14 +7,20 @@ export class CandidateIndex<Candidate> {
 
   addCandidate(keys: string[], candidate: Candidate): void {
     for (const key of keys) {
-      const candidates = this.candidatesByKey.get(key) ?? [];
-      if (candidates.length < MAX_CANDIDATES_PER_KEY && !candidates.includes(candidate)) {
-        this.candidatesByKey.set(key, [...candidates, candidate]);
+      const candidates = this.candidatesByKey.get(key);
+      if (!candidates) {
+        this.candidatesByKey.set(key, [candidate]);
+      } else if (candidates.length < MAX_CANDIDATES_PER_KEY && !candidates.includes(candidate)) {
+        candidates.push(candidate);
       }
     }
   }
 
   listCandidates(keys: string[]): Candidate[] {
-    return [...new Set(keys.flatMap((key) => this.candidatesByKey.get(key) ?? []))];
+    const candidates = new Set<Candidate>();
+    for (const key of keys) {
+      this.candidatesByKey.get(key)?.forEach((candidate) => candidates.add(candidate));
+    }
+    return [...candidates];
   }
 }

@@ -7,16 +7,14 @@ import {
   hasSameEmail,
   hasSameName,
   hasSharedContact,
-  listContacts,
 } from './compareGuardians';
 import type { ChildRecord } from './records';
 
 function listKeys(nameKey: string, birthDate: string | null, guardians: GuardianDetails[]): string[] {
-  const qualifiers = [
-    ...guardians.flatMap(listContacts),
-    ...guardians.map((guardian) => guardian.nameKey),
-    birthDate,
-  ];
+  const qualifiers = [birthDate];
+  for (const guardian of guardians) {
+    qualifiers.push(guardian.nameKey, guardian.email, guardian.phone);
+  }
   return qualifiers.filter(Boolean).map((qualifier) => `${nameKey}|${qualifier}`);
 }
 
@@ -54,12 +52,19 @@ export class ChildIndex {
       .filter((child) => child.birthDate === null || birthDate === null || child.birthDate === birthDate);
   }
 
-  /** Prefers a child who has all the row's guardians. */
-  findChild(row: FamilyRow): ChildRecord | undefined {
-    const namesakes = this.listNamesakes(row);
-    return (
-      namesakes.find(({ guardians }) => containsGuardians(guardians, row.guardians)) ??
-      namesakes.find((child) => hasSameFamily(child, row))
+  listMatches(row: FamilyRow): ChildRecord[] {
+    return this.listNamesakes(row).filter(
+      (child) => containsGuardians(child.guardians, row.guardians) || hasSameFamily(child, row),
     );
+  }
+
+  /** Prefers the children who have all the row's guardians, and then the current ones. */
+  listBestMatches(row: FamilyRow): ChildRecord[] {
+    const matches = this.listMatches(row);
+    const fullMatches = matches.filter(({ guardians }) => containsGuardians(guardians, row.guardians));
+    const bestMatches = fullMatches.length > 0 ? fullMatches : matches;
+    const currentMatches = bestMatches.filter(({ isArchived }) => !isArchived);
+    // An archived child gains nothing, so any one of several will do.
+    return currentMatches.length > 0 ? currentMatches : bestMatches.slice(0, 1);
   }
 }

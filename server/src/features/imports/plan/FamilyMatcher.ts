@@ -1,4 +1,4 @@
-import { MAX_CHILDREN_PER_GUARDIAN } from '@attendance/contract';
+import { MAX_CHILDREN_PER_GUARDIAN, type ImportRowError } from '@attendance/contract';
 import { requireFound } from '../../../core/errors';
 import { mapInBatches } from '../../spreadsheets';
 import type { ImportReview } from '../ImportReview';
@@ -11,6 +11,7 @@ import type { SchoolFamilies } from './loadRecords';
 import {
   linkGuardian,
   listCurrentChildren,
+  unlinkGuardians,
   type ChildRecord,
   type GuardianRecord,
   type MatchedRow,
@@ -29,51 +30,80 @@ function findGuardianOfChild(
   );
 }
 
-/** Matches each row to a stored child, to the child of an earlier row, or to a new child. */
+/** One pass over the file. The known children are the stored ones and those that earlier passes added. */
 export class FamilyMatcher {
   private readonly childIndex = new ChildIndex();
   private readonly sharedContacts = new SharedContacts();
   private readonly guardianMatcher: GuardianMatcher;
-  private readonly matchedStoredChildren = new Set<ChildRecord>();
+  private readonly knownChildrenByRow = new Map<FamilyRow, ChildRecord>();
+  private readonly knownChildrenWithoutRow: Set<ChildRecord>;
+  private readonly errorsByRow = new Map<FamilyRow, { code: ImportRowError; value?: string }>();
 
-  constructor(private readonly review: ImportReview) {
+  constructor(
+    private readonly rows: FamilyRow[],
+    private readonly known: SchoolFamilies,
+    private readonly review: ImportReview,
+  ) {
     this.guardianMatcher = new GuardianMatcher(review, this.sharedContacts);
+    this.knownChildrenWithoutRow = new Set(known.children);
   }
 
-  async matchRows(rows: FamilyRow[], stored: SchoolFamilies): Promise<MatchedRow[]> {
-    await mapInBatches(stored.guardians, (guardian) => this.guardianMatcher.indexGuardian(guardian));
-    await mapInBatches(stored.children, (child) => this.childIndex.indexChild(child));
-    await mapInBatches([...stored.children, ...rows], ({ guardians }) =>
+  /** Builds the children of the rows that fit no known child. */
+  async addMissingChildren(): Promise<ChildRecord[]> {
+    const { rows, known } = this;
+    await mapInBatches(known.guardians, (guardian) => this.guardianMatcher.indexGuardian(guardian));
+    await mapInBatches(known.children, (child) => this.childIndex.indexChild(child));
+    await mapInBatches([...known.children, ...rows], ({ guardians }) =>
       this.sharedContacts.indexHousehold(guardians),
     );
-    // Stored children come first: a new child is compared only with those that no row has matched.
-    const storedChildren = await mapInBatches(rows, (row) => this.matchStoredChild(row));
-    const matchedRows = await mapInBatches(rows, (row, index) => {
-      const child = storedChildren[index] ?? this.matchRepeatedChild(row) ?? this.addChild(row);
-      return child && this.buildMatchedRow(row, child);
+    // Known children come first: a new child is compared only with those that no row has matched.
+    await mapInBatches(rows, (row) => this.matchKnownChild(row));
+    const newRows = rows.filter((row) => !this.knownChildrenByRow.has(row) && !this.errorsByRow.has(row));
+    const children = (await mapInBatches(newRows, (row) => this.addRow(row))).filter(
+      (child) => child !== undefined,
+    );
+    return children.length > 0 ? this.keepIdentifiedChildren(children, newRows) : [];
+  }
+
+  /** Returns the rows of known children, and reports why each other row is skipped. */
+  async listMatchedRows(): Promise<MatchedRow[]> {
+    const matchedRows = await mapInBatches(this.rows, (row) => {
+      const child = this.knownChildrenByRow.get(row);
+      if (!child) {
+        const error = this.errorsByRow.get(row);
+        this.review.addProblem(row, error?.code ?? 'conflictingDetails', error?.value);
+        return undefined;
+      }
+      this.reportIgnoredDetails(row, child);
+      return this.buildMatchedRow(row, child);
     });
     return matchedRows.filter((row) => row !== undefined);
   }
 
   /** It links no guardian, so that an old file cannot restore access that the office has removed. */
-  private matchStoredChild(row: FamilyRow): ChildRecord | undefined {
-    const child = this.childIndex.findChild(row);
-    if (!child) {
-      return undefined;
+  private matchKnownChild(row: FamilyRow): void {
+    const [child, otherChild] = this.childIndex.listBestMatches(row);
+    if (otherChild) {
+      this.errorsByRow.set(row, { code: 'ambiguousChild' });
+    } else if (child) {
+      this.knownChildrenByRow.set(row, child);
+      this.knownChildrenWithoutRow.delete(child);
+      for (const details of row.guardians) {
+        const guardian = findGuardianOfChild(child, details);
+        if (guardian) {
+          this.guardianMatcher.indexGuardian(guardian, details);
+        }
+      }
     }
-    this.matchedStoredChildren.add(child);
+  }
+
+  private reportIgnoredDetails(row: FamilyRow, child: ChildRecord): void {
     if (child.isArchived) {
       this.review.addProblem(row, 'archivedChild');
     }
-    for (const details of row.guardians) {
-      const guardian = findGuardianOfChild(child, details);
-      if (guardian) {
-        this.guardianMatcher.indexGuardian(guardian, details);
-      } else {
-        this.review.addProblem(row, 'guardianNotAdded', details.name);
-      }
+    for (const { name } of row.guardians.filter((details) => !findGuardianOfChild(child, details))) {
+      this.review.addProblem(row, 'guardianNotAdded', name);
     }
-    return child;
   }
 
   private buildMatchedRow(row: FamilyRow, child: ChildRecord): MatchedRow {
@@ -82,19 +112,36 @@ export class FamilyMatcher {
     return { child, relatedGuardians, ...row };
   }
 
-  private reportSimilarChild(row: FamilyRow, { id, name, primaryGuardian }: ChildRecord): void {
-    this.review.addProblem(
-      row,
-      id === null ? 'similarRow' : 'similarChild',
-      `${name} (${primaryGuardian.name})`,
-    );
+  /** Returns the child if the row is their first. */
+  private addRow(row: FamilyRow): ChildRecord | undefined {
+    const [child, otherChild] = this.childIndex.listBestMatches(row);
+    if (!child) {
+      return this.addChild(row);
+    }
+    if (!otherChild) {
+      this.completeChild(row, child);
+    }
+    return undefined;
   }
 
-  private matchRepeatedChild(row: FamilyRow): ChildRecord | undefined {
-    const child = this.childIndex.findChild(row);
-    if (!child) {
-      return undefined;
-    }
+  /**
+   * Keeps a child who is the only match of some row and fits no row of a known child. A matched row
+   * therefore keeps its child in every later pass, and the passes end.
+   */
+  private async keepIdentifiedChildren(
+    children: ChildRecord[],
+    newRows: FamilyRow[],
+  ): Promise<ChildRecord[]> {
+    const matchLists = await mapInBatches(newRows, (row) => this.childIndex.listBestMatches(row));
+    const identifiedChildren = new Set(matchLists.filter(({ length }) => length === 1).flat());
+    await mapInBatches([...this.knownChildrenByRow.keys()], (row) =>
+      this.childIndex.listMatches(row).forEach((child) => identifiedChildren.delete(child)),
+    );
+    children.filter((child) => !identifiedChildren.has(child)).forEach(unlinkGuardians);
+    return children.filter((child) => identifiedChildren.has(child));
+  }
+
+  private completeChild(row: FamilyRow, child: ChildRecord): void {
     child.birthDate ??= row.birthDate;
     for (const details of row.guardians) {
       const guardian = findGuardianOfChild(child, details);
@@ -105,12 +152,9 @@ export class FamilyMatcher {
           guardian ?? this.guardianMatcher.resolveGuardian(row, details),
           details,
         );
-      } else {
-        this.review.addProblem(row, 'guardianNotAdded', details.name);
       }
     }
     this.childIndex.indexChild(child);
-    return child;
   }
 
   private addChild(row: FamilyRow): ChildRecord | undefined {
@@ -124,14 +168,17 @@ export class FamilyMatcher {
       ...this.guardianMatcher.listPossibleLogins(row),
     ]);
     if (similarChild) {
-      this.reportSimilarChild(row, similarChild);
+      this.errorsByRow.set(row, {
+        code: similarChild.id === null ? 'similarRow' : 'similarChild',
+        value: `${similarChild.name} (${similarChild.primaryGuardian.name})`,
+      });
       return undefined;
     }
     const fullGuardian = guardians.find(
       (guardian) => listCurrentChildren(guardian).length >= MAX_CHILDREN_PER_GUARDIAN,
     );
     if (fullGuardian) {
-      this.review.addProblem(row, 'tooManyChildren', fullGuardian.name);
+      this.errorsByRow.set(row, { code: 'tooManyChildren', value: fullGuardian.name });
       return undefined;
     }
     const child: ChildRecord = {
@@ -160,6 +207,8 @@ export class FamilyMatcher {
     details: GuardianDetails,
   ): void {
     this.guardianMatcher.acceptDetails(row, guardian, details);
+    // The guardian's name and contacts are keys of their children.
+    guardian.children.forEach((sibling) => this.childIndex.indexChild(sibling));
     if (!child.guardians.includes(guardian)) {
       linkGuardian(child, guardian);
     }
@@ -170,8 +219,7 @@ export class FamilyMatcher {
    * a row of their own can be a twin or another family's namesake, but siblings never share a name.
    */
   private findSimilarChild(row: FamilyRow, guardians: GuardianRecord[]): ChildRecord | undefined {
-    const isUnmatched = (child: ChildRecord): boolean =>
-      child.id !== null && !this.matchedStoredChildren.has(child);
+    const isUnmatched = (child: ChildRecord): boolean => this.knownChildrenWithoutRow.has(child);
     const similarSibling = guardians
       .flatMap(({ children }) => children)
       .find(

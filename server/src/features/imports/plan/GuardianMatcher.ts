@@ -24,6 +24,7 @@ function listExactKeys({ nameKey }: GuardianDetails, contacts: string[]): string
 export class GuardianMatcher {
   private readonly index = new CandidateIndex<GuardianRecord>();
   private readonly loginIndex = new CandidateIndex<GuardianRecord>();
+  private readonly newGuardians = new Set<GuardianRecord>();
 
   constructor(
     private readonly review: ImportReview,
@@ -49,16 +50,7 @@ export class GuardianMatcher {
       matches.length > 0
         ? matches.find((guardian) => confirmGuardian(row, guardian, this.review))
         : this.findNamesake(row, details);
-    return (
-      knownGuardian ?? {
-        ...details,
-        id: null,
-        isArchived: false,
-        hasLogin: false,
-        children: [],
-        openingAmount: null,
-      }
-    );
+    return knownGuardian ?? this.buildGuardian(details);
   }
 
   /** Lists the logins that the row may describe, whether or not the admin links them. */
@@ -81,9 +73,9 @@ export class GuardianMatcher {
     return [...new Set([primaryGuardian, ...guardians, ...matches, ...this.listPossibleLogins(row)])];
   }
 
-  /** Applies the `details` of an accepted row. A stored guardian is never changed. */
+  /** Applies the `details` of an accepted row. Only a guardian that this matcher built is changed. */
   acceptDetails(row: RowReference, guardian: GuardianRecord, details: GuardianDetails): void {
-    if (guardian.id === null && guardian.isNameGenerated && !details.isNameGenerated) {
+    if (this.newGuardians.has(guardian) && guardian.isNameGenerated && !details.isNameGenerated) {
       guardian.name = details.name;
       guardian.nameKey = details.nameKey;
       guardian.isNameGenerated = false;
@@ -97,11 +89,24 @@ export class GuardianMatcher {
     } else if (details.email && emailHolders.length > 0 && !emailHolders.includes(guardian)) {
       this.reportSharedEmail(row, details.email);
     }
-    if (guardian.id === null) {
+    if (this.newGuardians.has(guardian)) {
       guardian.email ??= details.email;
       guardian.phone ??= details.phone;
     }
     this.indexGuardian(guardian, details);
+  }
+
+  private buildGuardian(details: GuardianDetails): GuardianRecord {
+    const guardian = {
+      id: null,
+      isArchived: false,
+      hasLogin: false,
+      children: [],
+      openingAmount: null,
+      ...details,
+    };
+    this.newGuardians.add(guardian);
+    return guardian;
   }
 
   private reportSharedEmail(row: RowReference, email: string): void {

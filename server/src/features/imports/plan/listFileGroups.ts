@@ -10,6 +10,9 @@ export interface FileGroup {
   rows: MatchedRow[];
 }
 
+const SEPARATOR = /[;\n]/;
+const POSSIBLE_SEPARATOR = /[,/+]/;
+
 function splitText(text: string, separator: RegExp): string[] {
   return text
     .split(separator)
@@ -17,13 +20,22 @@ function splitText(text: string, separator: RegExp): string[] {
     .filter(Boolean);
 }
 
+/** Lists the names that mean one group whichever groups the school has. */
+function listCertainNames({ groupCells, groupCapacity }: MatchedRow): string[] {
+  return groupCapacity === null
+    ? groupCells
+        .flatMap((text) => splitText(text, SEPARATOR))
+        .filter((name) => !POSSIBLE_SEPARATOR.test(name))
+    : groupCells;
+}
+
 /** Commas, slashes and plus signs also occur inside names, so they separate known groups only. */
-function splitGroupCell(text: string, storedKeys: Set<string>, knownKeys: Set<string>): string[] {
-  if (storedKeys.has(getGroupKey(text))) {
+function splitGroupCell(text: string, knownKeys: Set<string>): string[] {
+  if (knownKeys.has(getGroupKey(text))) {
     return [text];
   }
-  return splitText(text, /[;\n]/).flatMap((name) => {
-    const parts = splitText(name, /[,/+]/);
+  return splitText(text, SEPARATOR).flatMap((name) => {
+    const parts = splitText(name, POSSIBLE_SEPARATOR);
     return parts.length > 1 && parts.every((part) => knownKeys.has(getGroupKey(part))) ? parts : [name];
   });
 }
@@ -48,14 +60,13 @@ export async function listFileGroups(
   storedGroups: GroupRecord[],
   review: ImportReview,
 ): Promise<Map<string, FileGroup>> {
-  const storedKeys = new Set(storedGroups.map(({ name }) => getGroupKey(name)));
-  const cells = new Set(rows.flatMap(({ groupCells }) => groupCells));
-  const knownKeys = new Set([...storedKeys, ...[...cells].map(getGroupKey)]);
+  const knownNames = new Set([...storedGroups.map(({ name }) => name), ...rows.flatMap(listCertainNames)]);
+  const knownKeys = new Set([...knownNames].map(getGroupKey));
   const groupsByKey = new Map<string, FileGroup>();
   await mapInBatches(rows, (row) => {
     // A row with a capacity, such as an exported one, describes a single group.
     const names = row.groupCells.flatMap((text) =>
-      row.groupCapacity === null ? splitGroupCell(text, storedKeys, knownKeys) : [text.replaceAll('\n', ' ')],
+      row.groupCapacity === null ? splitGroupCell(text, knownKeys) : [text.replaceAll('\n', ' ')],
     );
     const groupRow = names.length > 1 ? omitSingleGroupValues(row, review) : row;
     for (const name of names) {

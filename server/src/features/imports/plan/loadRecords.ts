@@ -9,6 +9,7 @@ import { linkGuardian, type ChildRecord, type GroupRecord, type GuardianRecord }
 
 // Each table is read once and joined in memory, so the cost does not depend on planner statistics.
 
+/** Records are in the order of their creation, the same in a plan as after storing it. */
 export interface SchoolFamilies {
   guardians: GuardianRecord[];
   children: ChildRecord[];
@@ -46,18 +47,25 @@ async function loadGuardiansById(
   return new Map(guardians.map((guardian) => [guardian.id, guardian]));
 }
 
+async function loadGuardianIds({ db }: SchoolScope): Promise<Map<string, string[]>> {
+  const { rows } = await sql<{ childId: string; guardianIds: string[] }>`
+    select child_id, json_agg(guardian_id order by guardian_id) as guardian_ids
+    from child_guardians group by child_id`.execute(db);
+  return new Map(rows.map(({ childId, guardianIds }) => [childId, guardianIds]));
+}
+
 export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> {
   const { db } = scope;
   const childRows = await db
     .selectFrom('children')
     .select(['id', 'name', 'birthDate', 'safetyNote', 'primaryGuardianId'])
     .select(sql<boolean>`archived_at is not null`.as('isArchived'))
-    .orderBy('isArchived')
+    .orderBy('createdAt')
     .orderBy('id')
     .execute();
   const openingAmounts = await loadOpeningAmounts(scope);
   const guardiansById = await loadGuardiansById(scope, openingAmounts);
-  const links = await db.selectFrom('childGuardians').select(['childId', 'guardianId']).execute();
+  const guardianIdsByChildId = await loadGuardianIds(scope);
   const enrolments = await db.selectFrom('enrolments').select(['childId', 'groupId']).execute();
 
   const childrenById = new Map<string, ChildRecord>();
@@ -74,10 +82,9 @@ export async function loadFamilies(scope: SchoolScope): Promise<SchoolFamilies> 
       });
     }
   });
-  for (const { childId, guardianId } of links) {
-    const child = childrenById.get(childId);
-    const guardian = guardiansById.get(guardianId);
-    if (child && guardian) {
+  for (const [childId, child] of childrenById) {
+    const guardians = (guardianIdsByChildId.get(childId) ?? []).flatMap((id) => guardiansById.get(id) ?? []);
+    for (const guardian of new Set([child.primaryGuardian, ...guardians])) {
       linkGuardian(child, guardian);
     }
   }

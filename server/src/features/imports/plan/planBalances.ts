@@ -57,7 +57,9 @@ function omitRepeatedBalances(
         seenAmountsByOwner.get(other)?.has(amount) ||
         (owner.openingAmount === null && other.openingAmount === amount),
     );
-    seenAmountsByOwner.set(owner, (seenAmountsByOwner.get(owner) ?? new Set<number>()).add(amount));
+    // Unlike `owner`, this stays the same once the file is imported.
+    const rowOwner = balance.kind === 'debt' ? row.child : row.child.primaryGuardian;
+    seenAmountsByOwner.set(rowOwner, (seenAmountsByOwner.get(rowOwner) ?? new Set<number>()).add(amount));
     if (!isRepeated) {
       return true;
     }

@@ -4,8 +4,8 @@ import { runWithHashJoins } from '../../billing';
 import type { ImportReview } from '../ImportReview';
 import type { FamilyFile } from '../parse/readFamilyFile';
 import { confirmSelfAddedChild } from './confirmLogins';
-import { FamilyMatcher } from './FamilyMatcher';
 import { loadFamilies, loadOpenGroups } from './loadRecords';
+import { matchFamilies } from './matchFamilies';
 import { planBalances, type PlannedBalance } from './planBalances';
 import { planEnrolments, type PlannedEnrolment } from './planEnrolments';
 import { planSafetyNotes } from './planSafetyNotes';
@@ -64,19 +64,19 @@ export async function planImport(
   file: FamilyFile,
   review: ImportReview,
 ): Promise<ImportPlan> {
-  const families = await loadFamilies(scope);
+  const storedFamilies = await loadFamilies(scope);
   const storedGroups = await runWithHashJoins(scope, () => loadOpenGroups(scope));
 
-  const matchedRows = await new FamilyMatcher(review).matchRows(file.rows, families);
+  const { families, matchedRows } = await matchFamilies(file.rows, storedFamilies, review);
   const acceptedRows = matchedRows.filter((row) => !hasGroup(row) || confirmSelfAddedChild(row, review));
   const rows = acceptedRows.filter(({ child }) => !child.isArchived);
   const fileGroups = await resolveGroups(rows, storedGroups, review);
   const enrolments = await planEnrolments(fileGroups, review);
   const { balances, childrenWithNewNote } = planBalancesAndNotes(rows, file, review);
 
-  const children = acceptedRows.map(({ child }) => child);
-  const newChildren = listNewRecords(children);
-  const newGuardians = listNewRecords(newChildren.flatMap(({ guardians }) => guardians));
+  const existingChildren = acceptedRows.map(({ child }) => child).filter(({ id }) => id !== null);
+  const newChildren = listNewRecords(families.children);
+  const newGuardians = listNewRecords(families.guardians);
   const newGroups = listNewRecords(enrolments.map(({ group }) => group));
   const totals = {
     childCount: newChildren.length,
@@ -87,7 +87,7 @@ export async function planImport(
     debtAmount: sumBalances(balances, 'debt'),
     creditAmount: sumBalances(balances, 'credit'),
     safetyNoteCount: childrenWithNewNote.length,
-    existingChildCount: new Set(children).size - newChildren.length,
+    existingChildCount: new Set(existingChildren).size,
     skippedRowCount: review.countSkippedRows(),
   };
   return {

@@ -21,7 +21,7 @@ export interface ChildRecord {
   safetyNote: string | null;
   isArchived: boolean;
   primaryGuardian: GuardianRecord;
-  /** Includes the primary guardian. */
+  /** The primary guardian is first. */
   guardians: GuardianRecord[];
   /** The groups of current and past enrolments. */
   groupIds: string[];
@@ -49,6 +49,12 @@ export interface MatchedRow extends FamilyRow {
 export function linkGuardian(child: ChildRecord, guardian: GuardianRecord): void {
   child.guardians.push(guardian);
   guardian.children.push(child);
+}
+
+export function unlinkGuardians(child: ChildRecord): void {
+  for (const guardian of child.guardians) {
+    guardian.children = guardian.children.filter((other) => other !== child);
+  }
 }
 
 export function listCurrentChildren({ children }: GuardianRecord): ChildRecord[] {
