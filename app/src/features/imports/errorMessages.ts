@@ -10,4 +10,8 @@ export const importsErrorMessages: Record<keyof typeof importsErrors, Message> =
     en: 'Nothing was imported. Answer the new question in the preview first.',
     pl: 'Niczego nie zaimportowano. Najpierw odpowiedz na nowe pytanie w podglądzie.',
   },
+  import_rows_contradictory: {
+    en: 'Too many rows give the same people different details. Make them match, and choose the file again.',
+    pl: 'Zbyt wiele wierszy podaje różne dane tych samych osób. Ujednolić je i wybierz plik ponownie.',
+  },
 };

@@ -6,7 +6,11 @@ import { MAX_TABLE_BYTES } from '../spreadsheets';
 import { familyImportInput } from './options';
 import { familyImportPreviewShape, familyImportTotalsShape } from './preview';
 
-export const importsErrors = { import_columns_invalid: 422, import_question_unanswered: 422 } as const;
+export const importsErrors = {
+  import_columns_invalid: 422,
+  import_question_unanswered: 422,
+  import_rows_contradictory: 422,
+} as const;
 
 export const importsRoutes = {
   getFamilyImportTemplate: defineRoute({

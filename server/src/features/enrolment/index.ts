@@ -3,6 +3,7 @@ import { releaseMovedPlacesSweep } from './enrolments/endEnrolment';
 import { enrolmentRoutes } from './routes';
 
 export { authorizeEnrolment, authorizeRequest, authorizeRequestList } from './access';
+export { isOpenGroup } from './capacity/occupancy';
 export { rebalanceWaitingList } from './capacity/waitingList';
 export { approveRequest, approveRequests } from './decisions/approveRequests';
 export { rejectOpenRequests } from './decisions/closeRequests';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { SchoolScope } from '../../../core/access/schoolScope';
 import { selectActiveEnrolments } from '../../../core/db/queryHelpers';
-import { isOffered, isPendingContinuation } from '../../enrolment';
+import { isOffered, isOpenGroup, isPendingContinuation } from '../../enrolment';
 import { mapInBatches } from '../../spreadsheets';
 import { getPersonKey } from '../nameKeys';
 import { isGeneratedName } from '../parse/readPeople';
@@ -108,8 +108,7 @@ export async function loadOpenGroups(scope: SchoolScope): Promise<GroupRecord[]>
   const groups = await db
     .selectFrom('groups')
     .select(['id', 'name', 'monthlyPrice', 'capacity'])
-    .where('isActive', '=', true)
-    .where((eb) => eb('lastDate', 'is', null).or('lastDate', '>=', today))
+    .where(isOpenGroup(today))
     .execute();
   const counts = await db
     .selectFrom(selectActiveEnrolments(today).as('enrolments'))

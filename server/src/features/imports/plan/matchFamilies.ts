@@ -1,8 +1,12 @@
+import { ApiError } from '../../../core/errors';
 import type { ImportReview } from '../ImportReview';
 import type { FamilyRow } from '../parse/readFamilyRow';
 import { FamilyMatcher } from './FamilyMatcher';
 import type { SchoolFamilies } from './loadRecords';
 import type { MatchedRow } from './records';
+
+// A file without contradictions takes two.
+const MAX_PASS_COUNT = 20;
 
 /**
  * Returns the stored and new families, and the rows of their children. It repeats until a pass adds
@@ -10,14 +14,20 @@ import type { MatchedRow } from './records';
  */
 export async function matchFamilies(
   rows: FamilyRow[],
-  known: SchoolFamilies,
+  stored: SchoolFamilies,
   review: ImportReview,
 ): Promise<{ families: SchoolFamilies; matchedRows: MatchedRow[] }> {
-  const matcher = new FamilyMatcher(rows, known, review);
-  const newChildren = await matcher.addMissingChildren();
-  if (newChildren.length === 0) {
-    return { families: known, matchedRows: await matcher.listMatchedRows() };
+  let families = stored;
+  for (let passNumber = 1; passNumber <= MAX_PASS_COUNT; passNumber++) {
+    const matcher = new FamilyMatcher(rows, families, review);
+    const newChildren = await matcher.addMissingChildren();
+    if (newChildren.length === 0) {
+      return { families, matchedRows: await matcher.listMatchedRows() };
+    }
+    families = {
+      guardians: [...new Set([...families.guardians, ...newChildren.flatMap((child) => child.guardians)])],
+      children: [...families.children, ...newChildren],
+    };
   }
-  const guardians = [...new Set([...known.guardians, ...newChildren.flatMap((child) => child.guardians)])];
-  return matchFamilies(rows, { guardians, children: [...known.children, ...newChildren] }, review);
+  throw new ApiError('import_rows_contradictory', `Matching did not settle in ${MAX_PASS_COUNT} passes`);
 }
