@@ -1,39 +1,28 @@
-import { DAY_MS, type ApiArgs, type ApiResult, type Page, type RouteName } from '@attendance/contract';
+import type { ApiArgs, ApiResult, Page, RouteName } from '@attendance/contract';
+import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { use } from 'react';
 import { useServices } from '../services';
 import { useCaller } from '../session/useSession';
-import type { CallApi, Caller } from './apiClient';
-
-// Just under the 32-bit limit of setTimeout.
-export const PERSISTED_QUERY_LIFETIME_MS = 21 * DAY_MS;
+import { defineApiQuery } from './defineApiQuery';
 
 interface QueryOptions {
   isEnabled?: boolean;
-  /** Stores the result on the device, so that it shows offline and at the next start. */
+  /** Keeps the result current and on the device, so that it shows offline and at the next start. */
   isPersisted?: boolean;
   /** Shows the previous result while changed `args`, such as a filter, are loading. */
   keepsPreviousData?: boolean;
   refetchIntervalMs?: number;
 }
 
-interface ApiQueryDefinition<Name extends RouteName> {
-  queryKey: [Name, ApiArgs<Name>, Caller];
-  queryFn: () => Promise<ApiResult<Name>>;
-  meta?: { isPersisted: boolean };
-  gcTime?: number;
-}
-
-export function defineApiQuery<Name extends RouteName>(
-  callApi: CallApi,
-  queryKey: [Name, ApiArgs<Name>, Caller],
-  isPersisted = false,
-): ApiQueryDefinition<Name> {
-  const [name, args, caller] = queryKey;
-  const definition = { queryKey, queryFn: () => callApi(name, args, { caller }) };
-  return isPersisted && !caller.previewGuardianId
-    ? { ...definition, meta: { isPersisted }, gcTime: PERSISTED_QUERY_LIFETIME_MS }
-    : definition;
+/**
+ * Screens stay mounted in tabs and under the stack. A hidden one fetches nothing until ScreenStack sees
+ * it return. The result is a function, so that hiding a screen does not render it again.
+ */
+function useVisibilityCheck(): () => boolean {
+  const navigation = use(NavigationContext);
+  return () => navigation?.isFocused() ?? true;
 }
 
 export function useApiQuery<Name extends RouteName>(
@@ -43,9 +32,11 @@ export function useApiQuery<Name extends RouteName>(
 ): UseQueryResult<ApiResult<Name>> {
   const { callApi } = useServices();
   const caller = useCaller();
+  const isScreenVisible = useVisibilityCheck();
+  const { isEnabled = true, isPersisted = false } = options;
   return useQuery<ApiResult<Name>>({
-    ...defineApiQuery(callApi, [name, args, caller], options.isPersisted),
-    enabled: options.isEnabled,
+    ...defineApiQuery(callApi, [name, args, caller], isPersisted),
+    enabled: isEnabled && (isPersisted || isScreenVisible),
     refetchInterval: options.refetchIntervalMs,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -73,7 +64,9 @@ export function useApiPagedQuery<Name extends PagedRouteName>(
 ): UseInfiniteQueryResult<ApiResult<Name>> {
   const { callApi } = useServices();
   const caller = useCaller();
+  const isScreenVisible = useVisibilityCheck();
   return useInfiniteQuery({
+    enabled: isScreenVisible,
     queryKey: [name, args, caller, 'pages'],
     queryFn: ({ pageParam }) =>
       callApi(name, { ...args, offset: pageParam }, { caller }) as Promise<Page<unknown>>,

@@ -7,7 +7,9 @@ import {
 } from '@react-navigation/native';
 import type { LinkingOptions, ParamListBase, PathConfigMap, Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { STALE_TIME_MS } from '../api/defineApiQuery';
 import { useServices } from '../services';
 import { OverlayHost } from '../ui/overlay/OverlayHost';
 import { declineConfirmation } from '../ui/overlay/overlayStore';
@@ -67,6 +69,7 @@ function useNavigationTheme(): Theme {
 export function ScreenStack(props: ScreenStackProps): ReactElement {
   const { screens, rootRouteName, defaultPath, tabs, Shell } = props;
   const { platform } = useServices();
+  const queryClient = useQueryClient();
   const theme = useNavigationTheme();
   const isMemberStack = tabs !== undefined;
   const containerRef = useNavigationContainerRef<ParamListBase>();
@@ -93,11 +96,20 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
   // A confirmation must not outlive the session or the membership that requested it.
   useEffect(() => declineConfirmation, []);
 
+  function enterScreen(): void {
+    platform.keyboardFocus?.enterScreen();
+    // A screen that returns was still mounted, so it does not refetch by itself.
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: (query) => query.isStaleByTime(STALE_TIME_MS) },
+      { cancelRefetch: false },
+    );
+  }
+
   return (
     <NavigationContainer
       ref={containerRef}
       onReady={() => platform.monitor.trackNavigation(containerRef)}
-      onStateChange={platform.keyboardFocus?.enterScreen}
+      onStateChange={enterScreen}
       linking={linking}
       initialState={initialState}
       theme={theme}

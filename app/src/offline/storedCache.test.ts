@@ -3,7 +3,7 @@ import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { expect, test } from 'vitest';
 import { createTeacherDeviceScenario, waitUntilAnswered } from '../../../test/support/teacherDeviceScenario';
 import { startTestServer } from '../../../test/support/testServer';
-import { defineApiQuery } from '../api/useApiQuery';
+import { defineApiQuery } from '../api/defineApiQuery';
 
 const server = await startTestServer();
 

@@ -1,7 +1,7 @@
 import { enrolmentCodeInput } from '@attendance/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { defineApiQuery } from '../../../api/useApiQuery';
+import { defineApiQuery } from '../../../api/defineApiQuery';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { useServices } from '../../../services';
 import { useCaller } from '../../../session/useSession';
