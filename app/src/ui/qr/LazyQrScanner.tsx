@@ -1,13 +1,14 @@
-import { lazy, Suspense, type ReactElement } from 'react';
-import { LoadingState } from '../state/QueryView';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { QueryView } from '../state/QueryView';
 
-const QrScanner = lazy(async () => ({ default: (await import('./QrScanner')).QrScanner }));
-
-/** Loads the camera code on first use. */
+/** Loads the camera code on first use. With Suspense, React would keep the spinner for at least 300 ms. */
 export function LazyQrScanner({ onScan }: { onScan: (text: string) => void }): ReactElement {
-  return (
-    <Suspense fallback={<LoadingState />}>
-      <QrScanner onScan={onScan} />
-    </Suspense>
-  );
+  const query = useQuery({
+    queryKey: ['qrScannerModule'],
+    queryFn: () => import('./QrScanner'),
+    staleTime: 'static',
+    networkMode: 'always',
+  });
+  return <QueryView query={query}>{({ QrScanner }) => <QrScanner onScan={onScan} />}</QueryView>;
 }
