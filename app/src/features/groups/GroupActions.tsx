@@ -9,12 +9,14 @@ import { useScreenNavigation } from '../../navigation/useScreenNavigation';
 import { IconButton } from '../../ui/Button';
 import { ActionMenu } from '../../ui/overlay/ActionMenu';
 import { requestConfirmation } from '../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../ui/overlay/useDeletionConfirmation';
 import { GroupFormDialog } from './GroupFormDialog';
 import { useGroupsMessages } from './messages';
 
 export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
   const t = useGroupsMessages();
   const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
   const write = useApiWrite();
   const { goBack } = useScreenNavigation();
   const [isEditing, setIsEditing] = useState(false);
@@ -33,13 +35,7 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: common('deleteTitle', { name }),
-      message: common('irreversibleWarning'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(common('deleteTitle', { name }))) {
       await write('deleteGroup', { groupId });
       goBack();
     }

@@ -9,7 +9,7 @@ import { Section } from '../../ui/layout/Section';
 import { List } from '../../ui/list/List';
 import { ListRow } from '../../ui/list/ListRow';
 import { ActionMenu } from '../../ui/overlay/ActionMenu';
-import { requestConfirmation } from '../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../ui/overlay/useDeletionConfirmation';
 import { LocationDialog } from './LocationDialog';
 import { useLocationsMessages } from './messages';
 import { RoomDialog } from './RoomDialog';
@@ -23,15 +23,10 @@ interface EditMenuProps {
 function EditMenu({ name, onEdit, onDelete }: EditMenuProps): ReactElement {
   const t = useLocationsMessages();
   const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: common('deleteTitle', { name }),
-      message: t('deleteMessage'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(common('deleteTitle', { name }), t('deleteMessage'))) {
       await onDelete();
     }
   }

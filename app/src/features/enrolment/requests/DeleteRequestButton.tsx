@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
-import { useCommonMessages } from '../../../i18n/commonMessages';
 import { Button } from '../../../ui/Button';
-import { requestConfirmation, showToast } from '../../../ui/overlay/overlayStore';
+import { showToast } from '../../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../../ui/overlay/useDeletionConfirmation';
 import { useRequestsMessages } from './messages';
 
 interface DeleteRequestButtonProps {
@@ -12,17 +12,11 @@ interface DeleteRequestButtonProps {
 
 export function DeleteRequestButton({ requestId, onDeleted }: DeleteRequestButtonProps): ReactElement {
   const t = useRequestsMessages();
-  const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
   const write = useApiWrite();
 
   async function deleteRequest(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(t('deleteTitle'), t('deleteMessage'))) {
       await write('deleteVisitorRequest', { requestId });
       onDeleted();
       showToast(t('deleted'));

@@ -10,12 +10,14 @@ import { useAudience } from '../../../session/useSession';
 import { IconButton } from '../../../ui/Button';
 import { ActionMenu } from '../../../ui/overlay/ActionMenu';
 import { requestConfirmation } from '../../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../../ui/overlay/useDeletionConfirmation';
 import { useFamiliesMessages } from '../messages';
 import { EditChildDialog } from './EditChildDialog';
 
 export function ChildActions({ child }: { child: ChildProfile }): ReactElement {
   const t = useFamiliesMessages();
   const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
   const write = useApiWrite();
   const { goBack } = useScreenNavigation();
   const isArchivable = useAudience() === 'admin' && !child.isArchived;
@@ -34,13 +36,7 @@ export function ChildActions({ child }: { child: ChildProfile }): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('deleteChildTitle', { name }),
-      message: common('irreversibleWarning'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(t('deleteChildTitle', { name }))) {
       await write('deleteChild', { childId });
       goBack();
     }

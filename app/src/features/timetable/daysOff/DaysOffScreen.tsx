@@ -11,7 +11,7 @@ import { IconButton } from '../../../ui/Button';
 import { List } from '../../../ui/list/List';
 import { ListRow } from '../../../ui/list/ListRow';
 import { PagedList } from '../../../ui/list/VirtualList';
-import { requestConfirmation } from '../../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../../ui/overlay/useDeletionConfirmation';
 import { Screen } from '../../../ui/screen/Screen';
 import { useClashConfirmation } from '../useClashConfirmation';
 import { DayOffDialog } from './DayOffDialog';
@@ -22,17 +22,12 @@ import { PublicHolidaysDialog } from './PublicHolidaysDialog';
 function DeleteDayOffButton({ dayOff: { id: dayOffId, name } }: { dayOff: DayOff }): ReactElement {
   const t = useDaysOffMessages();
   const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
   const write = useApiWrite();
   const runWithClashConfirmation = useClashConfirmation();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: common('deleteTitle', { name }),
-      message: t('deleteMessage'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(common('deleteTitle', { name }), t('deleteMessage'))) {
       await runWithClashConfirmation((allowsClashes) => write('deleteDayOff', { dayOffId, allowsClashes }));
     }
   }

@@ -3,28 +3,21 @@ import Gift from 'lucide-react-native/icons/gift';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
-import { useCommonMessages } from '../../../i18n/commonMessages';
 import { useScreenNavigation } from '../../../navigation/useScreenNavigation';
 import { ActionMenu } from '../../../ui/overlay/ActionMenu';
-import { requestConfirmation } from '../../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../../ui/overlay/useDeletionConfirmation';
 import { useGrantMakeups } from '../../makeups/useGrantMakeups';
 import { useEditingMessages } from './messages';
 
 export function ClassMenu({ item }: { item: ManagedClass }): ReactElement {
   const t = useEditingMessages();
-  const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
   const write = useApiWrite();
   const grantMakeups = useGrantMakeups();
   const { goBack } = useScreenNavigation();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('deleteClassTitle'),
-      message: t('deleteClassMessage'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(t('deleteClassTitle'), t('deleteClassMessage'))) {
       await write('deleteClass', { classId: item.id });
       goBack();
     }

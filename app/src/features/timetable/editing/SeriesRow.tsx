@@ -4,12 +4,11 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useApiWrite } from '../../../api/useApiWrite';
-import { useCommonMessages } from '../../../i18n/commonMessages';
 import { capitalizeText, joinDetails, useFormatters } from '../../../i18n/useFormatters';
 import { useSchoolTime } from '../../../session/useSchoolTime';
 import { ListRow } from '../../../ui/list/ListRow';
 import { ActionMenu } from '../../../ui/overlay/ActionMenu';
-import { requestConfirmation } from '../../../ui/overlay/overlayStore';
+import { useDeletionConfirmation } from '../../../ui/overlay/useDeletionConfirmation';
 import { formatTimeRange } from '../times';
 import { EditClassDialog } from './EditClassDialog';
 import { useEditingMessages } from './messages';
@@ -17,7 +16,7 @@ import { SeriesEndDialog } from './SeriesEndDialog';
 
 export function SeriesRow({ series }: { series: SeriesSummary }): ReactElement {
   const t = useEditingMessages();
-  const common = useCommonMessages();
+  const requestDeletionConfirmation = useDeletionConfirmation();
   const { formatDate, formatWeekday } = useFormatters();
   const write = useApiWrite();
   const today = useSchoolTime().date;
@@ -30,13 +29,7 @@ export function SeriesRow({ series }: { series: SeriesSummary }): ReactElement {
       : t('seriesUntil', { date: formatDate(lastDate) });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('deleteSeriesTitle'),
-      message: t('notificationHint'),
-      confirmLabel: common('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDeletionConfirmation(t('deleteSeriesTitle'), t('notificationHint'))) {
       await write('deleteSeries', { seriesId });
     }
   }
