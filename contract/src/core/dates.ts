@@ -10,7 +10,10 @@ export function addDays(date: string, dayCount: number): string {
 
 export function isValidDate(value: string): boolean {
   // An impossible day either fails to parse or rolls over into the next month.
-  return /^(19|20)\d\d-\d\d-\d\d$/.test(value) && new Date(value).getUTCDate() === Number(value.slice(8));
+  return (
+    /^(19|20)\d\d-(0[1-9]|1[0-2])-\d\d$/.test(value) &&
+    new Date(value).getUTCDate() === Number(value.slice(8))
+  );
 }
 
 export function countDaysBetween(firstDate: string, secondDate: string): number {

@@ -33,6 +33,29 @@ test('a role filter returns its members with all their roles', async () => {
   expect(items).toMatchObject([{ memberships: [{ role: 'teacher' }, { role: 'guardian' }] }]);
 });
 
+test('a member with two roles is listed once, under the higher one', async () => {
+  const school = await server.createSchool({ admin: { displayName: 'Zenon' } });
+  await school.addGuardian({ displayName: 'Adam' });
+  await school.addMembership(await school.addGuardian({ displayName: 'Marta' }), 'teacher');
+
+  const { items } = await server.call(school.admin, 'listMembers');
+
+  expect(items.map(({ name }) => name)).toEqual(['Zenon', 'Marta', 'Adam']);
+});
+
+test('a changed profile is found by its new name and phone in every school', async () => {
+  const schools = [await server.createSchool(), await server.createSchool()];
+  const teacher = await schools[0]!.addTeacher({ displayName: 'Ewa Lis' });
+  await schools[1]!.addMembership(teacher, 'teacher');
+
+  await server.call(teacher, 'updateProfile', { displayName: 'Ewa Żak', phone: '601700800' });
+
+  for (const { admin } of schools) {
+    const { items } = await server.call(admin, 'listMembers', { search: 'zak 601700' });
+    expect(items).toMatchObject([{ name: 'Ewa Żak' }]);
+  }
+});
+
 test('a removed teacher is not offered for groups', async () => {
   const school = await server.createSchool();
   const remainingTeacher = await school.addTeacher();

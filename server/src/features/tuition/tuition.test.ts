@@ -36,6 +36,26 @@ async function createEnrolledScenario() {
   return scenario;
 }
 
+test('the pages of a preview continue each other across groups', async () => {
+  const { school, admin } = await createGroupScenario();
+  const expectedRows = [];
+  for (const [name, childCount] of Object.entries({ 'Jazz 2': 20, 'Jazz 10': 35, Łyżwy: 3 })) {
+    const group = await school.addGroup({ name, capacity: 40 });
+    await school.addClass(group.id, '2027-03-03');
+    const children = await school.addEnrolledChildren(group.id, childCount);
+    expectedRows.push(...children.map((child) => `${name}: ${child.name}`));
+  }
+
+  for (const offset of [0, 5, 20, 50, 58]) {
+    const page = await server.call(admin, 'previewMonthlyBilling', { month: '2027-03', offset });
+
+    expect(page.items.map(({ groupName, childName }) => `${groupName}: ${childName}`)).toEqual(
+      expectedRows.slice(offset, offset + 50),
+    );
+    expect(page).toMatchObject({ chargeCount: 58, nextOffset: offset < 8 ? offset + 50 : null });
+  }
+});
+
 describe('standing discounts', () => {
   async function createDiscountedFamily() {
     const scenario = await createEnrolledScenario();

@@ -68,3 +68,17 @@ test.each([180, 5000])('an audience of %i ids is delivered', async (idCount) => 
     await listReceivers('billing', { guardianIds: [...otherIds, groupA.guardian.guardianId] }),
   ).toContain('guardianA');
 });
+
+test('a change of a transaction that rolls back reaches nobody', async () => {
+  const client = await openMemberSocket(server, admin);
+  const failedTransaction = school.runInScope(async (scope) => {
+    publishChange(scope, 'billing');
+    throw new Error('Rolled back');
+  });
+  await expect(failedTransaction).rejects.toThrow('Rolled back');
+
+  await school.runInScope(async (scope) => publishChange(scope, 'posts'));
+  await client.waitForMessage('change');
+
+  expect(client.listTopics()).toEqual(['posts']);
+});
