@@ -1,7 +1,12 @@
 import { DAY_MS, type ApiArgs, type ApiResult, type RouteName } from '@attendance/contract';
 import type { CallApi, Caller } from './apiClient';
 
-export const STALE_TIME_MS = 10_000;
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isPersisted?: boolean; isScreenVisible?: () => boolean };
+  }
+}
+
 // Just under the 32-bit limit of setTimeout.
 export const PERSISTED_QUERY_LIFETIME_MS = 21 * DAY_MS;
 

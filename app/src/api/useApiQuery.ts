@@ -1,7 +1,7 @@
 import type { ApiArgs, ApiResult, Page, RouteName } from '@attendance/contract';
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryMeta, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 import { useServices } from '../services';
 import { useCaller } from '../session/useSession';
@@ -16,13 +16,9 @@ interface QueryOptions {
   refetchIntervalMs?: number;
 }
 
-/**
- * Screens stay mounted in tabs and under the stack. A hidden one fetches nothing until ScreenStack sees
- * it return. The result is a function, so that hiding a screen does not render it again.
- */
-function useVisibilityCheck(): () => boolean {
-  const navigation = use(NavigationContext);
-  return () => navigation?.isFocused() ?? true;
+/** Unlike `useIsFocused`, this does not render a screen again when it is hidden. */
+function useScreenMeta(): QueryMeta {
+  return { isScreenVisible: use(NavigationContext)?.isFocused };
 }
 
 export function useApiQuery<Name extends RouteName>(
@@ -32,11 +28,10 @@ export function useApiQuery<Name extends RouteName>(
 ): UseQueryResult<ApiResult<Name>> {
   const { callApi } = useServices();
   const caller = useCaller();
-  const isScreenVisible = useVisibilityCheck();
-  const { isEnabled = true, isPersisted = false } = options;
   return useQuery<ApiResult<Name>>({
-    ...defineApiQuery(callApi, [name, args, caller], isPersisted),
-    enabled: isEnabled && (isPersisted || isScreenVisible),
+    meta: useScreenMeta(),
+    ...defineApiQuery(callApi, [name, args, caller], options.isPersisted),
+    enabled: options.isEnabled,
     refetchInterval: options.refetchIntervalMs,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -64,9 +59,8 @@ export function useApiPagedQuery<Name extends PagedRouteName>(
 ): UseInfiniteQueryResult<ApiResult<Name>> {
   const { callApi } = useServices();
   const caller = useCaller();
-  const isScreenVisible = useVisibilityCheck();
   return useInfiniteQuery({
-    enabled: isScreenVisible,
+    meta: useScreenMeta(),
     queryKey: [name, args, caller, 'pages'],
     queryFn: ({ pageParam }) =>
       callApi(name, { ...args, offset: pageParam }, { caller }) as Promise<Page<unknown>>,

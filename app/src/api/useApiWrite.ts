@@ -4,6 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useServices } from '../services';
 import { useCaller } from '../session/useSession';
 import { hasErrorCode, isConnectionError } from './apiError';
+import { refetchAfterChange } from './refetchQueries';
 
 type ApiWrite = <Name extends RouteName>(
   name: Name,
@@ -34,7 +35,7 @@ export function useApiWrite(): ApiWrite {
       } finally {
         if (isOutcomeKnown) {
           unansweredKeys.current.delete(signature);
-          void queryClient.invalidateQueries();
+          void refetchAfterChange(queryClient);
         }
       }
     },

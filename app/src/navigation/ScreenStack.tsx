@@ -9,7 +9,7 @@ import type { LinkingOptions, ParamListBase, PathConfigMap, Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { STALE_TIME_MS } from '../api/defineApiQuery';
+import { refetchAfterNavigation } from '../api/refetchQueries';
 import { useServices } from '../services';
 import { OverlayHost } from '../ui/overlay/OverlayHost';
 import { declineConfirmation } from '../ui/overlay/overlayStore';
@@ -98,11 +98,7 @@ export function ScreenStack(props: ScreenStackProps): ReactElement {
 
   function enterScreen(): void {
     platform.keyboardFocus?.enterScreen();
-    // A screen that returns was still mounted, so it does not refetch by itself.
-    void queryClient.refetchQueries(
-      { type: 'active', predicate: (query) => query.isStaleByTime(STALE_TIME_MS) },
-      { cancelRefetch: false },
-    );
+    void refetchAfterNavigation(queryClient);
   }
 
   return (

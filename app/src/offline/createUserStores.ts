@@ -9,7 +9,7 @@ import {
 import { createStore, type StoreApi } from 'zustand';
 import type { Caller } from '../api/apiClient';
 import { hasErrorCode } from '../api/apiError';
-import { PERSISTED_QUERY_LIFETIME_MS, STALE_TIME_MS } from '../api/defineApiQuery';
+import { PERSISTED_QUERY_LIFETIME_MS } from '../api/defineApiQuery';
 import type { Services } from '../services';
 import { getCacheKeyPrefix } from '../session/storageKeys';
 import { AttendanceDrafts } from './attendanceDrafts';
@@ -18,6 +18,7 @@ import { createChunkedStorage } from './chunkedStorage';
 
 /** Increment this when the response of a persisted query changes incompatibly. The journal is unaffected. */
 const CACHE_VERSION = '1';
+const STALE_TIME_MS = 10_000;
 
 type PersistOptions = PersistQueryClientProviderProps['persistOptions'];
 

@@ -1,6 +1,7 @@
 import type { LiveNotification } from '@attendance/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { refetchAfterChange } from '../../api/refetchQueries';
 import { useLanguage } from '../../i18n/defineMessages';
 import { useServices } from '../../services';
 import { useCaller } from '../../session/useSession';
@@ -27,7 +28,7 @@ export function useLiveSocket(onNotifications: (notifications: LiveNotification[
     function scheduleRefetch(): void {
       refetchTimer ??= setTimeout(() => {
         refetchTimer = undefined;
-        void queryClient.invalidateQueries();
+        void refetchAfterChange(queryClient);
       }, Math.random() * MAX_REFETCH_DELAY_MS);
     }
 

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOnline } from '../../api/connectivity';
+import { refetchAfterChange } from '../../api/refetchQueries';
 import { useServices } from '../../services';
 import { useCaller } from '../../session/useSession';
 
@@ -20,7 +21,7 @@ export function useMarkSubjectSeen(targetId: string): void {
     }
     const { markedCount } = await callApi('markNotificationsSeen', { targetId: subjectId }, { caller });
     if (markedCount > 0) {
-      await queryClient.invalidateQueries();
+      await refetchAfterChange(queryClient);
     }
   });
 

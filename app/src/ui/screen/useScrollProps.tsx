@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { RefreshControl, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { refetchAfterChange } from '../../api/refetchQueries';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { useAsyncAction } from '../useAsyncAction';
@@ -13,7 +14,7 @@ export function useScrollProps(): ScrollViewProps {
   const frameStyle = use(ContentFrameContext);
   const { colors } = useTheme();
   const queryClient = useQueryClient();
-  const refresh = useAsyncAction(() => queryClient.invalidateQueries());
+  const refresh = useAsyncAction(() => refetchAfterChange(queryClient));
   return {
     contentContainerStyle: [frameStyle, { paddingTop: spacing.sm, paddingBottom: spacing.xl }],
     // Lets a keyboard scroll content that has no focusable control.
