@@ -16,6 +16,14 @@ test('Back retraces the sections opened from the sidebar', async ({ school, open
   }
 });
 
+test('a screen opened by its URL highlights its section in the sidebar', async ({ school, openDevice }) => {
+  const page = await openDevice(school.admin, LAPTOP);
+
+  await page.goto('/billing/monthly');
+
+  await expect(page.getByRole('navigation').getByRole('tab', { selected: true })).toHaveText('Billing');
+});
+
 test('Back keeps what was typed in a dialog', async ({ school, openDevice }) => {
   const page = await openDevice(school.admin, LAPTOP);
   await openSection(page, 'Locations');

@@ -11,6 +11,7 @@ import { Logo } from '../ui/Logo';
 import { size, spacing } from '../ui/theme/tokens';
 import { useLayout } from '../ui/theme/useLayout';
 import { createThemedStyles } from '../ui/theme/useTheme';
+import { appFeatures } from './appFeatures';
 import { NavigationItem } from './NavigationItem';
 import type { SectionName } from './sectionLabels';
 import { useSections } from './sections';
@@ -18,6 +19,17 @@ import { TABS_ROUTE_NAME, useScreenNavigation } from './useScreenNavigation';
 
 // Visited sections stay on the stack, so that Back returns to them. They stay mounted, hence the limit.
 const MAX_STACKED_SECTION_COUNT = 6;
+
+const SCREEN_PATHS = new Map<string, string>(
+  appFeatures.flatMap(({ screens }) => screens.map(({ name, path }) => [name, path])),
+);
+
+/** The section whose URL the screen's continues, such as Billing for /billing/monthly. */
+function findParentSection(sections: SectionName[], screenName = ''): SectionName | undefined {
+  return sections.find((section) =>
+    SCREEN_PATHS.get(screenName)?.startsWith(`${SCREEN_PATHS.get(section)}/`),
+  );
+}
 
 /** The navigation of wide screens: a rail, or a sidebar when there is room for one. */
 export function Sidebar(): ReactElement {
@@ -38,6 +50,10 @@ export function Sidebar(): ReactElement {
       route.name === TABS_ROUTE_NAME ? (getFocusedRouteNameFromRoute(route) ?? tabs[0]) : route.name,
     )
     .at(-1);
+  const isDetailOpen = routes.at(-1) !== sectionRoutes.at(-1);
+  const parentSection = isDetailOpen
+    ? findParentSection(sidebarGroups.flat(), routes.at(-1)?.name)
+    : undefined;
 
   function resetStack(nextRoutes: object[]): void {
     // A browser adds a history entry only if the state keeps its key.
@@ -83,7 +99,7 @@ export function Sidebar(): ReactElement {
                 key={section}
                 section={section}
                 layout={hasSidebar ? 'inline' : 'stacked'}
-                isSelected={section === selectedSection}
+                isSelected={section === (parentSection ?? selectedSection)}
                 onPress={() => openSection(section)}
               />
             ))}
