@@ -10,7 +10,7 @@ import { isSlotBookable } from './slots';
 
 /** Takes the locks for a change of `makeup` and returns its state under them. */
 async function lockMakeup(scope: MemberScope, makeup: Makeup, classIds: string[] = []): Promise<Makeup> {
-  await lockClasses(scope, isAnyId('id', classIds));
+  await lockClasses(scope, isAnyId('id', classIds.concat(makeup.targetClass?.id ?? [])));
   await scope.db.selectFrom('makeups').select('id').where('id', '=', makeup.id).forUpdate().execute();
   return loadMakeup(scope, makeup.id);
 }

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { enterSchoolScope, type SchoolScope } from '../../core/access/schoolScope';
-import { lockSchool } from '../../core/db/lockSchool';
-import { getIds } from '../../core/db/queryHelpers';
+import { getIds, isAnyId } from '../../core/db/queryHelpers';
 import type { UserScope } from '../../core/http/implementRoute';
 import { listSchoolIdsOfUser } from '../../features/members';
 import { revokeMemberships } from '../membershipChanges';
@@ -30,7 +29,6 @@ async function leaveSchool(
   { userId, email, displayName }: Record<'userId' | 'email' | 'displayName', string>,
 ): Promise<void> {
   const { db } = scope;
-  await lockSchool(scope);
   const memberships = await db.selectFrom('memberships').select('id').where('userId', '=', userId).execute();
   await revokeMemberships(scope, getIds(memberships));
   await eraseUnusedGuardianRecords(scope, userId);
@@ -54,6 +52,14 @@ export async function deleteAccount(userScope: UserScope): Promise<void> {
     .forUpdate()
     .executeTakeFirstOrThrow();
   const schoolIds = await listSchoolIdsOfUser(unscopedDb, user.id);
+  // Erasing the user also updates their memberships, which must not be locked before their schools.
+  await unscopedDb
+    .selectFrom('schools')
+    .select('id')
+    .where(isAnyId('id', schoolIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   // These writes come first, because entering a school restricts the rest of the transaction.
   await deleteUserContent(unscopedDb, user.id, schoolIds);
   await eraseUser(unscopedDb, user.id, now);

@@ -11,7 +11,7 @@ import { startTestServer } from '../../../../../test/support/testServer';
 import { openMemberSocket } from '../../../../../test/support/testSocket';
 import { runInSchool } from '../../../core/access/schoolScope';
 import { createServer } from '../../../server';
-import { LIVE_EVENT_CHANNEL } from '../liveEvents';
+import { LIVE_EVENT_CHANNEL } from '../../../core/db/signalBuffer';
 import { sendNotifications } from '../sendNotifications';
 
 const server = await startTestServer();
