@@ -89,7 +89,9 @@ test(
     test.slow();
     const yesterday = addDays(school.today, -1);
     for (const name of new Set(FAMILY_ROWS.map(({ groupName }) => String(groupName)))) {
-      await school.addClass((await school.addGroup({ name, capacity: 16 })).id, school.today);
+      const group = await school.addGroup({ name, capacity: 16 });
+      // An enrolment made after the day's last class starts tomorrow, and would have no class to bill.
+      await school.addClass(group.id, school.today, { startTime: '23:00', endTime: '23:59' });
     }
     const page = await openDevice(school.admin, LAPTOP);
 
