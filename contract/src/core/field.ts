@@ -17,8 +17,11 @@ const EMAIL_PATTERN = /^[a-z0-9!#$%&'*+/=?^_`{|}~.-]+@([a-z0-9-]+\.)+[a-z0-9-]{2
 const REQUIRED = createIssue('required');
 const INVALID = createIssue('invalid');
 
+// yup copies a schema for each rule, except inside `withMutation`. The app builds every input at its start.
 function createTextField(max: number): StringSchema<string> {
-  return string().trim().required(REQUIRED).max(max, createIssue('tooLong', { max }));
+  return string().withMutation((schema) =>
+    schema.trim().required(REQUIRED).max(max, createIssue('tooLong', { max })),
+  );
 }
 
 function createLineField(max: number): StringSchema<string> {
@@ -34,7 +37,9 @@ function createIntegerField(
   max: number,
   issue = createIssue('integerRange', { min, max }),
 ): NumberSchema<number> {
-  return number().typeError(issue).required(REQUIRED).integer(issue).min(min, issue).max(max, issue);
+  return number().withMutation((schema) =>
+    schema.typeError(issue).required(REQUIRED).integer(issue).min(min, issue).max(max, issue),
+  );
 }
 
 function createAmountField(min: number, max: number): NumberSchema<number> {
@@ -42,7 +47,7 @@ function createAmountField(min: number, max: number): NumberSchema<number> {
 }
 
 function createEnumField<const Value extends string>(values: readonly Value[]): Schema<Value> {
-  return string().oneOf(values, INVALID).required(REQUIRED);
+  return string().withMutation((schema) => schema.oneOf(values, INVALID).required(REQUIRED));
 }
 
 function createListField<Item>(
@@ -51,15 +56,17 @@ function createListField<Item>(
   max: number,
 ): ArraySchema<Item[], AnyObject> {
   const issue = createIssue('listSize', { min, max });
-  return array(item).required(REQUIRED).min(min, issue).max(max, issue);
+  return array(item).withMutation((schema) => schema.required(REQUIRED).min(min, issue).max(max, issue));
 }
 
 /** An omitted or empty value becomes null. */
 function createOptionalField<Value>(schema: Schema<Value>): Schema<Value | null> {
-  return schema
-    .notRequired()
-    .transform((value: unknown, original: unknown) => (value === '' || original === '' ? null : value))
-    .default(null);
+  return schema.clone().withMutation((copy) =>
+    copy
+      .notRequired()
+      .transform((value: unknown, original: unknown) => (value === '' || original === '' ? null : value))
+      .default(null),
+  );
 }
 
 function removeSeparators(value: string | null): string | null {
