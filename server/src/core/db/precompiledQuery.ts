@@ -37,7 +37,7 @@ function createPlaceholderScope({ db, school, member, today, settings }: MemberS
 
 function mapScopeValues({ now, school, member }: MemberScope): Map<unknown, unknown> {
   return new Map<unknown, unknown>([
-    [PLACEHOLDERS.now, now.toISOString()],
+    [PLACEHOLDERS.now, now],
     [PLACEHOLDERS.schoolId, school.id],
     [PLACEHOLDERS.schoolName, school.name],
     [PLACEHOLDERS.membershipId, member.id],
