@@ -123,3 +123,16 @@ test('scripts are served compressed and cached by hash, and the page is revalida
     'cache-control': 'public, max-age=31536000, immutable',
   });
 });
+
+test('the entry script and the signed-in script carry the compile hint', async ({ environment, request }) => {
+  const server = await startServerProcess(environment.variables);
+  const fetchText = async (path: string) => (await request.get(environment.url + path)).text();
+
+  const entryScript = await fetchText(/\/_expo[^"]+\/index-\w+\.js/.exec(await fetchText('/'))![0]);
+  const signedInScript = await fetchText(/\/_expo[^"]+\/SignedInNavigator-\w+\.js/.exec(entryScript)![0]);
+  await server.stop();
+
+  for (const script of [entryScript, signedInScript]) {
+    expect(script.split('\n')[0]).toBe('//# allFunctionsCalledOnLoad');
+  }
+});

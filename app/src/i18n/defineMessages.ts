@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@attendance/contract';
+import type { Language } from '@attendance/contract';
 import { createInstance } from 'i18next';
 import { usePreferences } from '../preferences';
 
