@@ -37,6 +37,14 @@ const WRITE_QUERIES: [name: string, kind: keyof AcknowledgedWrites, query: strin
 const VIOLATION_QUERIES: Record<string, string> = {
   'Group is over capacity': `
     select id as key from groups where capacity < (select count(*) from enrolments where group_id = groups.id)`,
+  'The summary differs from the attendance of class': `
+    select distinct class_id as key
+    from counted_attendance(now()) records
+    full join (
+      select class_id, child_id, child_id = any(attended_child_ids) as is_attended
+      from counted_class_attendance(now()), unnest(attended_child_ids || missed_child_ids) child_id
+    ) summaries using (class_id, child_id)
+    where records.is_attended is distinct from summaries.is_attended`,
   'paid_amount differs from the allocations of charge': `
     select id as key from charges
     where paid_amount <> (select coalesce(sum(amount), 0) from allocations where charge_id = charges.id)`,
