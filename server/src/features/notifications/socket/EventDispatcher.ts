@@ -77,7 +77,8 @@ export class EventDispatcher {
     const notificationsBySubscriber = new Map<Subscriber, LiveNotification[]>();
     for (const delivery of deliveries) {
       for (const recipient of delivery.recipients) {
-        for (const subscriber of this.subscribers.listByKey(recipient.userId)) {
+        const [userId] = recipient;
+        for (const subscriber of this.subscribers.listByKey(userId)) {
           const notifications = notificationsBySubscriber.get(subscriber) ?? [];
           notifications.push(toLiveNotification(delivery, recipient, subscriber.identity.language));
           notificationsBySubscriber.set(subscriber, notifications);

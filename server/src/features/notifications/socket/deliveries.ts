@@ -7,11 +7,8 @@ import { MAX_DISPLAYED_BODY_LENGTH, type NotificationDraft } from '../notificati
 const CATCH_UP_PERIOD_MS = 30 * DAY_MS;
 const MAX_CATCH_UP_COUNT = 20;
 
-interface Recipient {
-  notificationId: string;
-  userId: string;
-  membershipId: string;
-}
+// A tuple, because a post can have thousands.
+type Recipient = [userId: string, membershipId: string, notificationId: string];
 
 /** A message with the members that it must reach. */
 export interface Delivery extends Pick<NotificationDraft, 'event' | 'targetId' | 'text'> {
@@ -19,8 +16,8 @@ export interface Delivery extends Pick<NotificationDraft, 'event' | 'targetId' |
   recipients: Recipient[];
 }
 
-const DELIVERY_COLUMNS = sql`m.school_id, m.event, m.target_id, m.text, json_agg(json_build_object(
-  'notificationId', r.notification_id, 'userId', r.user_id, 'membershipId', r.membership_id)) as recipients`;
+const DELIVERY_COLUMNS = sql`m.school_id, m.event, m.target_id, m.text,
+  json_agg(array[r.user_id, r.membership_id, r.notification_id]) as recipients`;
 
 export async function listBatchDeliveries({ unscopedDb }: Services, batchId: string): Promise<Delivery[]> {
   const { rows } = await sql<Delivery>`
@@ -62,7 +59,7 @@ export async function listMissedDeliveries(
 
 export function toLiveNotification(
   { schoolId, event, targetId, text }: Delivery,
-  { notificationId, membershipId }: Recipient,
+  [, membershipId, notificationId]: Recipient,
   language: Language,
 ): LiveNotification {
   const { title, body } = text[language];
