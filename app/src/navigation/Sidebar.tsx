@@ -24,7 +24,7 @@ const SCREEN_PATHS = new Map<string, string>(
   appFeatures.flatMap(({ screens }) => screens.map(({ name, path }) => [name, path])),
 );
 
-/** The section whose URL the screen's continues, such as Billing for /billing/monthly. */
+/** The section whose path is a prefix of the screen's, such as Billing for /billing/monthly. */
 function findParentSection(sections: SectionName[], screenName = ''): SectionName | undefined {
   return sections.find((section) =>
     SCREEN_PATHS.get(screenName)?.startsWith(`${SCREEN_PATHS.get(section)}/`),

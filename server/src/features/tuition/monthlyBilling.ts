@@ -82,11 +82,11 @@ function sumPlannedCharges(prices: PriceCount[]): ChargeTotals {
 function selectPageGroups(offset: number): RawBuilder<{ groupId: string; firstIndex: number }> {
   return sql`(
     select group_id, first_index from (
-      select group_id, count(*) as row_count,
-        (sum(count(*)) over (order by group_name, group_id))::integer - count(*) as first_index
+      select group_id, sum(count(*)) over (order by group_name) as end_index,
+        sum(count(*)) over (order by group_name) - sum(count(*)) over (partition by group_name) as first_index
       from billable group by group_id, group_name
     ) ranges
-    where first_index + row_count > ${offset} and first_index < ${offset}::integer + ${FETCHED_ROW_COUNT})`;
+    where end_index > ${offset} and first_index < ${offset}::integer + ${FETCHED_ROW_COUNT})`;
 }
 
 export async function previewMonthlyBilling(
@@ -105,7 +105,6 @@ export async function previewMonthlyBilling(
           .select(sql<string>`(select name from children where id = child_id)`.as('childName'))
           .where('groupId', 'in', eb.selectFrom('pageGroups').select('groupId'))
           .orderBy('groupName')
-          .orderBy('groupId')
           .orderBy('childName')
           .orderBy('enrolmentId')
           .limit(FETCHED_ROW_COUNT)

@@ -56,6 +56,18 @@ test('the pages of a preview continue each other across groups', async () => {
   }
 });
 
+test('a preview sorts the children of groups with one name together', async () => {
+  const { school, admin, group } = await createGroupScenario();
+  const namesake = await school.addGroup({ name: group.name });
+  await school.addClass(namesake.id, '2027-03-03');
+  await school.addEnrolledChildren(group.id, 3);
+  await school.addEnrolledChildren(namesake.id, 3);
+
+  const { items } = await server.call(admin, 'previewMonthlyBilling', { month: '2027-03', offset: 3 });
+
+  expect(items.map(({ childName }) => childName)).toEqual(['Dziecko 02', 'Dziecko 03', 'Dziecko 03']);
+});
+
 describe('standing discounts', () => {
   async function createDiscountedFamily() {
     const scenario = await createEnrolledScenario();
