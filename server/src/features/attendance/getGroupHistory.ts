@@ -27,8 +27,8 @@ interface HistoryRow extends Counts {
   })[];
 }
 
-function addPercent<Item extends Counts>(item: Item): Item & { percent: number | null } {
-  return { percent: calculatePercent(item.attendedCount, item.markedCount), ...item };
+function getPercent({ attendedCount, markedCount }: Counts): number | null {
+  return calculatePercent(attendedCount, markedCount);
 }
 
 const COUNTS = sql`count(*) filter (where is_attended) as attended_count, count(is_attended) as marked_count`;
@@ -87,17 +87,17 @@ export async function getGroupHistory(
   const [history] = (await queryHistory(scope, group.id, offset, classCount)) as [HistoryRow];
   return {
     groupName: group.name,
-    percent: addPercent(history).percent,
+    percent: getPercent(history),
     hasEarlierClasses: history.heldClassCount > offset + classCount,
-    classes: history.classes.map(addPercent),
-    participants: history.participants.map(
-      ({ childId, name, isGuest, attendedCount, markedCount, columnNumbers, statuses }) => ({
-        childId,
-        name,
-        isGuest,
-        percent: calculatePercent(attendedCount, markedCount),
-        statuses: history.classes.map((_class, index) => statuses[columnNumbers.indexOf(index + 1)] ?? null),
-      }),
-    ),
+    classes: history.classes.map((heldClass) => ({ percent: getPercent(heldClass), ...heldClass })),
+    participants: history.participants.map((row) => ({
+      childId: row.childId,
+      name: row.name,
+      isGuest: row.isGuest,
+      percent: getPercent(row),
+      statuses: history.classes.map(
+        (_class, index) => row.statuses[row.columnNumbers.indexOf(index + 1)] ?? null,
+      ),
+    })),
   };
 }

@@ -6,6 +6,7 @@ import type { SchoolScope } from '../../core/access/schoolScope';
 import { definePrecompiledQuery } from '../../core/db/precompiledQuery';
 import { requireFound } from '../../core/errors';
 import { selectArrearsTotal, selectRevenue } from '../billing';
+import { isOffered, isOpenGroup } from '../enrolment';
 import { selectEnrolledCount, selectGroupSummaries } from '../groups';
 import { selectClassSummaries } from '../timetable';
 import { calculateTrialDaysLeft } from '../trial';
@@ -19,9 +20,7 @@ const GROUP_COUNT = 6;
 const CHART_MONTH_COUNT = 6;
 
 const pendingRequestCount = sql<number>`(select count(*) from enrolment_requests where status = 'pending')`;
-const offerCount = sql<number>`(
-  select count(*) from enrolment_requests where status = 'waitlist' and offered_at is not null
-)`;
+const offerCount = sql<number>`(select count(*) from enrolment_requests where ${isOffered})`;
 const flaggedPaymentCount = sql<number>`(select count(*) from payments where flag is not null)`;
 const hasChildren = sql<boolean>`exists (select from children)`;
 const hasInvitedGuardians = sql<boolean>`(
@@ -49,8 +48,7 @@ function selectNextClasses(scope: SchoolScope): ReturnType<typeof selectClassSum
 
 function selectFullestGroups(scope: SchoolScope): ReturnType<typeof selectGroupSummaries> {
   return selectGroupSummaries(scope)
-    .where('groups.isActive', '=', true)
-    .where((eb) => eb.or([eb('groups.lastDate', 'is', null), eb('groups.lastDate', '>=', scope.today)]))
+    .where(isOpenGroup(scope.today))
     .orderBy(sql`${selectEnrolledCount(scope.today)}::real / groups.capacity`, 'desc')
     .orderBy('groups.name')
     .limit(sql.lit(GROUP_COUNT));

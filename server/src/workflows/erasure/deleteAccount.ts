@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { enterSchoolScope, type SchoolScope } from '../../core/access/schoolScope';
-import { getIds, isAnyId } from '../../core/db/queryHelpers';
+import { lockSchool } from '../../core/db/lockSchool';
+import { getIds } from '../../core/db/queryHelpers';
 import type { UserScope } from '../../core/http/implementRoute';
 import { listSchoolIdsOfUser } from '../../features/members';
 import { revokeMemberships } from '../membershipChanges';
@@ -53,13 +54,9 @@ export async function deleteAccount(userScope: UserScope): Promise<void> {
     .executeTakeFirstOrThrow();
   const schoolIds = await listSchoolIdsOfUser(unscopedDb, user.id);
   // Erasing the user also updates their memberships, which must not be locked before their schools.
-  await unscopedDb
-    .selectFrom('schools')
-    .select('id')
-    .where(isAnyId('id', schoolIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  for (const id of schoolIds) {
+    await lockSchool({ db: unscopedDb, school: { id } });
+  }
   // These writes come first, because entering a school restricts the rest of the transaction.
   await deleteUserContent(unscopedDb, user.id, schoolIds);
   await eraseUser(unscopedDb, user.id, now);
